@@ -1,0 +1,69 @@
+"""The exception family, and the one handler that renders errors as `{ code, detail }`."""
+
+import logging
+from collections.abc import Mapping
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from app.schemas.base import ErrorResponse
+
+logger = logging.getLogger(__name__)
+
+
+class ApiError(Exception):
+    """An error with an HTTP status, a stable `code` for clients, and a technical `detail`."""
+
+    def __init__(
+        self, status: HTTPStatus, code: str, detail: str, headers: Mapping[str, str] | None = None
+    ) -> None:
+        super().__init__(detail)
+        self.status = status
+        self.code = code
+        self.detail = detail
+        self.headers = headers
+
+
+def convert_to_api_error(error: Exception) -> ApiError:
+    match error:
+        case ApiError():
+            return error
+        case RequestValidationError():
+            detail = "; ".join(
+                f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
+            )
+            return ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", detail)
+        case HTTPException():
+            status = HTTPStatus(error.status_code)
+            return ApiError(status, status.name.lower(), error.detail, error.headers)
+        case OperationalError() | PoolTimeoutError():
+            logger.warning("Database is unavailable: %s", error)
+            return ApiError(
+                HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "Database is unavailable"
+            )
+        case _:
+            return ApiError(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "Internal error")
+
+
+async def handle_error(_request: Request, error: Exception) -> JSONResponse:
+    api_error = convert_to_api_error(error)
+    body = ErrorResponse(code=api_error.code, detail=api_error.detail)
+    return JSONResponse(body.model_dump(), api_error.status, api_error.headers)
+
+
+def register_error_handler(app: FastAPI) -> None:
+    # Starlette re-raises what only the `Exception` handler matches, so expected types are listed.
+    for error_type in (
+        ApiError,
+        RequestValidationError,
+        HTTPException,
+        OperationalError,
+        PoolTimeoutError,
+        Exception,
+    ):
+        app.add_exception_handler(error_type, handle_error)

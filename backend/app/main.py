@@ -1,0 +1,49 @@
+"""The application factory: `uvicorn --factory app.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from sqlalchemy.ext.asyncio import create_async_engine
+
+from app.config import Settings
+from app.errors import register_error_handler
+from app.routers import fonts, health
+from app.schemas.base import ErrorResponse
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    app.state.engine = create_async_engine(
+        settings.database_url, pool_pre_ping=True, hide_parameters=True
+    )
+    yield
+    await app.state.engine.dispose()
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = FastAPI(
+        title="Snipfold",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive documentation pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["ETag", "Retry-After"],
+    )
+    register_error_handler(app)
+    app.include_router(health.router)
+    app.include_router(fonts.router)
+    return app

@@ -1,0 +1,11 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from app.config import DatabaseSettings
+from app.models import Base
+
+engine = create_engine(DatabaseSettings().database_url, poolclass=NullPool)
+with engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

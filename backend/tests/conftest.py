@@ -1,0 +1,64 @@
+import os
+import secrets
+
+import pytest
+from alembic import command
+from alembic.config import Config
+from fastapi.testclient import TestClient
+from sqlalchemy import NullPool, create_engine, make_url, text
+
+from app.config import BACKEND_DIRECTORY, Settings
+from app.main import create_app
+from app.models import Base
+
+DEFAULT_SERVER_URL = "postgresql:///postgres"
+
+
+@pytest.fixture(scope="session")
+def alembic_config():
+    return Config(toml_file=BACKEND_DIRECTORY / "pyproject.toml")
+
+
+@pytest.fixture(scope="session")
+def database_url(alembic_config):
+    """Create a migrated, temporary database on the server that DATABASE_URL names."""
+    server_url = make_url(os.environ.get("DATABASE_URL", DEFAULT_SERVER_URL)).set(
+        drivername="postgresql+psycopg", database="postgres"
+    )
+    database_name = f"snipfold_test_{secrets.token_hex(4)}"
+    url = server_url.set(database=database_name).render_as_string(hide_password=False)
+    server_engine = create_engine(server_url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with server_engine.connect() as connection:
+        connection.execute(text(f"CREATE DATABASE {database_name}"))
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setenv("DATABASE_URL", url)
+        command.upgrade(alembic_config, "head")
+        yield url
+    with server_engine.connect() as connection:
+        connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))
+
+
+@pytest.fixture
+def database_engine(database_url):
+    """Return a synchronous engine for an empty database."""
+    engine = create_engine(database_url, poolclass=NullPool)
+    with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+    return engine
+
+
+@pytest.fixture
+def settings(database_url, database_engine, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key=secrets.token_hex(32),
+        storage_directory=tmp_path / "storage",
+        fonts_directory=tmp_path / "fonts",
+    )
+
+
+@pytest.fixture
+def client(settings):
+    with TestClient(create_app(settings)) as test_client:
+        yield test_client
