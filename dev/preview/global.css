@@ -1,0 +1,9 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* A phone draws no focus ring around a text field. */
+input,
+textarea {
+  outline: none;
+}

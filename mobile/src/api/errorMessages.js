@@ -1,0 +1,67 @@
+/** The user's words for each error `code`, from the server or from the client itself. */
+export const ERROR_MESSAGES = {
+  server_not_set: {
+    title: 'No server is set',
+    description: 'Enter your server’s address in Settings.',
+  },
+  insecure_server: {
+    title: 'This server isn’t secure',
+    description: 'Its address must start with https://.',
+  },
+  unreachable: {
+    title: 'Can’t reach the server',
+    description: 'Check your connection and try again.',
+  },
+  timeout: {
+    title: 'The server took too long',
+    description: 'Check your connection and try again.',
+  },
+  server_error: { title: 'The server had a problem', description: 'Try again in a moment.' },
+  rate_limited: { title: 'Too many tries', description: 'Wait a few minutes and try again.' },
+  unauthorized: { title: 'You’ve been signed out', description: 'Sign in again to continue.' },
+  invalid_email: { title: 'That email doesn’t look right', description: 'Check it and try again.' },
+  invalid_code: {
+    title: 'That code is wrong or has expired',
+    description: 'Check it, or send a new one.',
+  },
+  mail_unavailable: { title: 'The email couldn’t be sent', description: 'Try again in a moment.' },
+  upload_too_large: {
+    title: 'This book is too large to share',
+    description: 'A shared book can be up to 200 MB.',
+  },
+  quota_exceeded: {
+    title: 'Your drive is full',
+    description: 'Stop sharing another book in Settings to make room.',
+  },
+  share_not_found: {
+    title: 'This link no longer works',
+    description: 'The book isn’t shared any more.',
+  },
+  passcode_required: {
+    title: 'This book has a passcode',
+    description: 'Ask the person who shared it.',
+  },
+  invalid_passcode: { title: 'That passcode is wrong', description: 'Check it and try again.' },
+  image_too_large: {
+    title: 'This photo is too large',
+    description: 'It can be up to 25 MB and 50 megapixels.',
+  },
+  unsupported_image: {
+    title: 'This kind of image isn’t supported',
+    description: 'Use a JPEG or PNG photo.',
+  },
+  invalid_image: { title: 'This photo couldn’t be read', description: 'The file may be damaged.' },
+  no_subject: {
+    title: 'No subject found',
+    description: 'Try another photo, or erase the background by hand.',
+  },
+  removal_unavailable: {
+    title: 'Background removal isn’t available',
+    description: 'Try again later, or erase the background by hand.',
+  },
+  removal_timeout: {
+    title: 'Background removal took too long',
+    description: 'Try again in a moment.',
+  },
+  queue_full: { title: 'The server is busy', description: 'Try again in a moment.' },
+};

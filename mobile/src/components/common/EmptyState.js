@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+
+/** Shows `illustration`, or else `icon`. The children are the next steps, such as a button. */
+export default function EmptyState({ illustration, icon, title, message, children }) {
+  return (
+    <View className="grow items-center justify-center gap-2 px-8 py-6">
+      {illustration ?? (
+        <View className="mb-1 h-16 w-16 items-center justify-center rounded-full bg-primaryTint">
+          <Icon name={icon} size={30} color="primary" />
+        </View>
+      )}
+      <AppText variant="heading" role="heading" className="text-center">
+        {title}
+      </AppText>
+      <AppText color="textMuted" className="max-w-xs text-center">
+        {message}
+      </AppText>
+      {children && <View className="mt-3 gap-2">{children}</View>}
+    </View>
+  );
+}

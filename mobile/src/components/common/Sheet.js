@@ -1,0 +1,118 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetView } from '@gorhom/bottom-sheet';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import useBackButton from '../../hooks/useBackButton';
+import useThemeColors from '../../hooks/useThemeColors';
+import { shadows } from '../../styles';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const TOOL_HEIGHT_FRACTION = 0.45;
+const MODAL_HEIGHT_FRACTION = 0.88;
+const HANDLE_HEIGHT = 20;
+
+function renderBackdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Render it as the last child of a `Screen`.
+ *
+ * @param {object} props
+ * @param {boolean} [props.isModal] Dims the screen and allows a taller sheet. A tool's sheet is not modal.
+ * @param {boolean} [props.hasFixedHeight] Gives the children the full height, with no padding or
+ *   scrolling, for a sheet that has its own list.
+ * @param {() => void} [props.onBack] Shows a back button, for a second level inside the sheet.
+ * @param {object} [props.animatedPosition] A shared value that receives the y of the top edge.
+ */
+export default function Sheet({
+  title,
+  onClose,
+  onBack,
+  headerActions,
+  isModal = false,
+  hasFixedHeight = false,
+  animatedPosition,
+  children,
+}) {
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight =
+    windowHeight * (isModal ? MODAL_HEIGHT_FRACTION : TOOL_HEIGHT_FRACTION) - HANDLE_HEIGHT;
+  useBackButton(onBack ?? onClose);
+
+  return (
+    <BottomSheet
+      // As one accessible element, the sheet would hide its controls from screen readers.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      // Sliders, lists and color panels need their own drags.
+      enableContentPanningGesture={false}
+      enableOverDrag={false}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top}
+      animatedPosition={animatedPosition}
+      backdropComponent={isModal ? renderBackdrop : undefined}
+      backgroundStyle={[
+        shadows.floating,
+        {
+          backgroundColor: colors.surface,
+          borderRadius: 0,
+          borderTopLeftRadius: 24,
+          borderTopRightRadius: 24,
+        },
+      ]}
+      handleStyle={{ height: HANDLE_HEIGHT, padding: 8 }}
+      handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
+      onClose={onClose}
+    >
+      <BottomSheetView>
+        <View
+          role="dialog"
+          aria-label={title}
+          className="w-full max-w-2xl self-center"
+          style={{
+            maxHeight,
+            height: hasFixedHeight ? maxHeight : undefined,
+            paddingBottom: insets.bottom,
+          }}
+        >
+          <View className={`flex-row items-center pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}>
+            {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+            <AppText variant="subheading" role="heading" numberOfLines={1} className="flex-1">
+              {title}
+            </AppText>
+            {headerActions}
+            <IconButton
+              icon={isModal ? 'close' : 'checkmark'}
+              label={isModal ? 'Close' : 'Done'}
+              color={isModal ? 'textMuted' : 'primary'}
+              onPress={onClose}
+            />
+          </View>
+          {hasFixedHeight ? (
+            <View className="flex-1">{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-2 px-4 pb-4"
+            >
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </BottomSheetView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,3 @@
+import { backButton } from './backButton';
+
+export const device = { backButton };

@@ -1,0 +1,24 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import editorSlice from './editorSlice';
+import { createServices } from './services';
+import settingsSlice, { selectSettings } from './settingsSlice';
+import toastSlice from './toastSlice';
+
+/** Returns `{ store, services }`. Thunks get `services` as their extra argument. */
+export function createAppStore({ device, serverConfig }) {
+  const getServerUrl = () =>
+    selectSettings(store.getState()).customServerUrl ?? serverConfig.defaultUrl;
+  const services = createServices({ device, serverConfig, getServerUrl });
+  const store = configureStore({
+    reducer: combineSlices(editorSlice, settingsSlice, toastSlice),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks walk the whole state, with every stroke point, on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  return { store, services };
+}

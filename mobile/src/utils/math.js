@@ -1,0 +1,14 @@
+export function clampToRange(value, { min, max }) {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+export function convertToRadians(degrees) {
+  'worklet';
+  return (degrees * Math.PI) / 180;
+}
+
+export function convertToDegrees(radians) {
+  'worklet';
+  return (radians * 180) / Math.PI;
+}
