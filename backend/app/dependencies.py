@@ -5,9 +5,15 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from app.config import Settings
+from app.database import begin_session
+from app.models import AccountSession
+from app.services.account_sessions import UnauthorizedError, authenticate_token
+
+bearer_scheme = HTTPBearer(auto_error=False)
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
@@ -32,8 +38,23 @@ ClientAddressDependency = Annotated[str, Depends(get_client_address)]
 
 async def open_session(engine: EngineDependency) -> AsyncIterator[AsyncSession]:
     """Yield a session with one transaction, committed before the response is sent."""
-    async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
+    async with begin_session(engine) as session:
         yield session
 
 
 SessionDependency = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+
+async def authenticate_request(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+    engine: EngineDependency,
+    settings: SettingsDependency,
+) -> AccountSession:
+    """Check the bearer token in its own transaction, so that an upload holds no connection."""
+    if credentials is None:
+        raise UnauthorizedError
+    async with begin_session(engine) as session:
+        return await authenticate_token(session, settings, credentials.credentials)
+
+
+AccountSessionDependency = Annotated[AccountSession, Depends(authenticate_request)]

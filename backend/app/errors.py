@@ -1,8 +1,10 @@
 """The exception family, and the one handler that renders errors as `{ code, detail }`."""
 
+import errno
 import logging
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from http import HTTPStatus
+from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -10,23 +12,38 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from app.schemas.base import ErrorResponse
+
+MAX_REPORTED_ISSUES = 5
 
 logger = logging.getLogger(__name__)
 
 
-class ApiError(Exception):
+class ApiError(HTTPException):
     """An error with an HTTP status, a stable `code` for clients, and a technical `detail`."""
 
     def __init__(
         self, status: HTTPStatus, code: str, detail: str, headers: Mapping[str, str] | None = None
     ) -> None:
-        super().__init__(detail)
+        super().__init__(status, detail, headers)
         self.status = status
         self.code = code
-        self.detail = detail
-        self.headers = headers
+
+
+class StorageFullError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            HTTPStatus.INSUFFICIENT_STORAGE, "storage_full", "The server cannot store the file"
+        )
+
+
+def format_validation_errors(issues: Sequence[Mapping[str, Any]]) -> str:
+    return "; ".join(
+        f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}"
+        for issue in issues[:MAX_REPORTED_ISSUES]
+    )
 
 
 def convert_to_api_error(error: Exception) -> ApiError:
@@ -34,9 +51,7 @@ def convert_to_api_error(error: Exception) -> ApiError:
         case ApiError():
             return error
         case RequestValidationError():
-            detail = "; ".join(
-                f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
-            )
+            detail = format_validation_errors(error.errors())
             return ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", detail)
         case HTTPException():
             status = HTTPStatus(error.status_code)
@@ -46,6 +61,12 @@ def convert_to_api_error(error: Exception) -> ApiError:
             return ApiError(
                 HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "Database is unavailable"
             )
+        case ClientDisconnect():
+            return ApiError(
+                HTTPStatus.BAD_REQUEST, "client_disconnected", "Incomplete request body"
+            )
+        case OSError(errno=errno.ENOSPC | errno.EDQUOT):
+            return StorageFullError()
         case _:
             return ApiError(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "Internal error")
 
@@ -64,6 +85,7 @@ def register_error_handler(app: FastAPI) -> None:
         HTTPException,
         OperationalError,
         PoolTimeoutError,
+        ClientDisconnect,
         Exception,
     ):
         app.add_exception_handler(error_type, handle_error)

@@ -5,20 +5,19 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
-from sqlalchemy.ext.asyncio import create_async_engine
 
+from app.body_limit import BodyLimitMiddleware
 from app.config import Settings
+from app.database import create_database_engine
 from app.errors import register_error_handler
-from app.routers import fonts, health
+from app.routers import auth, fonts, health, media, share_content, shares, viewer
 from app.schemas.base import ErrorResponse
 
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    app.state.engine = create_async_engine(
-        settings.database_url, pool_pre_ping=True, hide_parameters=True
-    )
+    app.state.engine = create_database_engine(settings.database_url)
     yield
     await app.state.engine.dispose()
 
@@ -36,6 +35,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         redoc_url=None,
     )
     app.state.settings = settings
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -46,4 +46,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     register_error_handler(app)
     app.include_router(health.router)
     app.include_router(fonts.router)
+    app.include_router(media.router)
+    app.include_router(auth.router)
+    app.include_router(shares.router)
+    app.include_router(share_content.router)
+    app.include_router(viewer.router)
     return app

@@ -2,6 +2,7 @@ import os
 import secrets
 
 import pytest
+from aiosmtpd.controller import Controller
 from alembic import command
 from alembic.config import Config
 from fastapi.testclient import TestClient
@@ -10,6 +11,10 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from app.config import BACKEND_DIRECTORY, Settings
 from app.main import create_app
 from app.models import Base
+from tests.support.accounts import sign_in
+from tests.support.mail import Mailbox
+from tests.support.network import LOOPBACK_HOST, find_free_port
+from tests.support.shares import get_share_token, upload_share
 
 DEFAULT_SERVER_URL = "postgresql:///postgres"
 
@@ -49,12 +54,30 @@ def database_engine(database_url):
 
 
 @pytest.fixture
-def settings(database_url, database_engine, tmp_path):
+def mailbox():
+    return Mailbox()
+
+
+@pytest.fixture
+def smtp_server(mailbox):
+    controller = Controller(mailbox, LOOPBACK_HOST, find_free_port(), server_hostname="localhost")
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+@pytest.fixture
+def settings(database_url, database_engine, smtp_server, tmp_path):
     return Settings(
         database_url=database_url,
         secret_key=secrets.token_hex(32),
         storage_directory=tmp_path / "storage",
         fonts_directory=tmp_path / "fonts",
+        public_url="https://books.example.com",
+        smtp_host=smtp_server.hostname,
+        smtp_port=smtp_server.port,
+        smtp_security="none",
+        mail_from="Snipfold <no-reply@example.com>",
     )
 
 
@@ -62,3 +85,19 @@ def settings(database_url, database_engine, tmp_path):
 def client(settings):
     with TestClient(create_app(settings)) as test_client:
         yield test_client
+
+
+@pytest.fixture
+def owner_headers(client, mailbox):
+    return sign_in(client, mailbox)
+
+
+@pytest.fixture
+def other_headers(client, mailbox):
+    return sign_in(client, mailbox, "other@example.com")
+
+
+@pytest.fixture
+def share_token(client, owner_headers):
+    """Share a book of three pages, and return the token of its link."""
+    return get_share_token(upload_share(client, owner_headers))

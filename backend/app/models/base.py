@@ -17,3 +17,8 @@ class Base(DeclarativeBase):
         metadata=MetaData(naming_convention=NAMING_CONVENTION),
         type_annotation_map={datetime: DateTime(timezone=True)},
     )
+
+
+def is_managed_name(name: str | None, object_type: str, _parent_names: object) -> bool:
+    """Alembic's `include_name` hook: skip the tables that Celery's PostgreSQL broker creates."""
+    return not (object_type == "table" and name is not None and name.startswith("kombu_"))

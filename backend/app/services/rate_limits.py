@@ -5,12 +5,16 @@ import math
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 
-from sqlalchemy import case
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.errors import ApiError
 from app.models import RateLimitCounter
+
+
+def hash_key(key: str) -> str:
+    return hashlib.sha256(key.encode()).hexdigest()
 
 
 async def enforce_rate_limit(engine: AsyncEngine, key: str, limit: int, window: timedelta) -> None:
@@ -23,7 +27,7 @@ async def enforce_rate_limit(engine: AsyncEngine, key: str, limit: int, window: 
     statement = (
         insert(RateLimitCounter)
         .values(
-            key_hash=hashlib.sha256(key.encode()).hexdigest(),
+            key_hash=hash_key(key),
             request_count=1,
             expires_at=now + window,
         )
@@ -45,3 +49,15 @@ async def enforce_rate_limit(engine: AsyncEngine, key: str, limit: int, window: 
             f"More than {limit} requests in {window.total_seconds():.0f} seconds",
             {"Retry-After": str(math.ceil((expires_at - now).total_seconds()))},
         )
+
+
+async def refund_rate_limit(engine: AsyncEngine, *keys: str) -> None:
+    """Subtract the request that `enforce_rate_limit` counted for each of `keys`."""
+    async with engine.begin() as connection:
+        for key in keys:
+            await connection.execute(
+                update(RateLimitCounter)
+                .where(RateLimitCounter.key_hash == hash_key(key))
+                .where(RateLimitCounter.request_count > 0)
+                .values(request_count=RateLimitCounter.request_count - 1)
+            )

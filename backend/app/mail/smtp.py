@@ -1,0 +1,45 @@
+import asyncio
+import logging
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from http import HTTPStatus
+
+import aiosmtplib
+
+from app.config import Settings
+from app.errors import ApiError
+
+# Shorter than the app's 10-second request timeout, so that the app receives the error code.
+SEND_TIMEOUT_SECONDS = 8
+
+logger = logging.getLogger(__name__)
+
+
+async def send_mail(settings: Settings, recipient: str, subject: str, body: str) -> None:
+    message = EmailMessage()
+    message["From"] = settings.mail_from
+    message["To"] = recipient
+    message["Subject"] = subject
+    message["Date"] = formatdate()
+    message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+    message["Auto-Submitted"] = "auto-generated"
+    message.set_content(body)
+    try:
+        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+            await aiosmtplib.send(
+                message,
+                recipients=[recipient],
+                hostname=settings.smtp_host,
+                port=settings.smtp_port,
+                username=settings.smtp_username or None,
+                password=settings.smtp_password.get_secret_value(),
+                use_tls=settings.smtp_security == "tls",
+                start_tls=settings.smtp_security == "starttls",
+            )
+    except (aiosmtplib.SMTPException, OSError) as error:
+        logger.warning("SMTP delivery through %s failed: %r", settings.smtp_host, error)
+        raise ApiError(
+            HTTPStatus.SERVICE_UNAVAILABLE,
+            "mail_unavailable",
+            "The mail server did not accept the message",
+        ) from error

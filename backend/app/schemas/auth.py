@@ -1,0 +1,14 @@
+from app.schemas.base import ApiModel
+
+
+class CodeRequest(ApiModel):
+    email: str
+
+
+class CodeVerification(ApiModel):
+    email: str
+    code: str
+
+
+class SessionResponse(ApiModel):
+    token: str
