@@ -1,6 +1,5 @@
 import asyncio
 import os
-import shutil
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager
 from pathlib import Path
@@ -8,7 +7,6 @@ from typing import BinaryIO
 
 from fastapi import APIRouter, FastAPI, Request
 from fastapi.responses import StreamingResponse
-from starlette.datastructures import UploadFile
 
 from app.body_limit import limit_body
 from app.dependencies import ClientAddressDependency, EngineDependency
@@ -16,6 +14,7 @@ from app.jobs.settings import RemovalSettings
 from app.schemas.media import IMAGE_REQUEST_BODY, CutoutOutput
 from app.services.background_removal import RemovalQueue
 from app.services.uploads.errors import InvalidUploadError, UploadTimeoutError
+from app.services.uploads.multipart import receive_form
 
 MAX_UPLOAD_BYTES = 25 * 1024**2
 RESPONSE_CHUNK_BYTES = 1024**2
@@ -39,18 +38,16 @@ router = APIRouter(tags=["media"], lifespan=manage_removal_queue)
 
 async def save_image_part(request: Request, path: Path, timeout_seconds: float) -> None:
     receive = limit_body(request.scope, request.receive, MAX_UPLOAD_BYTES, "image_too_large")
+    body = Request(request.scope, receive).stream()
+    content_type = request.headers.get("content-type", "")
     try:
-        async with (
-            asyncio.timeout(timeout_seconds),
-            Request(request.scope, receive).form(max_files=1) as form,
-        ):
-            image = form.get("image")
-            if not isinstance(image, UploadFile):
-                raise InvalidUploadError("invalid_request", "The file part `image` is missing")
-            with path.open("wb") as file:
-                await asyncio.to_thread(shutil.copyfileobj, image.file, file)
+        async with asyncio.timeout(timeout_seconds):
+            form = await receive_form(content_type, body, path.parent, {"image": 1})
     except TimeoutError as error:
         raise UploadTimeoutError(f"The upload took over {timeout_seconds:g} seconds") from error
+    if "image" not in form:
+        raise InvalidUploadError("invalid_request", "The part 'image' is missing")
+    form["image"][0].rename(path)
 
 
 def read_chunks(file: BinaryIO) -> Iterator[bytes]:

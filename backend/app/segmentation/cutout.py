@@ -1,0 +1,70 @@
+"""The pipeline from an image file to a transparent PNG."""
+
+from http import HTTPStatus
+from pathlib import Path
+
+import cv2
+import numpy as np
+
+from app.errors import ApiError
+from app.schemas.media import CutoutOutput
+from app.segmentation.decoding import DecodedImage, decode_image
+from app.segmentation.model import SegmentationModel
+from app.segmentation.pixels import OPAQUE, Pixels, Size, get_size, resize_pixels
+from app.segmentation.spill import remove_spill
+
+# Probabilities (0-255) outside this range count as certain, which removes haze from the
+# background and translucency from the subject.
+BACKGROUND_PROBABILITY = 26
+SUBJECT_PROBABILITY = 229
+ALPHA_BY_PROBABILITY = np.interp(
+    np.arange(256), [BACKGROUND_PROBABILITY, SUBJECT_PROBABILITY], [0, OPAQUE]
+).astype(np.uint8)
+MIN_SUBJECT_FRACTION = 0.001
+BACKDROP_GRAY = 128
+# Keeps 2 pixels of color inside the opaque region, for the client's interpolation.
+EDGE_PADDING_KERNEL = np.ones((5, 5))
+PNG_OPTIONS = (
+    *(cv2.IMWRITE_PNG_COMPRESSION, 1),
+    *(cv2.IMWRITE_PNG_STRATEGY, cv2.IMWRITE_PNG_STRATEGY_RLE),
+    *(cv2.IMWRITE_PNG_FILTER, cv2.IMWRITE_PNG_FILTER_UP),
+)
+
+
+def create_model_colors(image: DecodedImage, size: Size) -> Pixels:
+    """Resize `image`, and flatten it on gray so that the model sees no invisible color."""
+    colors = resize_pixels(image.colors, size)
+    if image.alpha is None:
+        return colors
+    coverage = resize_pixels(image.alpha, size).astype(np.float32) / OPAQUE
+    return cv2.blendLinear(colors, np.full_like(colors, BACKDROP_GRAY), coverage, 1 - coverage)
+
+
+def create_cutout(model: SegmentationModel, image: DecodedImage) -> Pixels:
+    model_colors = create_model_colors(image, model.input_size)
+    mask = model.predict_mask(model_colors)
+    if np.mean(mask >= SUBJECT_PROBABILITY) < MIN_SUBJECT_FRACTION:
+        raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "no_subject", "image has no clear subject")
+    alpha = cv2.LUT(resize_pixels(mask, get_size(image.colors)), ALPHA_BY_PROBABILITY)
+    if image.alpha is not None:
+        alpha = cv2.min(alpha, image.alpha)
+    cutout = cv2.insertChannel(alpha, cv2.cvtColor(image.colors, cv2.COLOR_RGB2RGBA), 3)
+    remove_spill(cutout, model_colors, cv2.LUT(mask, ALPHA_BY_PROBABILITY))
+    return cutout
+
+
+def clear_colors(cutout: Pixels, kept_mask: Pixels) -> None:
+    """Set RGB to zero in place wherever `kept_mask` is zero."""
+    cv2.subtract(cutout, np.array([255.0, 255, 255, 0]), cutout, (kept_mask == 0).view(np.uint8))
+
+
+def create_cutout_png(model: SegmentationModel, image_path: Path, output: CutoutOutput) -> bytes:
+    cutout = create_cutout(model, decode_image(image_path))
+    alpha = cv2.extractChannel(cutout, 3)
+    # The removed background must not stay readable under zero alpha.
+    clear_colors(cutout, alpha)
+    if output == "edges":
+        clear_colors(cutout, cv2.dilate(OPAQUE - alpha, EDGE_PADDING_KERNEL))
+    cv2.cvtColor(cutout, cv2.COLOR_RGBA2BGRA, cutout)
+    _, png = cv2.imencode(".png", cutout, PNG_OPTIONS)
+    return png.tobytes()
