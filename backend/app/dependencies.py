@@ -12,6 +12,7 @@ from app.config import Settings
 from app.database import begin_session
 from app.models import AccountSession
 from app.services.account_sessions import UnauthorizedError, authenticate_token
+from app.services.event_hub import EventHub
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -26,6 +27,11 @@ async def get_engine(connection: HTTPConnection) -> AsyncEngine:
     return engine
 
 
+async def get_event_hub(connection: HTTPConnection) -> EventHub:
+    event_hub: EventHub = connection.app.state.event_hub
+    return event_hub
+
+
 async def get_client_address(connection: HTTPConnection) -> str:
     """Return the peer address; uvicorn replaces it when a trusted proxy forwards the request."""
     return connection.client.host if connection.client else "unknown"
@@ -33,6 +39,7 @@ async def get_client_address(connection: HTTPConnection) -> str:
 
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
 EngineDependency = Annotated[AsyncEngine, Depends(get_engine)]
+EventHubDependency = Annotated[EventHub, Depends(get_event_hub)]
 ClientAddressDependency = Annotated[str, Depends(get_client_address)]
 
 

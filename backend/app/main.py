@@ -1,5 +1,6 @@
 """The application factory: `uvicorn --factory app.main:create_app`."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -10,16 +11,36 @@ from app.body_limit import BodyLimitMiddleware
 from app.config import Settings
 from app.database import create_database_engine
 from app.errors import register_error_handler
-from app.routers import auth, fonts, health, media, share_content, shares, viewer
+from app.routers import (
+    app_links,
+    auth,
+    fonts,
+    health,
+    media,
+    share_content,
+    share_events,
+    shares,
+    viewer,
+)
 from app.schemas.base import ErrorResponse
+from app.services.event_hub import EventHub
+from app.services.maintenance import run_maintenance_periodically
 
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    app.state.engine = create_database_engine(settings.database_url)
+    engine = app.state.engine = create_database_engine(settings.database_url)
+    event_hub = app.state.event_hub = EventHub(settings)
+    tasks = [
+        asyncio.create_task(event_hub.run_listener()),
+        asyncio.create_task(run_maintenance_periodically(engine, settings, event_hub)),
+    ]
     yield
-    await app.state.engine.dispose()
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
+    await engine.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
@@ -50,5 +71,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.include_router(auth.router)
     app.include_router(shares.router)
     app.include_router(share_content.router)
+    app.include_router(share_events.router)
+    app.include_router(app_links.router)
     app.include_router(viewer.router)
     return app

@@ -12,6 +12,8 @@ from app.config import BACKEND_DIRECTORY, Settings
 from app.main import create_app
 from app.models import Base
 from tests.support.accounts import sign_in
+from tests.support.api_thread import run_api_thread
+from tests.support.events import connect_events, receive_event
 from tests.support.mail import Mailbox
 from tests.support.network import LOOPBACK_HOST, find_free_port
 from tests.support.shares import get_share_token, upload_share
@@ -88,6 +90,13 @@ def client(settings):
 
 
 @pytest.fixture
+def network_client(settings):
+    """A client of a second application, which shares only the database and the storage."""
+    with run_api_thread(settings) as http_client:
+        yield http_client
+
+
+@pytest.fixture
 def owner_headers(client, mailbox):
     return sign_in(client, mailbox)
 
@@ -101,3 +110,11 @@ def other_headers(client, mailbox):
 def share_token(client, owner_headers):
     """Share a book of three pages, and return the token of its link."""
     return get_share_token(upload_share(client, owner_headers))
+
+
+@pytest.fixture
+def reader(network_client, share_token):
+    """The events WebSocket of an open viewer that has received the initial state."""
+    with connect_events(network_client, share_token) as websocket:
+        receive_event(websocket, "state")
+        yield websocket
