@@ -5,7 +5,7 @@ from sqlalchemy import delete
 
 
 class Channel(sqlalchemy_transport.Channel):
-    def _put(self, queue: str, message: object, **options: object) -> None:
+    def _put(self, queue: str, message: object, **options: object) -> None:  # type: ignore[override]
         # Kombu marks a delivered message as invisible and never deletes it.
         self.session.execute(delete(self.message_cls).filter_by(visible=False))
         super()._put(queue, message, **options)

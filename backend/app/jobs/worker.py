@@ -5,6 +5,7 @@ import secrets
 import threading
 from functools import cache
 
+import cv2
 from celery import signals
 
 from app.errors import ApiError, convert_to_api_error
@@ -27,7 +28,10 @@ shutdown_event = threading.Event()
 
 @cache
 def get_model() -> SegmentationModel:
-    return SegmentationModel(ModelSettings())
+    model_settings = ModelSettings()
+    if model_settings.thread_count:
+        cv2.setNumThreads(model_settings.thread_count)
+    return SegmentationModel(model_settings)
 
 
 @celery_app.task(name=REMOVE_BACKGROUND_TASK)

@@ -20,7 +20,7 @@ from app.segmentation.source_model import INPUT_NAME, load_float_model
 
 INPUT_RANGE = (-0.5, 0.5)
 SAMPLES_PER_TENSOR = 200_000
-ENCODER_PERCENTILE = 99.999
+ENCODER_PERCENTILE = 99.998
 # The decoder has rare activations of 100 times the usual size, which would use up its 8 bits.
 DECODER_PERCENTILE = 99.98
 DECODER_NODE_PATTERN = re.compile(r"/stage\dd/")
