@@ -1,0 +1,71 @@
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { listPageNumberLayers, listScreenRequests, loadFonts } from '../rendering';
+import useIsOnline from './useIsOnline';
+
+// The width of a whole page on a phone, in device pixels.
+const DEFAULT_PAGE_PIXEL_WIDTH = 1080;
+
+/** Loads the fonts of `layers`. Returns a number that changes when a font arrives or fails. */
+function useFontVersion(project, layers) {
+  const { fonts } = useServices().renderer;
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) fonts.clearRetryDelays();
+  }, [fonts, isOnline]);
+
+  useEffect(() => {
+    if (layers) loadFonts([...layers, ...listPageNumberLayers(project, 1)], { fonts });
+  }, [fonts, project, layers, isOnline]);
+
+  return useSyncExternalStore(fonts.subscribe, fonts.getVersion);
+}
+
+/** Leases the requested photos. Returns a number that changes when new ones have arrived. */
+function usePhotoVersion(projectId, requests) {
+  const { photos } = useServices().renderer;
+  const [version, setVersion] = useState(0);
+  const leaseRef = useRef(null);
+  // Most edits leave the requests equal, so they are compared by value.
+  const serializedRequests = JSON.stringify(requests);
+
+  useEffect(() => {
+    const previousLease = leaseRef.current;
+    const lease = photos.leasePhotos(projectId, JSON.parse(serializedRequests));
+    leaseRef.current = lease;
+    lease.loading.then(() => {
+      // Until now the previous sizes stood in for the new ones.
+      previousLease?.release();
+      if (!lease.wasLoaded) setVersion((previous) => previous + 1);
+    });
+  }, [photos, projectId, serializedRequests]);
+
+  useEffect(
+    () => () => {
+      leaseRef.current?.release();
+      leaseRef.current = null;
+    },
+    [],
+  );
+
+  return version;
+}
+
+/**
+ * Returns the resources for drawing `page` on screen, and a new object whenever a font or a photo
+ * arrives. `page` is undefined while it loads; `pixelScale` is device pixels per page pixel.
+ */
+export default function useRenderResources(project, page, { pixelScale } = {}) {
+  const { renderer } = useServices();
+  const scale = pixelScale ?? DEFAULT_PAGE_PIXEL_WIDTH / project.width;
+  const requests = page ? listScreenRequests(page, project, scale) : [];
+  const fontVersion = useFontVersion(project, page?.layers);
+  const photoVersion = usePhotoVersion(project.id, requests);
+
+  return useMemo(
+    () => ({ ...renderer.getResources(project), fontVersion, photoVersion }),
+    [renderer, project, fontVersion, photoVersion],
+  );
+}

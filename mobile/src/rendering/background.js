@@ -1,0 +1,59 @@
+import { Skia, TileMode } from '@shopify/react-native-skia';
+
+import { getCoverScale } from '../document/geometry';
+import { convertToRadians } from '../utils/math';
+import { createImageShader } from './images';
+import { drawRect } from './skiaObjects';
+
+export const getPageRect = ({ width, height }) => ({ x: 0, y: 0, width, height });
+
+/** As in CSS, the gradient's line is long enough for opposite corners to get the two colors. */
+function createGradientShader({ color, endColor, angle }, { width, height }) {
+  const cosine = Math.cos(convertToRadians(angle));
+  const sine = Math.sin(convertToRadians(angle));
+  const halfLength = (Math.abs(width * cosine) + Math.abs(height * sine)) / 2;
+  return Skia.Shader.MakeLinearGradient(
+    { x: width / 2 - halfLength * cosine, y: height / 2 - halfLength * sine },
+    { x: width / 2 + halfLength * cosine, y: height / 2 + halfLength * sine },
+    [Skia.Color(color), Skia.Color(endColor)],
+    null,
+    TileMode.Clamp,
+  );
+}
+
+function createCoverShader(image, pageRect) {
+  const scale = getCoverScale({ width: image.width(), height: image.height() }, pageRect);
+  const left = (pageRect.width - scale * image.width()) / 2;
+  const top = (pageRect.height - scale * image.height()) / 2;
+  return createImageShader(image, [scale, 0, left, 0, scale, top, 0, 0, 1]);
+}
+
+export function drawBackground(canvas, page, { project, getPhoto }) {
+  const background = page.background ?? { type: 'solid', color: project.background };
+  const pageRect = getPageRect(project);
+  const fillWithShader = (shader) => {
+    drawRect(canvas, pageRect, { shader });
+    shader.dispose();
+  };
+
+  // A page is opaque: white shows through a translucent color, where JPEG would put black.
+  const colors = [background.color, background.endColor ?? background.color];
+  if (colors.some((color) => Skia.Color(color)[3] < 1)) {
+    drawRect(canvas, pageRect, { color: '#FFFFFF' });
+  }
+
+  switch (background.type) {
+    case 'gradient':
+      fillWithShader(createGradientShader(background, pageRect));
+      break;
+    case 'photo': {
+      drawRect(canvas, pageRect, { color: background.color });
+      const image = getPhoto(background.path);
+      if (image) fillWithShader(createCoverShader(image, pageRect));
+      break;
+    }
+    case 'paper':
+    case 'solid':
+      drawRect(canvas, pageRect, { color: background.color });
+  }
+}

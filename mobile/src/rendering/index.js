@@ -1,0 +1,20 @@
+export { drawBackground } from './background';
+export { decodeImage, encodeImage, renderImage } from './images';
+export {
+  drawLayer,
+  drawLayerContent,
+  findLayerAtPoint,
+  getLayerBounds,
+  getLayerPaintBounds,
+  isPointOnLayer,
+} from './layers';
+export { encodePage, renderLayerImage, renderPageImage } from './offscreen';
+export { drawPage } from './page';
+export { drawPageNumber, listPageNumberLayers } from './pageNumber';
+export { getColorMatrix } from './photo/colorMatrix';
+export { listScreenRequests } from './photo/photoRequests';
+export { getSourceMatrix } from './photo/sourceMatrix';
+export { createRenderer } from './renderer';
+export { applyTransform } from './skiaObjects';
+export { createStrokePath, drawStroke } from './strokes';
+export { getFontSignature, listMissingFonts, loadFonts } from './text/fontRegistry';

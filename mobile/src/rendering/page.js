@@ -1,0 +1,15 @@
+import { ClipOp } from '@shopify/react-native-skia';
+
+import { drawBackground, getPageRect } from './background';
+import { drawLayer } from './layers';
+import { drawPageNumber } from './pageNumber';
+
+/** Draws the page in page pixels, with the fonts and photos that have loaded so far. */
+export function drawPage(canvas, page, resources, { pageIndex } = {}) {
+  canvas.save();
+  canvas.clipRect(getPageRect(resources.project), ClipOp.Intersect, false);
+  drawBackground(canvas, page, resources);
+  for (const layer of page.layers) drawLayer(canvas, layer, resources);
+  drawPageNumber(canvas, pageIndex, resources);
+  canvas.restore();
+}

@@ -1,0 +1,107 @@
+import { LRUCache } from 'lru-cache';
+
+import { UserFacingError } from '../../utils/errors';
+import { decodeImage, resizeImage } from '../images';
+import { runWithDisposal } from '../skiaObjects';
+import { FULL_SIDE, PROXY_SIDES } from './photoRequests';
+
+const MAX_IDLE_BYTES = 24_000_000;
+
+const getByteCount = (image) => 4 * image.width() * image.height();
+const getKey = (projectId, { path, side }) => `${projectId}/${path}@${side}`;
+
+function createUnreadablePhotoError(path, cause) {
+  return new UserFacingError(`Could not read or decode the photo at path=${path}`, {
+    title: 'A photo can’t be read',
+    description: 'Replace or delete the photo that shows as a gray box, then try again.',
+    code: 'unreadable_photo',
+    cause,
+  });
+}
+
+/**
+ * Holds decoded photos. A photo stays while it is leased; afterwards it moves to an LRU cache with
+ * a byte budget, which disposes it on eviction.
+ */
+export function createPhotoCache({ readPhoto, readPhotoProxy }) {
+  // By key: `{ image, loading, leaseCount }`. `image` is undefined until `loading` resolves.
+  const leasedEntries = new Map();
+  const idleImages = new LRUCache({
+    maxSize: MAX_IDLE_BYTES,
+    sizeCalculation: getByteCount,
+    dispose: (image, key, reason) => reason === 'evict' && image.dispose(),
+  });
+
+  async function decodePhoto(projectId, { path, side }) {
+    let image;
+    try {
+      image = decodeImage(await (side === FULL_SIDE ? readPhoto : readPhotoProxy)(projectId, path));
+    } catch (error) {
+      throw error instanceof UserFacingError ? error : createUnreadablePhotoError(path, error);
+    }
+    if (!image) throw createUnreadablePhotoError(path);
+    if (Math.max(image.width(), image.height()) <= side) return image;
+    return runWithDisposal((track) => resizeImage(track(image), side));
+  }
+
+  function acquireEntry(projectId, request) {
+    const key = getKey(projectId, request);
+    if (!leasedEntries.has(key)) {
+      const entry = { key, path: request.path, image: idleImages.get(key), leaseCount: 0 };
+      idleImages.delete(key);
+      if (!entry.image) {
+        entry.loading = decodePhoto(projectId, request).then((image) => {
+          entry.image = image;
+        });
+      }
+      leasedEntries.set(key, entry);
+    }
+    const entry = leasedEntries.get(key);
+    entry.leaseCount += 1;
+    return entry;
+  }
+
+  function releaseEntry(entry, isCacheable) {
+    entry.leaseCount -= 1;
+    if (entry.leaseCount > 0) return;
+    leasedEntries.delete(entry.key);
+    if (entry.image && isCacheable) idleImages.set(entry.key, entry.image);
+    else entry.image?.dispose();
+  }
+
+  /**
+   * Decodes the requested photos and keeps them until `release`. `loading` resolves, with the
+   * errors of those that failed, when all have settled.
+   */
+  function leasePhotos(projectId, requests, { isCacheable = true } = {}) {
+    const entries = requests.map((request) => acquireEntry(projectId, request));
+    const loading = Promise.allSettled(entries.map((entry) => entry.loading)).then((results) =>
+      results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason),
+    );
+    return {
+      loading,
+      wasLoaded: entries.every((entry) => entry.image),
+      getPhoto: (path) => entries.find((entry) => entry.path === path)?.image,
+      async release() {
+        await loading;
+        for (const entry of entries) releaseEntry(entry, isCacheable);
+      },
+    };
+  }
+
+  /** Returns the sharpest screen-size image in memory, if any. Use it at once; do not keep it. */
+  function findPhoto(projectId, path) {
+    return PROXY_SIDES.map((side) => getKey(projectId, { path, side }))
+      .map((key) => leasedEntries.get(key)?.image ?? idleImages.peek(key))
+      .findLast(Boolean);
+  }
+
+  function getDecodedByteCount() {
+    return [...leasedEntries.values()].reduce(
+      (sum, { image }) => sum + (image ? getByteCount(image) : 0),
+      idleImages.calculatedSize,
+    );
+  }
+
+  return { leasePhotos, findPhoto, getDecodedByteCount };
+}

@@ -1,0 +1,45 @@
+import { createCenteredRect } from '../../document/geometry';
+import { getRoundedOutline } from '../outlines';
+import { drawPathData } from '../skiaObjects';
+import { getHighlightMetrics } from './highlight';
+
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+
+/**
+ * Lays out wrapped text around the origin.
+ *
+ * @param {object} props Text props.
+ * @param {(props: object, wrapWidth: number, style: object) => object} createParagraph
+ * @param {number} pageWidth The wrap width when `props.boxWidth` is null.
+ * @returns {{ bounds: object, drawGlyphs: Function, drawHighlight: Function }}
+ */
+export function layOutStraightText(props, createParagraph, pageWidth) {
+  const wrapWidth = props.boxWidth ?? pageWidth;
+  const paragraph = createParagraph(props, wrapWidth, {});
+  const width = props.boxWidth ?? Math.max(paragraph.getLongestLine(), props.size / 4);
+  const bounds = createCenteredRect(width, paragraph.getHeight());
+  const left = bounds.x - (wrapWidth - width) * ALIGNMENT_FRACTIONS[props.align];
+
+  function drawHighlight(canvas) {
+    const { height, padding, cornerRadius, baselineOffset } = getHighlightMetrics(props);
+    const outlines = paragraph
+      .getLineMetrics()
+      .filter((line) => line.width > 0)
+      .map((line) => ({
+        x: left + line.left - padding,
+        y: bounds.y + line.baseline - baselineOffset - height / 2,
+        width: line.width + 2 * padding,
+        height,
+      }))
+      .map((rect) => getRoundedOutline(rect, cornerRadius));
+    // One path, so that a translucent color is even where lines overlap.
+    drawPathData(canvas, outlines.join(''), { color: props.highlightColor });
+  }
+
+  return {
+    bounds,
+    drawHighlight,
+    drawGlyphs: (canvas, style) =>
+      createParagraph(props, wrapWidth, style).paint(canvas, left, bounds.y),
+  };
+}
