@@ -12,3 +12,8 @@ export function convertToDegrees(radians) {
   'worklet';
   return (radians * 180) / Math.PI;
 }
+
+export function getDistance(first, second) {
+  'worklet';
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
