@@ -13,7 +13,7 @@ const MODEL_PACKAGE_DIRECTORY = path.join(
 
 /** Arguments for the Python interpreter. uvicorn reads its address from the environment. */
 const API_ARGUMENTS = '-m uvicorn --factory app.main:create_app --ws-max-size 4096'.split(' ');
-const WORKER_ARGUMENTS = '-m celery --app app.jobs.worker worker --loglevel WARNING'.split(' ');
+const WORKER_ARGUMENTS = '-m celery -q --app app.jobs.worker worker --loglevel WARNING'.split(' ');
 
 /** Resolves with the standard output, or rejects with the standard error as the message. */
 async function runPython(pythonArguments, environment = {}) {

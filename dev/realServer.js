@@ -31,6 +31,17 @@ function loadSecretKey() {
   return fs.readFileSync(keyPath, 'utf8');
 }
 
+/** Returns whether the model is ready. Without it, only background removal is unavailable. */
+async function tryPrepareModel() {
+  try {
+    await backend.prepareModel();
+    return true;
+  } catch (error) {
+    console.warn(`Background removal is disabled. ${error.message}`);
+    return false;
+  }
+}
+
 function buildPythonCommand(name, pythonArguments, environment) {
   const command = [path.relative(BACKEND_DIRECTORY, PYTHON_PATH), ...pythonArguments].join(' ');
   return { name, command, cwd: BACKEND_DIRECTORY, env: environment };
@@ -42,7 +53,8 @@ async function prepareRealServer({ port, publicUrl, corsOrigins, onSignInCode })
   await assertPackagesAreInstalled();
   await backend.createDatabase(databaseUrl);
   console.log('Migrating the database and preparing the background removal model...');
-  await Promise.all([backend.migrateDatabase(databaseUrl), backend.prepareModel()]);
+  await backend.migrateDatabase(databaseUrl);
+  const hasModel = await tryPrepareModel();
 
   const mailSink = await startMailSink(path.join(STATE_DIRECTORY, 'mail'), onSignInCode);
   const environment = {
@@ -56,13 +68,9 @@ async function prepareRealServer({ port, publicUrl, corsOrigins, onSignInCode })
     UVICORN_PORT: String(port),
   };
   const apiArguments = [...backend.API_ARGUMENTS, '--reload', '--reload-dir', 'app'];
-  return {
-    commands: [
-      buildPythonCommand('api', apiArguments, environment),
-      buildPythonCommand('worker', backend.WORKER_ARGUMENTS, environment),
-    ],
-    stop: mailSink.stop,
-  };
+  const commands = [buildPythonCommand('api', apiArguments, environment)];
+  if (hasModel) commands.push(buildPythonCommand('worker', backend.WORKER_ARGUMENTS, environment));
+  return { commands, stop: mailSink.stop };
 }
 
 module.exports = { prepareRealServer };
