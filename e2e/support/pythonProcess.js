@@ -32,7 +32,11 @@ async function startPythonProcess(pythonArguments, { environment, readyMessage }
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
-  const timeout = setTimeout(() => child.kill(), STARTUP_TIMEOUT_MS);
+  const killChild = () => child.kill();
+  process.on('exit', killChild);
+  child.on('exit', () => process.off('exit', killChild));
+
+  const timeout = setTimeout(killChild, STARTUP_TIMEOUT_MS);
   await waitUntilReady(child, readyMessage).finally(() => clearTimeout(timeout));
   child.stderr.pipe(process.stderr);
 
