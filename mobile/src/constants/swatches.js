@@ -1,6 +1,8 @@
 export const WHITE = '#FFFFFF';
-export const BLACK = '#000000';
 export const CHARCOAL = '#1B1F24';
+
+/** The backdrop of a style sample for text that lies over a photo. */
+export const PHOTO_PLACEHOLDER_COLOR = '#59636E';
 
 /** The color picker's palette. `name` is read by screen readers. */
 export const SWATCHES = [
@@ -27,12 +29,11 @@ export const SWATCHES = [
   { name: 'Wine', color: '#7A1F3D' },
   { name: 'Brown', color: '#7A5235' },
   { name: 'Gray', color: '#8D99A6' },
-  { name: 'Black', color: BLACK },
+  { name: 'Black', color: '#000000' },
 ];
 
-/** A new shape or brush takes the first of these that stands out from what is behind it. */
+/** A new shape takes the first of these that stands out from what is behind it. */
 export const SHAPE_COLORS = ['#FFB703', '#1F5673', WHITE];
-export const BRUSH_COLORS = [CHARCOAL, WHITE];
 
 export const GRADIENTS = [
   { name: 'Sunset', color: '#FFB703', endColor: '#F0436E' },

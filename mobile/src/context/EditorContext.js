@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const EditorContext = createContext(null);
 
-/** Returns `{ openPanel, closePanel, sheetTop, brush, setBrush }` inside the Editor screen. */
+/** Returns the result of `useEditorController`, plus `sheetTop`: the shared y of the open sheet. */
 export function useEditor() {
   return useContext(EditorContext);
 }

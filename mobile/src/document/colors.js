@@ -7,6 +7,7 @@ import { CHARCOAL, WHITE } from '../constants/swatches';
 extend([a11yPlugin, mixPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.5;
+export const MIN_SHAPE_CONTRAST = 1.5;
 
 /** Returns `#RRGGBB` in upper case, without alpha. */
 export function normalizeColor(color) {
@@ -71,4 +72,11 @@ export function listPageColors({ layers, background }, project) {
     background?.endColor,
   ]);
   return [...new Set([...colors].filter(Boolean).map(normalizeColor))];
+}
+
+/** Returns `backgroundColor`, unless the layer's main color would vanish on it in a thumbnail. */
+export function getThumbnailBackdrop(layer, backgroundColor) {
+  const mainColor = listLayerColors(layer).find(Boolean);
+  if (!mainColor) return backgroundColor;
+  return getReadableColor(mainColor, [backgroundColor, WHITE, CHARCOAL], MIN_SHAPE_CONTRAST);
 }

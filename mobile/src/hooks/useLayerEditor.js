@@ -16,6 +16,8 @@ export default function useLayerEditor() {
   const actions = useMemo(
     () => ({
       editLayer: (changes) => dispatch(editPage((page) => updateLayer(page, layerId, changes))),
+      previewLayer: (changes) =>
+        dispatch(previewPage((page) => updateLayer(page, layerId, changes))),
       editProps: (changes) =>
         dispatch(editPage((page) => updateLayerProps(page, layerId, changes))),
       previewProps: (changes) =>

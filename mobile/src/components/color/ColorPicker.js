@@ -1,14 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 
 import { SWATCHES, WHITE } from '../../constants/swatches';
 import { useColorSource } from '../../context/ColorSourceContext';
 import { getReadableColor, normalizeColor } from '../../document/colors';
-import { recentItemAdded, selectRecentItems } from '../../store/settingsSlice';
-import { AppText, Icon } from '../common';
-import Glyph from '../common/Glyph';
-import ScrollRow from '../common/ScrollRow';
+import useRecentItems from '../../hooks/useRecentItems';
+import { AppText, Glyph, Icon, ScrollRow } from '../common';
 import ColorSpectrum from './ColorSpectrum';
 import HexField from './HexField';
 import Swatch from './Swatch';
@@ -58,26 +55,15 @@ export default function ColorPicker({
   onChange,
   onCommit,
 }) {
-  const dispatch = useDispatch();
   const colorSource = useColorSource();
-  const recentColors = useSelector((state) => selectRecentItems(state, 'colors'));
+  const [recentColors, rememberColor] = useRecentItems('colors');
   // Read once, so that the swatches do not move while the user tries them.
   const [pageColors] = useState(() => colorSource?.getPageColors() ?? []);
   const [isCustomOpen, setIsCustomOpen] = useState(false);
-  const lastChosenColor = useRef(null);
   const selectedColor = value && normalizeColor(value);
 
-  // Only the final choice becomes a recent color, not each one that was tried.
-  useEffect(
-    () => () => {
-      const item = lastChosenColor.current;
-      if (item) dispatch(recentItemAdded({ listName: 'colors', item }));
-    },
-    [dispatch],
-  );
-
   function changeColor(color) {
-    lastChosenColor.current = color;
+    rememberColor(color);
     onChange(color);
   }
 
@@ -129,7 +115,7 @@ export default function ColorPicker({
       </ScrollRow>
       {isCustomOpen && (
         <ColorSpectrum value={selectedColor ?? WHITE} onChange={changeColor} onCommit={commitColor}>
-          <HexField value={selectedColor} onChange={changeColor} onCommit={commitColor} />
+          <HexField value={selectedColor} onChange={changeColor} onCommit={onCommit} />
         </ColorSpectrum>
       )}
       <ScrollRow className="gap-3">

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useServices } from '../../../context/ServicesContext';
+import { findClosestVariant } from '../../../document/textFormatting';
+import useAvailableFonts from '../../../hooks/useAvailableFonts';
+import useLayerEditor from '../../../hooks/useLayerEditor';
+import useRecentItems from '../../../hooks/useRecentItems';
+import useToast from '../../../hooks/useToast';
+import { OfflineBar } from '../../common';
+import CatalogFilter from '../CatalogFilter';
+import SheetMessage from '../SheetMessage';
+import { filterFonts, listFontCategories } from './fontCatalog';
+import FontOption from './FontOption';
+
+export default function FontTab() {
+  const { fontCache } = useServices();
+  const { runWithErrorToast } = useToast();
+  const { layer, editProps } = useLayerEditor();
+  const fonts = useAvailableFonts();
+  const [recentFamilies, rememberFamily] = useRecentItems('fonts');
+  const [query, setQuery] = useState(null);
+  const [categoryId, setCategoryId] = useState('all');
+  const [loadingFamily, setLoadingFamily] = useState(null);
+
+  async function selectFont({ family, variants }) {
+    const fontVariant = findClosestVariant(layer.props.fontVariant, variants);
+    Keyboard.dismiss();
+    editProps({ fontFamily: family, fontVariant });
+    rememberFamily(family);
+    setLoadingFamily(family);
+    await runWithErrorToast(() => fontCache.readFont(family, fontVariant));
+    setLoadingFamily((latestFamily) => (latestFamily === family ? null : latestFamily));
+  }
+
+  return (
+    <>
+      <CatalogFilter
+        searchLabel="Search fonts"
+        query={query}
+        onQueryChange={setQuery}
+        categories={listFontCategories(fonts, recentFamilies)}
+        categoryId={categoryId}
+        onCategoryChange={setCategoryId}
+      />
+      <View className="flex-1">
+        <FlashList
+          // Each new result list starts at its top.
+          key={`${categoryId}/${query}`}
+          data={filterFonts(fonts, { categoryId, query, recentFamilies })}
+          keyExtractor={(font) => font.family}
+          numColumns={2}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={<OfflineBar message="You’re offline. Connect for more fonts." />}
+          ListEmptyComponent={
+            query ? <SheetMessage>No fonts match. Try a style, like “serif”.</SheetMessage> : null
+          }
+          renderItem={({ item: font }) => (
+            <View className="px-1">
+              <FontOption
+                family={font.family}
+                isSelected={font.family === layer.props.fontFamily}
+                isLoading={font.family === loadingFamily}
+                onPress={() => selectFont(font)}
+              />
+            </View>
+          )}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { createNewText } from '../../document/newLayers';
+import { insertNewLayers } from '../../store/layerThunks';
+import BackgroundSheet from './background/BackgroundSheet';
+import DrawSheet from './DrawSheet';
+import ImageSheet from './ImageSheet';
+import AddShapeSheet from './shape/AddShapeSheet';
+import StickerSheet from './sticker/StickerSheet';
+import TextSheet from './text/TextSheet';
+
+function addText({ dispatch, openPanel }) {
+  dispatch(insertNewLayers((page, project) => [createNewText(page, project)]));
+  openPanel(TextSheet);
+}
+
+/** The toolbar's commands. See `Command` in commands.js. */
+export const TOOLS = {
+  text: { label: 'Text', icon: 'text-outline', run: addText },
+  image: { label: 'Image', icon: 'image-outline', Panel: ImageSheet },
+  shape: { label: 'Shape', icon: 'shapes-outline', Panel: AddShapeSheet },
+  sticker: { label: 'Sticker', icon: 'happy-outline', Panel: StickerSheet },
+  draw: { label: 'Draw', icon: 'brush-outline', Panel: DrawSheet },
+  background: { label: 'Background', icon: 'color-fill-outline', Panel: BackgroundSheet },
+};
+
+/** The ids of the toolbar's tools, by project type. */
+export const TOOL_ORDER = {
+  poster: ['text', 'image', 'shape', 'sticker', 'draw', 'background'],
+  scrapbook: ['image', 'text', 'sticker', 'draw', 'shape', 'background'],
+  book: ['text', 'image', 'shape', 'sticker', 'draw', 'background'],
+};

@@ -1,0 +1,42 @@
+// Where a new layer goes, and what is behind it there.
+import { getBackgroundColor } from './colors';
+import { convertToLayerSpace, createCenteredRect, isPointInRect } from './geometry';
+
+const STEP_MULTIPLES = [0, 1, -1, 2, -2, 3, -3];
+const MIN_COVERING_OPACITY = 0.5;
+
+export function getShortSide({ width, height }) {
+  return Math.min(width, height);
+}
+
+/**
+ * Returns the point nearest the page's center, in multiples of `step`, that none of `layers` is on.
+ * When all are taken it returns the center.
+ */
+export function findFreePoint(layers, pageSize, step) {
+  const minDistance = Math.hypot(step.x, step.y) * 0.75;
+  const points = STEP_MULTIPLES.map((multiple) => ({
+    x: pageSize.width / 2 + multiple * step.x,
+    y: pageSize.height / 2 + multiple * step.y,
+  }));
+  const isFree = (point) =>
+    layers.every((layer) => Math.hypot(layer.x - point.x, layer.y - point.y) >= minDistance);
+  return points.find(isFree) ?? points[0];
+}
+
+function isCoveringPoint(layer, point) {
+  const { fill, currentPath, w, h } = layer.props;
+  return (
+    layer.visible &&
+    layer.opacity >= MIN_COVERING_OPACITY &&
+    Boolean(fill ?? currentPath) &&
+    isPointInRect(convertToLayerSpace(point, layer), createCenteredRect(w, h))
+  );
+}
+
+/** Returns the color of the top shape or the background at `point`, or null over a photo. */
+export function getColorAtPoint(page, project, point) {
+  const topLayer = page.layers.findLast((layer) => isCoveringPoint(layer, point));
+  if (topLayer) return topLayer.props.fill ?? null;
+  return page.background?.type === 'photo' ? null : getBackgroundColor(page, project);
+}

@@ -1,0 +1,29 @@
+import { useEffect, useRef } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { recentItemAdded, selectRecentItems } from '../store/settingsSlice';
+
+/**
+ * Returns `[recentItems, rememberItem]`. Only the last remembered item is added, when the picker
+ * unmounts, so trying many choices neither floods the list nor reorders it under the finger.
+ *
+ * @param {'colors' | 'fonts' | 'stickers'} listName
+ */
+export default function useRecentItems(listName) {
+  const dispatch = useDispatch();
+  const recentItems = useSelector((state) => selectRecentItems(state, listName));
+  const lastItem = useRef(null);
+
+  useEffect(
+    () => () => {
+      if (lastItem.current) dispatch(recentItemAdded({ listName, item: lastItem.current }));
+    },
+    [dispatch, listName],
+  );
+
+  function rememberItem(item) {
+    lastItem.current = item;
+  }
+
+  return [recentItems, rememberItem];
+}

@@ -1,0 +1,50 @@
+import { copyLayersOntoPage } from '../document/layerCopies';
+import { findLayer, removeLayers, updateLayers } from '../document/layerOperations';
+import {
+  layersSelected,
+  previewCommitted,
+  selectCurrentPage,
+  selectOpenProject,
+  selectSelectedLayerIds,
+  selectSelectedLayers,
+} from './editorSlice';
+import { editPage, insertLayers, previewPage } from './editThunks';
+
+/** @param {(page: object, project: object) => object[]} createLayers */
+export const insertNewLayers = (createLayers) => (dispatch, getState) => {
+  const state = getState();
+  dispatch(insertLayers(createLayers(selectCurrentPage(state), selectOpenProject(state))));
+};
+
+/** @param {(page: object, layerIds: string[]) => object} updatePage */
+export const editSelection = (updatePage) => (dispatch, getState) => {
+  dispatch(editPage((page) => updatePage(page, selectSelectedLayerIds(getState()))));
+};
+
+export const duplicateSelection = () => (dispatch, getState) => {
+  const layers = selectSelectedLayers(getState());
+  dispatch(insertNewLayers((page, project) => copyLayersOntoPage(layers, page, project)));
+};
+
+export const toggleLayerSelection = (layerId) => (dispatch, getState) => {
+  const layerIds = selectSelectedLayerIds(getState());
+  const otherIds = layerIds.filter((id) => id !== layerId);
+  dispatch(layersSelected(layerIds.includes(layerId) ? otherIds : [...layerIds, layerId]));
+};
+
+/** A locked layer also leaves the selection. */
+export const setLayersLocked = (layerIds, locked) => (dispatch, getState) => {
+  dispatch(editPage((page) => updateLayers(page, layerIds, () => ({ locked }))));
+  dispatch(
+    layersSelected(selectSelectedLayerIds(getState()).filter((id) => !layerIds.includes(id))),
+  );
+};
+
+/** Removes a text layer that has no visible character, in the undo step of any uncommitted typing. */
+export const removeBlankText = (layerId) => (dispatch, getState) => {
+  const page = selectCurrentPage(getState());
+  const layer = page && findLayer(page, layerId);
+  if (!layer || layer.props.text.trim() !== '') return;
+  dispatch(previewPage(() => removeLayers(page, [layerId])));
+  dispatch(previewCommitted());
+};
