@@ -1,4 +1,7 @@
-"""Request body limits that apply while the body streams, and answer with the API's error body."""
+"""Request body limits that apply while the body streams.
+
+FastAPI's `max_body_size` answers in plain text, without the `code` that clients need.
+"""
 
 from http import HTTPStatus
 

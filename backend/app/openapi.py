@@ -1,11 +1,16 @@
 """Print the OpenAPI document: `python -m app.openapi`."""
 
 import json
+from typing import Any
 
 from app.config import Settings
 from app.main import create_app
 
-if __name__ == "__main__":
+
+def build_openapi_document() -> dict[str, Any]:
     # The document does not depend on the required settings, so they are not validated.
-    settings = Settings.model_construct()
-    print(json.dumps(create_app(settings).openapi(), indent=2))
+    return create_app(Settings.model_construct()).openapi()
+
+
+if __name__ == "__main__":
+    print(json.dumps(build_openapi_document(), indent=2))

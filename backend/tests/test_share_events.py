@@ -4,11 +4,11 @@ from app.schemas.events import PageEvent
 from app.services.event_hub import MAX_QUEUED_EVENTS, Subscription
 from tests.support.events import connect_events, receive_close_code, receive_event
 from tests.support.polling import wait_until
-from tests.support.shares import PROJECT_ID, set_passcode, update_share, upload_share
+from tests.support.shares import PROJECT_ID, get_manifest, set_passcode, update_share, upload_share
 
 
 def get_version(client, token):
-    return client.get(f"/shares/{token}/manifest").json()["version"]
+    return get_manifest(client, token)["version"]
 
 
 def receive_first_event(client, token):

@@ -1,5 +1,10 @@
 import re
+from contextlib import contextmanager
 from email import message_from_bytes, policy
+
+from aiosmtpd.controller import Controller
+
+from tests.support.network import LOOPBACK_HOST, find_free_port
 
 
 class Mailbox:
@@ -15,3 +20,15 @@ class Mailbox:
     def get_latest_code(self, email):
         message = next(message for message in reversed(self.messages) if message["To"] == email)
         return re.search(r"\b\d{6}\b", message.get_content()).group()
+
+
+@contextmanager
+def run_smtp_server(mailbox, **options):
+    controller = Controller(
+        mailbox, LOOPBACK_HOST, find_free_port(), server_hostname="localhost", **options
+    )
+    controller.start()
+    try:
+        yield controller
+    finally:
+        controller.stop()

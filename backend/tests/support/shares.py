@@ -69,3 +69,7 @@ def get_share_token(response):
 def set_passcode(client, headers, passcode, project_id=PROJECT_ID):
     """Return the access key."""
     return update_share(client, headers, {"passcode": passcode}, project_id).json()["accessKey"]
+
+
+def get_manifest(client, token):
+    return client.get(f"/shares/{token}/manifest").json()

@@ -9,7 +9,7 @@ from typing import Annotated, Literal
 from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 
 import msgspec
-from msgspec import Meta, Struct
+from msgspec import Meta, Raw, Struct, defstruct
 
 from app.schemas.manifest import MAX_PAGE_COUNT, CoverStyle, ReadingDirection
 from app.services.uploads.errors import InvalidUploadError
@@ -40,7 +40,18 @@ class BookPage(Struct, rename="camel"):
 class BookDocument(Struct, rename="camel"):
     format_version: Literal[1]
     project: BookProject
-    pages: Annotated[list[BookPage], Meta(min_length=1, max_length=MAX_PAGE_COUNT)]
+    pages: Annotated[list[BookPage], Meta(min_length=1)]
+
+
+# msgspec checks the length of a list after building it, and 64 MB of `{},` is 22 million pages.
+# An array-like struct fails at the first excess item instead.
+BoundedPages = defstruct(
+    "BoundedPages",
+    [(f"page_{index}", Raw, None) for index in range(MAX_PAGE_COUNT)],
+    array_like=True,
+    forbid_unknown_fields=True,
+)
+PageCountCheck = defstruct("PageCountCheck", [("pages", BoundedPages, None)])
 
 
 class BoundedReader(io.FileIO):
@@ -76,7 +87,9 @@ def read_document(archive: ZipFile) -> BookDocument:
     buffer = io.BytesIO()
     with archive.open(DOCUMENT_NAME) as entry:
         shutil.copyfileobj(entry, buffer)
-    return msgspec.json.decode(buffer.getvalue().removeprefix(codecs.BOM_UTF8), type=BookDocument)
+    document_json = buffer.getvalue().removeprefix(codecs.BOM_UTF8)
+    msgspec.json.decode(document_json, type=PageCountCheck)
+    return msgspec.json.decode(document_json, type=BookDocument)
 
 
 def read_book(book_path: Path) -> BookDocument:

@@ -8,6 +8,7 @@ from http import HTTPStatus
 from pathlib import Path
 from uuid import UUID
 
+import aiofiles.os
 from sqlalchemy import func, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
@@ -31,6 +32,13 @@ from app.services.uploads.validation import validate_upload
 MAX_UPLOAD_DURATION = timedelta(hours=2)
 MAX_UPLOADS_PER_HOUR = 120
 MAX_PART_COUNTS = {"book": 1, "pages": MAX_PAGE_COUNT, "annotations": 1}
+
+
+class UploadExpiredError(UploadTimeoutError):
+    """Cleanup deleted the version directory before the upload finished."""
+
+    def __init__(self) -> None:
+        super().__init__(f"The upload exceeded {MAX_UPLOAD_DURATION.total_seconds():.0f} seconds")
 
 
 async def get_available_bytes(
@@ -63,7 +71,7 @@ async def publish_upload(
 
     directory = share_files.get_version_directory(settings, version)
     try:
-        await asyncio.to_thread(directory.mkdir, parents=True)
+        await aiofiles.os.makedirs(directory)
         form = await receive_form(content_type, body, directory, MAX_PART_COUNTS)
         manifest = await asyncio.to_thread(validate_upload, form, version)
         file_bytes = await asyncio.to_thread(store_files, form, directory)
@@ -71,6 +79,8 @@ async def publish_upload(
             return await switch_version(
                 session, settings, account_id, project_id, manifest, file_bytes
             )
+    except FileNotFoundError as error:
+        raise UploadExpiredError from error
     except DBAPIError:
         # The commit may have succeeded. If it did not, the scheduled deletion still stands.
         raise
@@ -109,7 +119,7 @@ async def switch_version(
             f"The share needs {size_bytes} bytes; {available_bytes} bytes of the quota are left",
         )
     if not await share_files.cancel_deletion(session, manifest.version):
-        raise UploadTimeoutError(f"The upload took longer than {MAX_UPLOAD_DURATION}")
+        raise UploadExpiredError
 
     share = await lock_share(session, account_id, project_id)
     if share is None:
