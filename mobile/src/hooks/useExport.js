@@ -1,0 +1,76 @@
+import { useDispatch } from 'react-redux';
+
+import { useDialog } from '../context/DialogContext';
+import { useDevice } from '../context/ServicesContext';
+import { exportFile, findUnavailableFonts, saveToPhotoLibrary } from '../store/exportThunks';
+import { CancellationError } from '../utils/errors';
+import usePermissionDialog from './usePermissionDialog';
+import useToast from './useToast';
+
+/**
+ * Returns the ways to export a project. Each takes export settings (see store/exportThunks.js),
+ * shows its own progress and questions, and rejects with CancellationError if the user backs out.
+ */
+export default function useExport(projectId) {
+  const dispatch = useDispatch();
+  const { photoLibrary, printer, shareSheet } = useDevice();
+  const { confirmAction, runWithProgress } = useDialog();
+  const showPermissionDialog = usePermissionDialog();
+  const { showToast } = useToast();
+
+  async function requireConfirmation(question) {
+    if (!(await confirmAction(question))) throw new CancellationError();
+  }
+
+  async function confirmFonts(settings, taskOptions) {
+    const families = await dispatch(findUnavailableFonts(projectId, settings, taskOptions));
+    if (families.length === 0) return;
+    await requireConfirmation({
+      title: 'Font unavailable',
+      message: `${families.join(', ')} couldn’t be downloaded, so that text will be in the default font.`,
+      confirmLabel: 'Export anyway',
+    });
+  }
+
+  const runExport = (title, createThunk, settings) =>
+    runWithProgress(title, async (taskOptions) => {
+      if (settings.format !== 'lambook') await confirmFonts(settings, taskOptions);
+      return dispatch(createThunk(projectId, settings, taskOptions));
+    });
+
+  async function createFile(settings) {
+    try {
+      return await runExport('Exporting', exportFile, settings);
+    } catch (error) {
+      if (error.code !== 'book_too_large') throw error;
+      await requireConfirmation({
+        title: error.title,
+        message: `${error.description} Its photos can be shrunk to the size that the pages need. The ones on this phone stay as they are.`,
+        confirmLabel: 'Export with smaller photos',
+      });
+      return runExport('Exporting', exportFile, { ...settings, resamplesPhotos: true });
+    }
+  }
+
+  return {
+    async shareFile(settings) {
+      const { uri, mimeType } = await createFile(settings);
+      await shareSheet.shareFile(uri, { mimeType });
+    },
+
+    async printPages(settings) {
+      const { uri } = await runExport('Preparing to print', exportFile, settings);
+      await printer.printPdf(uri);
+    },
+
+    async saveImages(settings) {
+      if (!(await photoLibrary.requestAddPermission())) {
+        await showPermissionDialog('save');
+        throw new CancellationError();
+      }
+      const pageCount = await runExport('Saving', saveToPhotoLibrary, settings);
+      const title = pageCount === 1 ? 'Saved to Photos' : `${pageCount} pages saved to Photos`;
+      showToast({ tone: 'success', title });
+    },
+  };
+}

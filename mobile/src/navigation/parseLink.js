@@ -1,0 +1,21 @@
+// The app's two schemes, and the form in which Expo Go passes a path on.
+const APP_LINK_PATTERN =
+  /^(?:(?:app|snipfold):\/*|exps?:\/\/[^/]+\/--\/)(\w+)\/?(?:\?([^#]*))?(?:#|$)/i;
+const FILE_URI_PATTERN = /^(file|content):\/\//;
+
+/**
+ * Returns what a URL that opened the app asks for, or null when it asks for nothing.
+ *
+ * @returns {{ type: 'project', projectId: string } | { type: 'file', uri: string } | null}
+ */
+export function parseLink(url) {
+  if (FILE_URI_PATTERN.test(url)) return { type: 'file', uri: url };
+
+  const [, action, query] = APP_LINK_PATTERN.exec(url) ?? [];
+  const parameters = new URLSearchParams(query);
+  if (action?.toLowerCase() === 'open') {
+    // Project ids are lowercase UUIDs.
+    return { type: 'project', projectId: (parameters.get('project') ?? '').trim().toLowerCase() };
+  }
+  return null;
+}
