@@ -1,0 +1,58 @@
+import { getElement } from './dom.js';
+import { showToast } from './toast.js';
+
+/** Follows a live presenter. Returns the function that reopens the presenter's page. */
+export function bindPresentation({ turner, shareEvents }) {
+  const banner = getElement('live-banner');
+  const button = getElement('live-toggle');
+  /** Null when nobody presents. */
+  let presenterPageIndex = null;
+  let isFollowing = true;
+  let isConnected = true;
+
+  function formatStatus() {
+    if (!isConnected) return 'Reconnecting…';
+    if (isFollowing) return 'Following the presenter';
+    return `Presenter is on ${presenterPageIndex === 0 ? 'the cover' : `page ${presenterPageIndex}`}`;
+  }
+
+  function renderBanner() {
+    banner.hidden = presenterPageIndex === null;
+    banner.classList.toggle('is-disconnected', !isConnected);
+    getElement('live-status').textContent = banner.hidden ? '' : formatStatus();
+    button.textContent = isFollowing ? 'Leave' : 'Rejoin';
+  }
+
+  function syncWithPresenter(options) {
+    renderBanner();
+    if (isFollowing && presenterPageIndex !== null) turner.showPage(presenterPageIndex, options);
+  }
+
+  function setPresenterPage(pageIndex) {
+    const wasPresenting = presenterPageIndex !== null;
+    if (wasPresenting && pageIndex === null) showToast('The presentation has ended');
+    if (!wasPresenting) isFollowing = true;
+    presenterPageIndex = pageIndex;
+    syncWithPresenter({ isAnimated: wasPresenting });
+  }
+
+  shareEvents.addEventListener('state', ({ detail }) => {
+    isConnected = true;
+    setPresenterPage(detail.presentation?.pageIndex ?? null);
+  });
+  shareEvents.addEventListener('page', ({ detail }) => setPresenterPage(detail.pageIndex));
+  shareEvents.addEventListener('presentation-ended', () => setPresenterPage(null));
+  shareEvents.addEventListener('disconnected', () => {
+    isConnected = false;
+    renderBanner();
+  });
+  turner.addEventListener('navigate', () => {
+    isFollowing = false;
+    renderBanner();
+  });
+  button.addEventListener('click', () => {
+    isFollowing = !isFollowing;
+    syncWithPresenter();
+  });
+  return syncWithPresenter;
+}
