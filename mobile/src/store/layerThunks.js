@@ -26,12 +26,6 @@ export const duplicateSelection = () => (dispatch, getState) => {
   dispatch(insertNewLayers((page, project) => copyLayersOntoPage(layers, page, project)));
 };
 
-export const toggleLayerSelection = (layerId) => (dispatch, getState) => {
-  const layerIds = selectSelectedLayerIds(getState());
-  const otherIds = layerIds.filter((id) => id !== layerId);
-  dispatch(layersSelected(layerIds.includes(layerId) ? otherIds : [...layerIds, layerId]));
-};
-
 /** A locked layer also leaves the selection. */
 export const setLayersLocked = (layerIds, locked) => (dispatch, getState) => {
   dispatch(editPage((page) => updateLayers(page, layerIds, () => ({ locked }))));

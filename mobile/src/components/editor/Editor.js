@@ -11,6 +11,7 @@ import useEyedropper from '../../hooks/useEyedropper';
 import { selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
 import EditorCanvas from '../canvas/EditorCanvas';
 import { Screen } from '../common';
+import ExportSheet from '../export/ExportSheet';
 import EditorBottomBars from './EditorBottomBars';
 import EditorTopBar from './EditorTopBar';
 
@@ -27,6 +28,8 @@ export default function Editor() {
   const { panel, brush, closePanel } = controller;
   const eyedropper = useEyedropper(panel);
   const sheetTop = useSharedValue(useWindowDimensions().height);
+
+  const isToolSheetOpen = panel !== null && panel.Component !== ExportSheet;
 
   const canvasBrush = useMemo(() => {
     if (!brush) return undefined;
@@ -49,7 +52,7 @@ export default function Editor() {
             mode={getCanvasMode(controller, eyedropper)}
             brush={canvasBrush}
             sheetTop={sheetTop}
-            isSheetOpen={panel !== null}
+            isSheetOpen={isToolSheetOpen}
             onLayerDoubleTap={controller.runDefaultAction}
             onEmptyFrameTap={controller.runDefaultAction}
             onColorPicked={eyedropper.finish}

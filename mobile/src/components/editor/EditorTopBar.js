@@ -2,14 +2,15 @@ import { useSelector } from 'react-redux';
 
 import { useEditor } from '../../context/EditorContext';
 import { selectOpenProject, selectSelectedLayerIds } from '../../store/editorSlice';
-import { TopBar } from '../common';
+import { IconButton, TopBar } from '../common';
+import ExportSheet from '../export/ExportSheet';
 import ModeBar from './ModeBar';
 import PageButtons from './PageButtons';
 
 export default function EditorTopBar({ eyedropper }) {
   const { title } = useSelector(selectOpenProject);
   const selectedCount = useSelector((state) => selectSelectedLayerIds(state).length);
-  const { isMultiSelecting, stopMultiSelect } = useEditor();
+  const { isMultiSelecting, stopMultiSelect, openPanel } = useEditor();
 
   if (eyedropper.isActive) {
     return (
@@ -38,6 +39,13 @@ export default function EditorTopBar({ eyedropper }) {
   return (
     <TopBar title={title}>
       <PageButtons />
+      <IconButton
+        icon="share-outline"
+        label="Export"
+        color="onAccent"
+        className="ml-1 bg-accent"
+        onPress={() => openPanel(ExportSheet)}
+      />
     </TopBar>
   );
 }

@@ -12,7 +12,7 @@ import {
   selectSelectedLayerIds,
 } from '../../../store/editorSlice';
 import { editPage } from '../../../store/editThunks';
-import { toggleLayerSelection } from '../../../store/layerThunks';
+import { toggleLayerSelection } from '../../canvas/canvasThunks';
 import ReorderableList from '../../reorder/ReorderableList';
 import SheetMessage from '../SheetMessage';
 import ToolSheet from '../ToolSheet';

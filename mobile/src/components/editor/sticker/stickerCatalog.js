@@ -9,24 +9,29 @@ export function listStickerCategories(recentIds) {
   return categories.map(({ id, label }) => ({ value: id, label }));
 }
 
-// Whole words come first, then word starts: "cat" finds the cat before the identification card.
-function getMatchRank(label, query) {
+// Lower is better: the exact name, a whole word, the start of a word, then any other match.
+function getMatchRank({ label }, term) {
   const words = ` ${label.toLowerCase()} `;
-  const term = query.trim().toLowerCase();
-  if (words.includes(` ${term} `)) return 0;
-  return words.includes(` ${term}`) ? 1 : 2;
+  if (words === ` ${term} `) return 0;
+  if (words.includes(` ${term} `)) return 1;
+  return words.includes(` ${term}`) ? 2 : 3;
+}
+
+function searchStickers(stickers, query) {
+  // Without its last "s", a plural still matches itself and also matches the singular.
+  const term = query
+    .trim()
+    .toLowerCase()
+    .replace(/(\w{3})s$/, '$1');
+  return stickers
+    .filter(({ label }) => matchesQuery(label, term))
+    .sort((first, second) => getMatchRank(first, term) - getMatchRank(second, term));
 }
 
 /** Returns `[{ id, label }]`. A `query` that is not blank searches all categories. */
 export function filterStickers({ categoryId, query, recentIds }) {
   const stickers = loadStickerSearchIndex();
-  if (query?.trim()) {
-    return stickers
-      .filter(({ label }) => matchesQuery(label, query))
-      .sort(
-        (first, second) => getMatchRank(first.label, query) - getMatchRank(second.label, query),
-      );
-  }
+  if (query?.trim()) return searchStickers(stickers, query);
   if (categoryId === RECENT_CATEGORY.id) {
     return recentIds.flatMap((recentId) => stickers.filter(({ id }) => id === recentId));
   }

@@ -15,11 +15,20 @@ const CATEGORY_LABELS = {
   cjk: 'Japanese & Korean',
 };
 
+// Only the start of the name counts, so that "serif" does not find "Sans serif".
+function matchesCategory(category, query) {
+  const term = query.trim().toLowerCase().replace('-', ' ');
+  return CATEGORY_LABELS[category]
+    .toLowerCase()
+    .split(' & ')
+    .some((name) => name.startsWith(term));
+}
+
 /** A `query` that is not null searches the families and category names of all categories. */
 export function filterFonts(fonts, { categoryId, query = null, recentFamilies }) {
   if (query !== null) {
-    return fonts.filter(({ family, category }) =>
-      matchesQuery(`${family}/${CATEGORY_LABELS[category]}`, query),
+    return fonts.filter(
+      ({ family, category }) => matchesQuery(family, query) || matchesCategory(category, query),
     );
   }
   if (categoryId === 'recent') {
