@@ -8,6 +8,6 @@ import { TextInput } from 'react-native';
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 // Skia's modules read CanvasKit when they are evaluated, so the app is required after it loads.
-LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {
-  registerRootComponent(require('./PreviewApp').default);
+LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(async () => {
+  registerRootComponent(await require('./PreviewApp').createPreviewApp());
 });

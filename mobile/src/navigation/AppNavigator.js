@@ -2,11 +2,19 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 
 import useThemeColors from '../hooks/useThemeColors';
+import EditorScreen from '../screens/editor/EditorScreen';
 import HomeScreen from '../screens/home/HomeScreen';
+import NewProjectScreen from '../screens/newproject/NewProjectScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 
 const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// For screens whose own drags would conflict with the stack's swipe-back.
+const NO_SWIPE_BACK = { gestureEnabled: false };
+
+// Required on first use, because it holds every license text.
+const getLicensesScreen = () => require('../screens/settings/LicensesScreen').default;
 
 export default function AppNavigator() {
   const { background } = useThemeColors();
@@ -15,6 +23,10 @@ export default function AppNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licenses" getComponent={getLicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

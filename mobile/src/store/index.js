@@ -1,6 +1,9 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import clipboardSlice from './clipboardSlice';
 import editorSlice from './editorSlice';
+import librarySlice from './librarySlice';
+import { createPersistenceMiddleware } from './persistenceMiddleware';
 import { createServices } from './services';
 import settingsSlice, { selectSettings } from './settingsSlice';
 import toastSlice from './toastSlice';
@@ -11,14 +14,14 @@ export function createAppStore({ device, serverConfig }) {
     selectSettings(store.getState()).customServerUrl ?? serverConfig.defaultUrl;
   const services = createServices({ device, serverConfig, getServerUrl });
   const store = configureStore({
-    reducer: combineSlices(editorSlice, settingsSlice, toastSlice),
+    reducer: combineSlices(clipboardSlice, editorSlice, librarySlice, settingsSlice, toastSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // Both checks walk the whole state, with every stroke point, on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createPersistenceMiddleware(services)),
   });
   return { store, services };
 }

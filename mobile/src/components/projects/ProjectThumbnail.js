@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+
+import useProjectThumbnail from '../../hooks/useProjectThumbnail';
+import { shadows } from '../../styles';
+import { fitImageSize } from '../../utils/imageSize';
+import BookCover from './BookCover';
+
+const FADE_DURATION_MS = 120;
+
+/** A project's first page at its own aspect ratio, within `maxWidth` × `maxHeight` points. */
+export default function ProjectThumbnail({ summary, maxWidth, maxHeight }) {
+  const source = useProjectThumbnail(summary);
+  const size = fitImageSize(summary, { width: maxWidth, height: maxHeight });
+  const image = (
+    <Image
+      source={source}
+      recyclingKey={summary.id}
+      cachePolicy="memory"
+      transition={FADE_DURATION_MS}
+      accessibilityLabel=""
+      style={{ ...size, backgroundColor: summary.background }}
+    />
+  );
+
+  if (summary.type !== 'book') {
+    return (
+      <View className="rounded" style={shadows.card}>
+        <View className="overflow-hidden rounded">{image}</View>
+      </View>
+    );
+  }
+  const { coverStyle, spineColor, readingDirection } = summary;
+  return (
+    <BookCover
+      coverStyle={coverStyle}
+      spineColor={spineColor}
+      readingDirection={readingDirection}
+      {...size}
+    >
+      {image}
+    </BookCover>
+  );
+}

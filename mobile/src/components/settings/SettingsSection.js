@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+
+import { AppText } from '../common';
+
+/** A titled card of settings. */
+export default function SettingsSection({ title, children }) {
+  return (
+    <View role="region" aria-label={title} className="gap-2">
+      <AppText variant="subheading" role="heading">
+        {title}
+      </AppText>
+      <View className="rounded-card border border-border bg-surface px-4 py-2">{children}</View>
+    </View>
+  );
+}

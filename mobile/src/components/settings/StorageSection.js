@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useDevice } from '../../context/ServicesContext';
+import useToast from '../../hooks/useToast';
+import { clearImageCache, measureStorageUsage } from '../../storage/storageUsage';
+import { formatBytes } from '../../utils/formatBytes';
+import { AppText, ListRow, Skeleton } from '../common';
+import SettingsSection from './SettingsSection';
+
+function UsageChart({ projectBytes, imageCacheBytes }) {
+  const segments = [
+    { label: 'Projects and fonts', byteCount: projectBytes, colorClass: 'bg-primary' },
+    { label: 'Image cache', byteCount: imageCacheBytes, colorClass: 'bg-accent' },
+  ];
+  return (
+    <View className="gap-2">
+      <AppText variant="heading">{`${formatBytes(projectBytes + imageCacheBytes)} used`}</AppText>
+      <View className="mb-1 h-2 flex-row overflow-hidden rounded-full bg-border">
+        {segments.map(({ label, byteCount, colorClass }) => (
+          <View key={label} className={colorClass} style={{ flexGrow: byteCount }} />
+        ))}
+      </View>
+      {segments.map(({ label, byteCount, colorClass }) => (
+        <View key={label} accessible className="flex-row items-center gap-2">
+          <View className={`h-2.5 w-2.5 rounded-full ${colorClass}`} />
+          <AppText className="flex-1">{label}</AppText>
+          <AppText color="textMuted">{formatBytes(byteCount)}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export default function StorageSection() {
+  const { fileSystem } = useDevice();
+  const { runWithErrorToast, showError, showToast } = useToast();
+  const [usage, setUsage] = useState(null);
+
+  useEffect(() => {
+    measureStorageUsage(fileSystem).then(setUsage, showError);
+  }, [fileSystem, showError]);
+
+  async function clearCache() {
+    await clearImageCache(fileSystem);
+    setUsage(await measureStorageUsage(fileSystem));
+    showToast({ tone: 'success', title: 'Image cache cleared' });
+  }
+
+  return (
+    <SettingsSection title="Storage">
+      <View className="mb-1 border-b border-border pb-4 pt-2">
+        {usage ? <UsageChart {...usage} /> : <Skeleton className="h-24" />}
+      </View>
+      <ListRow
+        icon="trash-outline"
+        label="Clear image cache"
+        description="Removes previews only. Your projects and photos stay."
+        color="primary"
+        onPress={() => runWithErrorToast(clearCache)}
+      />
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { pageSchema, projectSchema } from '../document/projectSchema';
+
+export const STORAGE_VERSION = 1;
+
+const coverSchema = pageSchema.pick({ coverStyle: true, spineColor: true });
+const shareSchema = z.looseObject({ status: z.string() }).nullable();
+
+/** One revision of a project. `pages` is in page order, and names each page's file and assets. */
+export const manifestSchema = z.object({
+  storageVersion: z.literal(STORAGE_VERSION),
+  revision: z.int().positive(),
+  project: projectSchema,
+  share: shareSchema,
+  cover: coverSchema,
+  pages: z
+    .array(z.object({ id: z.string(), fileName: z.string(), assetPaths: z.array(z.string()) }))
+    .min(1),
+});
+
+/** What Home shows of a project. Only `lastOpenedAt` cannot be rebuilt from the manifest. */
+export const summarySchema = projectSchema.extend({
+  ...coverSchema.shape,
+  share: shareSchema,
+  pageCount: z.int(),
+  lastOpenedAt: z.string(),
+});
+
+export function summarizeManifest({ project, cover, share, pages }, lastOpenedAt) {
+  return {
+    ...project,
+    ...cover,
+    share,
+    pageCount: pages.length,
+    lastOpenedAt: lastOpenedAt ?? project.updatedAt,
+  };
+}

@@ -1,0 +1,33 @@
+import { throwIfCancelled } from '../utils/errors';
+
+/**
+ * Imports picked files in order, skips the unreadable ones, and deletes all of them.
+ * Rejects if none is readable.
+ *
+ * @returns {Promise<{ photos: { path, width, height }[], unreadableCount: number }>}
+ */
+export const importPhotos =
+  (projectId, uris, { maxCount = uris.length, signal, onProgress } = {}) =>
+  async (dispatch, getState, { assets, device }) => {
+    const acceptedUris = uris.slice(0, maxCount);
+    const photos = [];
+    const decodeErrors = [];
+    try {
+      for (const [index, uri] of acceptedUris.entries()) {
+        if (acceptedUris.length > 1) {
+          onProgress?.(index / acceptedUris.length, `Photo ${index + 1} of ${acceptedUris.length}`);
+        }
+        try {
+          photos.push(await assets.importPhoto(projectId, uri));
+        } catch (error) {
+          if (error.code !== 'unreadable_photo') throw error;
+          decodeErrors.push(error);
+        }
+        throwIfCancelled(signal);
+      }
+    } finally {
+      await Promise.allSettled(uris.map((uri) => device.fileSystem.deleteFile(uri)));
+    }
+    if (photos.length === 0 && decodeErrors.length > 0) throw decodeErrors[0];
+    return { photos, unreadableCount: decodeErrors.length };
+  };

@@ -1,0 +1,98 @@
+import { MAX_TITLE_LENGTH } from '../constants/limits';
+import { listAssetPaths } from '../document/assetPaths';
+import { throwIfCancelled } from '../utils/errors';
+import { projectChanged, projectClosed } from './editorSlice';
+import { removeSummary, storeSummary } from './libraryThunks';
+import { saveOpenProject, selectIsProjectOpen } from './openProjectThunks';
+
+const COPY_SUFFIX = ' copy';
+
+/**
+ * Creates a project with a new id, and resolves to its summary. A failure leaves nothing on disk.
+ *
+ * @param {(projectId: string) => Promise<{ project: object, pages: object[] }>} buildContent
+ *   May add assets under `projectId`.
+ */
+export const buildProject =
+  (buildContent) =>
+  async (dispatch, getState, { projects }) =>
+    dispatch(storeSummary(await projects.buildProject(buildContent)));
+
+/** `buildProject` for `{ project, pages }` without assets. */
+export const addProject = (content) => buildProject(async () => content);
+
+/**
+ * Resolves to `{ project, pageIds, readPage(pageId) }`, with the unsaved edits of the open project.
+ * The pages that it reads are not kept in the state.
+ */
+export const readProject =
+  (projectId) =>
+  async (dispatch, getState, { projects }) => {
+    const manifest = await projects.readManifest(projectId);
+    const { project, pageIds, pagesById } = selectIsProjectOpen(getState(), projectId)
+      ? getState().editor
+      : { project: manifest.project, pageIds: manifest.pages.map(({ id }) => id), pagesById: {} };
+    return {
+      project: { ...project, updatedAt: manifest.project.updatedAt },
+      pageIds,
+      readPage: async (pageId) => pagesById[pageId] ?? projects.readPage(projectId, pageId),
+    };
+  };
+
+export const renameProject =
+  (projectId, title) =>
+  (dispatch, getState, { projects, projectSession }) =>
+    projectSession.enqueueTask(async () => {
+      if (selectIsProjectOpen(getState(), projectId)) {
+        dispatch(projectChanged({ title }));
+        await dispatch(saveOpenProject());
+        return;
+      }
+      const { project, pageIds } = await dispatch(readProject(projectId));
+      const content = { project: { ...project, title }, pageIds, pagesById: {} };
+      const manifest = await projects.saveProject(content);
+      if (manifest) await dispatch(storeSummary(manifest));
+    });
+
+function createCopyTitle(title) {
+  const prefix = title.slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length);
+  // The cut may fall inside a surrogate pair.
+  return prefix.replace(/[\ud800-\udbff]$/, '') + COPY_SUFFIX;
+}
+
+/** Page and layer ids are scoped to their project, so the copy keeps them, and its links hold. */
+export const duplicateProject =
+  (projectId, { signal, onProgress } = {}) =>
+  async (dispatch, getState, { assets }) => {
+    const { project, pageIds, readPage } = await dispatch(readProject(projectId));
+
+    async function copyContent(copyId) {
+      const pages = [];
+      for (const pageId of pageIds) {
+        const page = await readPage(pageId);
+        for (const path of listAssetPaths(page)) await assets.copyAsset(projectId, copyId, path);
+        throwIfCancelled(signal);
+        pages.push(page);
+        onProgress?.(pages.length / pageIds.length);
+      }
+      const title = createCopyTitle(project.title);
+      return { project: { ...project, title, createdAt: new Date().toISOString() }, pages };
+    }
+
+    return dispatch(buildProject(copyContent));
+  };
+
+export const deleteProject =
+  (projectId) =>
+  (dispatch, getState, { projects, projectSession }) =>
+    projectSession.enqueueTask(async () => {
+      if (selectIsProjectOpen(getState(), projectId)) dispatch(projectClosed());
+      await projects.deleteProject(projectId);
+      await dispatch(removeSummary(projectId));
+    });
+
+/** Stores the project's share status, or null, without changing `updatedAt`. */
+export const updateShareInfo =
+  (projectId, share) =>
+  async (dispatch, getState, { projects }) =>
+    dispatch(storeSummary(await projects.saveShareInfo(projectId, share)));

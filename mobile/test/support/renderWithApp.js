@@ -1,0 +1,37 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { render } from '@testing-library/react-native';
+
+import AppProviders from '../../src/context/AppProviders';
+
+const Stack = createStackNavigator();
+
+/**
+ * Renders `element` as the first screen of a stack, inside the app's providers.
+ *
+ * @param {object} app A result of `createTestApp`.
+ * @param {string[]} [routeNames] Empty screens that `element` can navigate to. The result's
+ *   `navigation.getCurrentRoute()` shows where it went.
+ */
+export function renderWithApp(element, { store, services }, routeNames = []) {
+  const navigation = createNavigationContainerRef();
+
+  function Wrapper({ children }) {
+    return (
+      <AppProviders store={store} services={services}>
+        <NavigationContainer ref={navigation}>
+          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+            <Stack.Screen name="Test">{() => children}</Stack.Screen>
+            {routeNames.map((name) => (
+              <Stack.Screen key={name} name={name}>
+                {() => null}
+              </Stack.Screen>
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </AppProviders>
+    );
+  }
+
+  return { ...render(element, { wrapper: Wrapper }), navigation };
+}
