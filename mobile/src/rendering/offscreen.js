@@ -1,38 +1,50 @@
 import { getContainScale } from '../document/geometry';
 import { throwIfCancelled } from '../utils/errors';
+import { yieldToEventLoop } from '../utils/scheduling';
 import { drawBackground } from './background';
 import { createSurface, encodeImage } from './images';
-import { drawLayer, getLayerBounds } from './layers';
+import { drawLayer, getLayerBounds, getLayerOverflow } from './layers';
+import { expandRect } from './outlines';
 import { listPageNumberLayers } from './pageNumber';
 import { listBackgroundRequests, listLayerRequests } from './photo/photoRequests';
 import { runWithDisposal } from './skiaObjects';
 import { loadFonts } from './text/fontRegistry';
 
-// The rest of a layer's thumbnail is left for its highlight, outline and shadow.
-const LAYER_FILL_FRACTION = 0.86;
+// The longest time that drawing holds the JavaScript thread, unless one layer takes longer.
+const TIME_SLICE_MS = 50;
+const THUMBNAIL_FILL_FRACTION = 0.92;
+// A layer's overflow is an upper bound; this much of it holds what is clearly visible.
+const THUMBNAIL_OVERFLOW_FRACTION = 0.25;
 
 const isEmptyFrame = ({ kind, props }) => kind === 'image' && !props.currentPath;
 
-/**
- * Draws `steps` in order and returns the image. Each step is `{ requests, draw }`; its photos are
- * in memory only while it is drawn.
- */
+/** The photos of `requests` are leased only while `draw` runs. */
+async function drawStep(canvas, { requests, draw }, resources, isExport) {
+  const { photos, project } = resources;
+  const lease = photos.leasePhotos(project.id, requests, { isCacheable: !isExport });
+  try {
+    const [error] = await lease.loading;
+    if (error && isExport) throw error;
+    draw(canvas, { ...resources, getPhoto: lease.getPhoto });
+  } finally {
+    await lease.release();
+  }
+}
+
+/** Returns an SkImage of `size` with `steps` drawn in order, in the units of `contentSize`. */
 async function renderSteps(steps, resources, { size, contentSize, isExport, signal }) {
   const surface = createSurface(size);
   try {
     const canvas = surface.getCanvas();
     canvas.scale(size.width / contentSize.width, size.height / contentSize.height);
-    for (const { requests, draw } of steps) {
-      throwIfCancelled(signal);
-      const { photos, project } = resources;
-      const lease = photos.leasePhotos(project.id, requests, { isCacheable: !isExport });
-      try {
-        const [error] = await lease.loading;
-        if (error && isExport) throw error;
-        draw(canvas, { ...resources, getPhoto: lease.getPhoto });
-      } finally {
-        await lease.release();
+    let sliceStartTime = performance.now();
+    for (const step of steps) {
+      if (performance.now() - sliceStartTime > TIME_SLICE_MS) {
+        await yieldToEventLoop();
+        sliceStartTime = performance.now();
       }
+      throwIfCancelled(signal);
+      await drawStep(canvas, step, resources, isExport);
     }
     return surface.makeImageSnapshot();
   } finally {
@@ -91,9 +103,10 @@ export async function encodePage(page, resources, options) {
 export async function renderLayerImage(layer, resources, { side, signal }) {
   await loadFonts([layer], resources);
   const size = { width: side, height: side };
-  const { x, y, width, height } = getLayerBounds(layer, resources);
+  const margin = THUMBNAIL_OVERFLOW_FRACTION * getLayerOverflow(layer);
+  const { x, y, width, height } = expandRect(getLayerBounds(layer, resources), margin);
   const scale =
-    LAYER_FILL_FRACTION * getContainScale({ width: width || 1, height: height || 1 }, size);
+    THUMBNAIL_FILL_FRACTION * getContainScale({ width: width || 1, height: height || 1 }, size);
   const fittedLayer = {
     ...layer,
     x: side / 2 - (x + width / 2) * scale,

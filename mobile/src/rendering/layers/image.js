@@ -1,3 +1,4 @@
+import { PAGE_SIDE_RANGE } from '../../constants/limits';
 import { expandRect } from '../outlines';
 import { drawBorder, getBorderBounds } from '../photo/borders';
 import { drawPhotoPixels } from '../photo/photoPixels';
@@ -8,7 +9,8 @@ import { drawWithShadow, getShadowExtent } from '../shadow';
 const getOutlineWidth = (props) => (props.outlineColor ? props.outlineWidth : 0);
 
 function getShadow({ w, h }) {
-  const side = Math.min(w, h);
+  // The cap bounds the cost of the blur.
+  const side = Math.min(w, h, PAGE_SIDE_RANGE.max);
   return { offsetX: 0, offsetY: 0.02 * side, sigma: 0.022 * side, color: '#00000066' };
 }
 

@@ -21,10 +21,13 @@ export function getLayerBounds({ kind, props }, resources) {
   return LAYER_KINDS[kind].getBounds(props, resources);
 }
 
+export function getLayerOverflow({ kind, props }) {
+  return LAYER_KINDS[kind].getOverflow(props);
+}
+
 /** Returns a rectangle in layer space that holds every drawn pixel, shadows included. */
 export function getLayerPaintBounds(layer, resources) {
-  const overflow = LAYER_KINDS[layer.kind].getOverflow(layer.props);
-  return expandRect(getLayerBounds(layer, resources), overflow);
+  return expandRect(getLayerBounds(layer, resources), getLayerOverflow(layer));
 }
 
 /** Draws in layer space, without the layer's transform and opacity. */

@@ -6,6 +6,9 @@ import { layOutCurvedText } from '../text/curvedLayout';
 import { createParagraph } from '../text/paragraph';
 import { layOutStraightText } from '../text/straightLayout';
 
+// A flatter arc looks straight, and its radius exceeds the precision of Skia's floats.
+const MIN_CURVE = 0.001;
+
 /** The swashes of a script font reach up to an em beyond the line box. */
 const getOverflow = (props) => 1.25 * props.size + props.outlineWidth;
 
@@ -32,7 +35,7 @@ function recordText(props, { fonts, project }) {
       track(createParagraph(textProps, { fonts, wrapWidth, style }));
     const normalizedProps = { ...props, text: props.text.replace(/\r\n?/g, '\n') };
     const layout =
-      props.curve === 0
+      Math.abs(props.curve) < MIN_CURVE
         ? layOutStraightText(normalizedProps, createTrackedParagraph, project.width)
         : layOutCurvedText(normalizedProps, createTrackedParagraph);
     const paintBounds = expandRect(layout.bounds, getOverflow(props));

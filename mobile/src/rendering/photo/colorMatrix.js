@@ -39,10 +39,10 @@ const createContrast = (factor) => createLevels(factor, (1 - factor) / 2);
 const FILTER_TRANSFORMS = {
   none: IDENTITY,
   mono: composeTransforms(GRAYSCALE, createContrast(1.12)),
-  sepia: composeTransforms(GRAYSCALE, createGain([0.98, 0.9, 0.76], [0.12, 0.05, 0.01])),
+  sepia: composeTransforms(GRAYSCALE, createGain([1.02, 0.96, 0.85], [0.08, 0.01, -0.04])),
   vivid: composeTransforms(createSaturation(1.45), createContrast(1.1)),
   fade: composeTransforms(createSaturation(0.72), createGain([0.8, 0.8, 0.77], [0.17, 0.16, 0.17])),
-  cool: createGain([0.88, 0.99, 1.08], [0, 0.01, 0.05]),
+  cool: createGain([0.92, 0.99, 1.06], [-0.01, 0.01, 0.05]),
   warm: createGain([1.08, 1, 0.86], [0.04, 0.015, 0]),
 };
 

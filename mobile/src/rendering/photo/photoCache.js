@@ -24,7 +24,7 @@ function createUnreadablePhotoError(path, cause) {
  * a byte budget, which disposes it on eviction.
  */
 export function createPhotoCache({ readPhoto, readPhotoProxy }) {
-  // By key: `{ image, loading, leaseCount }`. `image` is undefined until `loading` resolves.
+  // By key: `{ key, request, image, loading, leaseCount }`. `image` is set once it has loaded.
   const leasedEntries = new Map();
   const idleImages = new LRUCache({
     maxSize: MAX_IDLE_BYTES,
@@ -44,20 +44,24 @@ export function createPhotoCache({ readPhoto, readPhotoProxy }) {
     return runWithDisposal((track) => resizeImage(track(image), side));
   }
 
+  async function loadEntry(projectId, entry) {
+    try {
+      entry.image = await decodePhoto(projectId, entry.request);
+    } finally {
+      // After a failure, the next lease tries again.
+      entry.loading = null;
+    }
+  }
+
   function acquireEntry(projectId, request) {
     const key = getKey(projectId, request);
     if (!leasedEntries.has(key)) {
-      const entry = { key, path: request.path, image: idleImages.get(key), leaseCount: 0 };
+      leasedEntries.set(key, { key, request, image: idleImages.get(key), leaseCount: 0 });
       idleImages.delete(key);
-      if (!entry.image) {
-        entry.loading = decodePhoto(projectId, request).then((image) => {
-          entry.image = image;
-        });
-      }
-      leasedEntries.set(key, entry);
     }
     const entry = leasedEntries.get(key);
     entry.leaseCount += 1;
+    if (!entry.image) entry.loading ??= loadEntry(projectId, entry);
     return entry;
   }
 
@@ -81,7 +85,7 @@ export function createPhotoCache({ readPhoto, readPhotoProxy }) {
     return {
       loading,
       wasLoaded: entries.every((entry) => entry.image),
-      getPhoto: (path) => entries.find((entry) => entry.path === path)?.image,
+      getPhoto: (path) => entries.find(({ request }) => request.path === path)?.image,
       async release() {
         await loading;
         for (const entry of entries) releaseEntry(entry, isCacheable);

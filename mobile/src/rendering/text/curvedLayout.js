@@ -10,19 +10,21 @@ import { splitIntoClusters } from './clusters';
 import { getHighlightMetrics } from './highlight';
 
 const UNWRAPPED_WIDTH = 100_000;
+// In ems: the space between the two ends of a full circle.
+const CLOSING_GAP = 0.3;
 
 /**
  * Returns a function from a point of the straight paragraph to a transform on the arc. Lines are
  * concentric, and the innermost has the radius at which the longest line spans `curve` turns.
  */
-function createArcMapping(lines, curve) {
+function createArcMapping(lines, { curve, size }) {
   const longestLine = lines.reduce((longest, line) =>
     line.width > longest.width ? line : longest,
   );
   const centerX = longestLine.left + longestLine.width / 2;
   const innerBaseline = lines[curve > 0 ? lines.length - 1 : 0].baseline;
   // Negative when the text arches downward.
-  const innerRadius = Math.max(longestLine.width, 1) / (2 * Math.PI * curve);
+  const innerRadius = (Math.max(longestLine.width, 0) + CLOSING_GAP * size) / (2 * Math.PI * curve);
 
   return (x, baseline) => {
     const radius = innerRadius + innerBaseline - baseline;
@@ -60,7 +62,7 @@ function formatLineArc(line, mapToArc) {
 export function layOutCurvedText(props, createParagraph) {
   const paragraph = createParagraph(props, UNWRAPPED_WIDTH, {});
   const lines = paragraph.getLineMetrics();
-  const mapToArc = createArcMapping(lines, props.curve);
+  const mapToArc = createArcMapping(lines, props);
   const clusters = placeClusters(paragraph, lines, props.text, mapToArc);
   const corners = clusters.flatMap(({ width, transform }) =>
     getCorners(createCenteredRect(width, 1.2 * props.size)).map((corner) =>

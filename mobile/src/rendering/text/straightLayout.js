@@ -2,8 +2,11 @@ import { createCenteredRect } from '../../document/geometry';
 import { getRoundedOutline } from '../outlines';
 import { drawPathData } from '../skiaObjects';
 import { getHighlightMetrics } from './highlight';
+import { getTrailingSpacing } from './paragraph';
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+// Multiples of the letter spacing. Skia indents a left-aligned line by half of it.
+const SPACING_CORRECTIONS = { left: -0.5, center: 0.5, right: 1 };
 
 /**
  * Lays out wrapped text around the origin.
@@ -16,9 +19,13 @@ const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 export function layOutStraightText(props, createParagraph, pageWidth) {
   const wrapWidth = props.boxWidth ?? pageWidth;
   const paragraph = createParagraph(props, wrapWidth, {});
-  const width = props.boxWidth ?? Math.max(paragraph.getLongestLine(), props.size / 4);
+  const spacing = getTrailingSpacing(props);
+  const width = props.boxWidth ?? Math.max(paragraph.getLongestLine() - spacing, props.size / 4);
   const bounds = createCenteredRect(width, paragraph.getHeight());
-  const left = bounds.x - (wrapWidth - width) * ALIGNMENT_FRACTIONS[props.align];
+  const left =
+    bounds.x -
+    (wrapWidth - width) * ALIGNMENT_FRACTIONS[props.align] +
+    spacing * SPACING_CORRECTIONS[props.align];
 
   function drawHighlight(canvas) {
     const { height, padding, cornerRadius, baselineOffset } = getHighlightMetrics(props);
@@ -28,7 +35,7 @@ export function layOutStraightText(props, createParagraph, pageWidth) {
       .map((line) => ({
         x: left + line.left - padding,
         y: bounds.y + line.baseline - baselineOffset - height / 2,
-        width: line.width + 2 * padding,
+        width: line.width - spacing + 2 * padding,
         height,
       }))
       .map((rect) => getRoundedOutline(rect, cornerRadius));
