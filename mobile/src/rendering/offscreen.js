@@ -4,6 +4,7 @@ import { yieldToEventLoop } from '../utils/scheduling';
 import { drawBackground } from './background';
 import { createSurface, encodeImage } from './images';
 import { drawLayer, getLayerBounds, getLayerOverflow } from './layers';
+import { drawUnoccluded } from './occlusion';
 import { expandRect } from './outlines';
 import { listPageNumberLayers } from './pageNumber';
 import { listBackgroundRequests, listLayerRequests } from './photo/photoRequests';
@@ -59,6 +60,23 @@ function createLayerStep(layer, output) {
   };
 }
 
+function createBackgroundStep(page, project, output) {
+  return {
+    requests: listBackgroundRequests(page, project, output),
+    draw: (canvas, resources) => drawBackground(canvas, page, resources),
+  };
+}
+
+/** Only a step with photos costs more to draw than to clip. */
+function addOcclusion(step, upperLayers, { pixelScale }) {
+  if (step.requests.length === 0) return step;
+  return {
+    ...step,
+    draw: (canvas, resources) =>
+      drawUnoccluded(canvas, upperLayers, pixelScale, () => step.draw(canvas, resources)),
+  };
+}
+
 /**
  * Returns an SkImage of the page, after its fonts and photos have loaded. The caller disposes it.
  *
@@ -82,12 +100,11 @@ export async function renderPageImage(page, resources, options) {
     ...page.layers.filter((layer) => layer.visible && (showsEmptyFrames || !isEmptyFrame(layer))),
     ...listPageNumberLayers(project, pageIndex),
   ];
-  const steps = layers.map((layer) => createLayerStep(layer, output));
+  const steps = layers.map((layer, index) =>
+    addOcclusion(createLayerStep(layer, output), layers.slice(index + 1), output),
+  );
   if (!isTransparent) {
-    steps.unshift({
-      requests: listBackgroundRequests(page, project, output),
-      draw: (canvas, stepResources) => drawBackground(canvas, page, stepResources),
-    });
+    steps.unshift(addOcclusion(createBackgroundStep(page, project, output), layers, output));
   }
   await loadFonts(layers, resources);
   return renderSteps(steps, resources, { size, contentSize: project, isExport, signal });
