@@ -14,4 +14,4 @@ class Channel(sqlalchemy_transport.Channel):
 class Transport(sqlalchemy_transport.Transport):
     Channel = Channel
     # In seconds. As a transport option, it would be passed to `create_engine`, which rejects it.
-    polling_interval = 0.1
+    polling_interval = 0.05

@@ -26,7 +26,6 @@ BACKDROP_GRAY = 128
 EDGE_PADDING_KERNEL = np.ones((5, 5))
 PNG_OPTIONS = (
     *(cv2.IMWRITE_PNG_COMPRESSION, 1),
-    *(cv2.IMWRITE_PNG_STRATEGY, cv2.IMWRITE_PNG_STRATEGY_RLE),
     *(cv2.IMWRITE_PNG_FILTER, cv2.IMWRITE_PNG_FILTER_UP),
 )
 
@@ -41,30 +40,32 @@ def create_model_colors(image: DecodedImage, size: Size) -> Pixels:
 
 
 def create_cutout(model: SegmentationModel, image: DecodedImage) -> Pixels:
+    """Return the subject as BGRA, the channel order that OpenCV's encoder takes."""
     model_colors = create_model_colors(image, model.input_size)
     mask = model.predict_mask(model_colors)
-    if np.mean(mask >= SUBJECT_PROBABILITY) < MIN_SUBJECT_FRACTION:
-        raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "no_subject", "image has no clear subject")
     alpha = cv2.LUT(resize_pixels(mask, get_size(image.colors)), ALPHA_BY_PROBABILITY)
     if image.alpha is not None:
         alpha = cv2.min(alpha, image.alpha)
-    cutout = cv2.insertChannel(alpha, cv2.cvtColor(image.colors, cv2.COLOR_RGB2RGBA), 3)
-    remove_spill(cutout, model_colors, cv2.LUT(mask, ALPHA_BY_PROBABILITY))
+    if np.mean(mask >= SUBJECT_PROBABILITY) < MIN_SUBJECT_FRACTION or not cv2.hasNonZero(alpha):
+        raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "no_subject", "image has no clear subject")
+    cutout = cv2.insertChannel(alpha, cv2.cvtColor(image.colors, cv2.COLOR_RGB2BGRA), 3)
+    # The removed background must not stay readable under zero alpha.
+    clear_colors(cutout, alpha)
+    remove_spill(
+        cutout, cv2.cvtColor(model_colors, cv2.COLOR_RGB2BGR), cv2.LUT(mask, ALPHA_BY_PROBABILITY)
+    )
     return cutout
 
 
 def clear_colors(cutout: Pixels, kept_mask: Pixels) -> None:
-    """Set RGB to zero in place wherever `kept_mask` is zero."""
+    """Set the color channels to zero in place wherever `kept_mask` is zero."""
     cv2.subtract(cutout, np.array([255.0, 255, 255, 0]), cutout, (kept_mask == 0).view(np.uint8))
 
 
 def create_cutout_png(model: SegmentationModel, image_path: Path, output: CutoutOutput) -> bytes:
     cutout = create_cutout(model, decode_image(image_path))
-    alpha = cv2.extractChannel(cutout, 3)
-    # The removed background must not stay readable under zero alpha.
-    clear_colors(cutout, alpha)
     if output == "edges":
-        clear_colors(cutout, cv2.dilate(OPAQUE - alpha, EDGE_PADDING_KERNEL))
-    cv2.cvtColor(cutout, cv2.COLOR_RGBA2BGRA, cutout)
+        transparency = OPAQUE - cv2.extractChannel(cutout, 3)
+        clear_colors(cutout, cv2.dilate(transparency, EDGE_PADDING_KERNEL))
     _, png = cv2.imencode(".png", cutout, PNG_OPTIONS)
     return png.tobytes()

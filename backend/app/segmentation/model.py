@@ -28,8 +28,8 @@ class SegmentationModel:
     def __init__(self, settings: ModelSettings) -> None:
         options = onnxruntime.SessionOptions()
         options.intra_op_num_threads = settings.thread_count
-        # Threads that spin after a run take processor time from the image operations that follow.
-        options.add_session_config_entry("session.force_spinning_stop", "1")
+        # Spinning threads would take processor time from the API and from other workers.
+        options.add_session_config_entry("session.intra_op.allow_spinning", "0")
         self.settings = settings
         self.session = onnxruntime.InferenceSession(settings.model_path, options)
         self.input_size = get_input_size(self.session)

@@ -1,4 +1,4 @@
-"""Images as arrays: height x width, or height x width x channels in RGB(A) order."""
+"""Images as arrays of height x width, or of height x width x channels."""
 
 from typing import Any
 

@@ -57,7 +57,7 @@ def sample_colors(colors: Pixels, x: Pixels, y: Pixels) -> Pixels:
 def compute_spill(pixels: Pixels, foreground: Pixels, background: Pixels) -> Pixels:
     """Return the part of each color that lies along the line from foreground to background.
 
-    `pixels` is 4 x N (RGBA); the other arrays and the result are 3 x N.
+    `pixels` is 4 x N, with alpha last; the other arrays and the result are 3 x N.
     """
     direction = background - foreground
     offset = pixels[:3] - foreground
@@ -70,7 +70,7 @@ def compute_spill(pixels: Pixels, foreground: Pixels, background: Pixels) -> Pix
 
 
 def remove_spill(cutout: Pixels, model_colors: Pixels, model_alpha: Pixels) -> None:
-    """Correct the edge colors of the RGBA `cutout` in place.
+    """Correct the edge colors of the 4-channel `cutout` in place.
 
     `model_colors` and `model_alpha` are the same image at the model's size. A corrected pixel gets
     an alpha below 255, so that a client can take every opaque pixel from its own original.
