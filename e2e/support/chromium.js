@@ -3,7 +3,13 @@ const path = require('node:path');
 
 const { chromium } = require('@playwright/test');
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first because it opens a page faster than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
