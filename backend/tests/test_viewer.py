@@ -15,7 +15,7 @@ def find_meta_content(html, name):
 
 
 def find_asset_urls(response):
-    paths = re.findall(r'(?:href|src)="([^"]+\.(?:css|js|svg))"', response.text)
+    paths = re.findall(r'(?:href|src)="([^"]+\.(?:js|svg))"', response.text)
     return {urljoin(str(response.url), path) for path in paths}
 
 
@@ -49,6 +49,10 @@ def test_app_link_holds_the_encoded_web_link(client, settings, share_token):
 )
 def test_viewer_keeps_its_link_private(client, share_token, name, expected_value):
     assert client.get(f"/v/{share_token}").headers[name] == expected_value
+
+
+def test_viewer_is_compressed(client, share_token):
+    assert client.get(f"/v/{share_token}").headers["Content-Encoding"] == "gzip"
 
 
 def test_content_security_policy_allows_only_the_own_origin(client, share_token):

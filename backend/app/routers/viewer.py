@@ -20,6 +20,7 @@ from app.services.share_access import PasscodeRequiredError, find_share, has_acc
 from app.services.shares import build_web_link, load_manifest
 from app.viewer.assets import ASSETS, ASSETS_DIGEST, get_media_type
 from app.viewer.rendering import PAGE_HEADERS, render_book, render_error
+from app.viewer.responses import CompressedResponse
 from app.viewer.thumbnails import create_thumbnail
 
 ACCESS_KEY_COOKIE = "access_key"
@@ -112,4 +113,4 @@ async def get_viewer_asset(digest: str, name: str) -> Response:
     # During a deployment, a process can get a request for the digest of another release.
     cache_control = "public, max-age=31536000, immutable" if digest == ASSETS_DIGEST else "no-store"
     headers = {"Cache-Control": cache_control, "X-Content-Type-Options": "nosniff"}
-    return Response(ASSETS[name], media_type=get_media_type(name), headers=headers)
+    return CompressedResponse(ASSETS[name], media_type=get_media_type(name), headers=headers)

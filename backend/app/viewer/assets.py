@@ -4,7 +4,7 @@ import hashlib
 from pathlib import Path
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
-MEDIA_TYPES = {".css": "text/css", ".js": "text/javascript", ".svg": "image/svg+xml"}
+MEDIA_TYPES = {".js": "text/javascript", ".svg": "image/svg+xml"}
 
 ASSETS = {
     path.name: path.read_bytes()

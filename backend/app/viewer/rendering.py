@@ -4,12 +4,13 @@ import secrets
 from http import HTTPStatus
 from urllib.parse import quote, urlencode, urljoin
 
-from fastapi.responses import HTMLResponse
+from fastapi import Response
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from app.errors import ApiError
 from app.schemas.manifest import Manifest
 from app.viewer.assets import ASSETS_DIGEST, MODULE_NAMES
+from app.viewer.responses import CompressedResponse
 
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
@@ -34,11 +35,12 @@ environment = Environment(
 environment.globals.update(assets_path=f"../viewer/{ASSETS_DIGEST}", module_names=MODULE_NAMES)
 
 
-def render_template(name: str, status: HTTPStatus, **context: object) -> HTMLResponse:
+def render_template(name: str, status: HTTPStatus, **context: object) -> Response:
     nonce = secrets.token_urlsafe(16)
     html = environment.get_template(name).render(nonce=nonce, **context)
     policy = CONTENT_SECURITY_POLICY.format(nonce=nonce)
-    return HTMLResponse(html, status, {**PAGE_HEADERS, "Content-Security-Policy": policy})
+    headers = {**PAGE_HEADERS, "Content-Security-Policy": policy}
+    return CompressedResponse(html, status, headers, "text/html")
 
 
 def parse_page_index(page: str, page_count: int) -> int:
@@ -57,7 +59,7 @@ def render_book(
     access_key: str | None,
     page: str,
     is_embedded: bool,
-) -> HTMLResponse:
+) -> Response:
     key_parameter = {"key": access_key} if access_key else {}
     return render_template(
         "book.html",
@@ -74,7 +76,7 @@ def render_book(
     )
 
 
-def render_error(error: ApiError) -> HTMLResponse:
+def render_error(error: ApiError) -> Response:
     """Render a page that holds nothing about the book."""
     name = "passcode.html" if error.code in PASSCODE_ERROR_CODES else "unavailable.html"
     response = render_template(name, error.status, error_code=error.code)

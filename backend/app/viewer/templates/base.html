@@ -6,8 +6,13 @@
   <meta name="robots" content="noindex">
   <meta name="theme-color" content="#0F1418">
   <title>{% block title %}{% endblock %}</title>
-  <link rel="stylesheet" href="{{ assets_path }}/base.css">
   {% block head %}{% endblock %}
+  {# Inline styles save a round trip before the first paint. #}
+  <style nonce="{{ nonce }}">
+    {% include "styles/base.css" %}
+    {% block styles %}{% endblock %}
+  </style>
+  {% block scripts %}{% endblock %}
   <link rel="icon" type="image/svg+xml" href="{{ assets_path }}/favicon.svg">
   <meta property="og:site_name" content="Snipfold">
   <meta property="og:type" content="website">

@@ -7,22 +7,28 @@
 
 {% block head %}
   <link rel="preload" as="image" fetchpriority="high" href="{{ get_page_url(page_index) }}">
-  <link rel="stylesheet" href="{{ assets_path }}/book.css">
-  <link rel="stylesheet" href="{{ assets_path }}/page.css">
-  <link rel="stylesheet" href="{{ assets_path }}/controls.css">
-  <link rel="stylesheet" href="{{ assets_path }}/dialogs.css">
-  <noscript><link rel="stylesheet" href="{{ assets_path }}/page-list.css"></noscript>
-  <style nonce="{{ nonce }}">body { --page-ratio: {{ manifest.width / manifest.height }}; }</style>
-  {% for module_name in module_names %}
-  <link rel="modulepreload" href="{{ assets_path }}/{{ module_name }}">
-  {% endfor %}
-  <script type="module" src="{{ assets_path }}/main.js"></script>
   <meta property="og:description" content="A flip book made with Snipfold">
   <meta property="og:url" content="{{ web_link }}">
   <meta property="og:image" content="{{ cover_url }}">
   <meta property="og:image:width" content="{{ manifest.width }}">
   <meta property="og:image:height" content="{{ manifest.height }}">
   <meta name="twitter:card" content="summary_large_image">
+{% endblock %}
+
+{% block styles %}
+  {% include "styles/book.css" %}
+  {% include "styles/page.css" %}
+  {% include "styles/controls.css" %}
+  {% include "styles/dialogs.css" %}
+  body { --page-ratio: {{ manifest.width / manifest.height }}; }
+{% endblock %}
+
+{% block scripts %}
+  {% for module_name in module_names %}
+  <link rel="modulepreload" href="{{ assets_path }}/{{ module_name }}">
+  {% endfor %}
+  <script type="module" src="{{ assets_path }}/main.js"></script>
+  <noscript><style nonce="{{ nonce }}">{% include "styles/page_list.css" %}</style></noscript>
 {% endblock %}
 
 {% block body %}

@@ -1,8 +1,8 @@
 {% extends "base.html" %}
 {% from "icons.html" import render_icon %}
 
-{% block head %}
-  <link rel="stylesheet" href="{{ assets_path }}/notice.css">
+{% block styles %}
+  {% include "styles/notice.css" %}
 {% endblock %}
 
 {% block body %}

@@ -1,4 +1,4 @@
-/* Loaded only when JavaScript is off. */
+/* Applies only when JavaScript is off. */
 .viewer {
   position: static;
   overflow: visible;

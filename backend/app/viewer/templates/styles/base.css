@@ -4,7 +4,7 @@
   font-display: swap;
   src:
     local('Montserrat Bold'),
-    url('../../fonts/Montserrat/bold') format('truetype');
+    url('../fonts/Montserrat/bold') format('truetype');
 }
 
 :root {
