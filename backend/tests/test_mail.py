@@ -87,6 +87,22 @@ def test_required_encryption_does_not_fall_back_to_plain_text(client, settings, 
     assert get_error(request_code(client)) == (503, "mail_unavailable")
 
 
+@pytest.mark.parametrize(
+    ("reply", "expected_error"),
+    [
+        ("550 5.1.1 User unknown", (422, "invalid_email")),
+        ("554 5.7.1 Relay access denied", (503, "mail_unavailable")),
+    ],
+)
+def test_refused_recipient_error_names_the_cause(client, mailbox, reply, expected_error):
+    async def refuse_recipient(*_arguments):
+        return reply
+
+    mailbox.handle_RCPT = refuse_recipient
+
+    assert get_error(request_code(client)) == expected_error
+
+
 def test_stopped_mail_server_is_503(client, settings):
     settings.smtp_port = find_free_port()
 

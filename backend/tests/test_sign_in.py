@@ -66,7 +66,15 @@ def test_normalize_code_ignores_separators_and_script(digits, separator, zero):
 
 
 @pytest.mark.parametrize(
-    "email", ["", "name", "name@example", "a@example.com\r\nBcc: b@example.com", "a\0@example.com"]
+    "email",
+    [
+        "",
+        "name",
+        "name@example",
+        "a@example.com\r\nBcc: b@example.com",
+        "a\0@example.com",
+        "=?utf-8?q?a=0Ab?=@example.com",
+    ],
 )
 def test_invalid_email_is_refused(client, email):
     assert get_error(request_code(client, email)) == (422, "invalid_email")

@@ -14,6 +14,7 @@ from app.config import Settings
 from app.database import begin_session
 from app.errors import ApiError
 from app.mail.sign_in_code import send_sign_in_code
+from app.mail.smtp import InvalidEmailError
 from app.models import SignInCode
 from app.services.account_sessions import create_session_token
 from app.services.accounts import find_or_create_account
@@ -32,10 +33,13 @@ MAX_ATTEMPTS_PER_ADDRESS = 2 * MAX_REQUESTS_PER_ADDRESS
 
 
 def normalize_email(email: str) -> str:
+    # The email package would decode it as an RFC 2047 encoded word, into a different address.
+    if "=?" in email:
+        raise InvalidEmailError("email must not contain '=?'")
     try:
         validated_email = validate_email(email.strip(), check_deliverability=False)
     except EmailNotValidError as error:
-        raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_email", str(error)) from error
+        raise InvalidEmailError(str(error)) from error
     return (validated_email.ascii_email or validated_email.normalized).lower()
 
 
