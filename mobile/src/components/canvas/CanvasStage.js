@@ -9,9 +9,7 @@ import { getEnclosingBox } from '../../document/transform';
 import useRenderResources from '../../hooks/useRenderResources';
 import { getLayerBounds, listMissingFonts } from '../../rendering';
 import { selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
-import { shadows } from '../../styles';
 import { clampToRange } from '../../utils/math';
-import { IconButton } from '../common';
 import useCanvasGesture from './gestures/useCanvasGesture';
 import MissingFontBadge from './MissingFontBadge';
 import PageShadow from './PageShadow';
@@ -21,6 +19,7 @@ import TransformLabel from './TransformLabel';
 import useSceneController from './useSceneController';
 import useViewport from './useViewport';
 import { getFitViewport, MIN_AREA_SIDE } from './viewport';
+import ZoomButton from './ZoomButton';
 
 /** The content of `EditorCanvas`, once its size `canvasArea` and its window y are measured. */
 export default function CanvasStage({
@@ -91,13 +90,10 @@ export default function CanvasStage({
           </View>
         </View>
       </GestureDetector>
-      <View className="absolute right-2 top-2 rounded-full bg-surface" style={shadows.card}>
-        <IconButton
-          icon={zoomedViewport ? 'contract-outline' : 'expand-outline'}
-          label={zoomedViewport ? 'Fit to screen' : 'Zoom in'}
-          onPress={() => scheduleOnUI(controls.toggleZoom)}
-        />
-      </View>
+      <ZoomButton
+        isZoomed={zoomedViewport !== null}
+        onPress={() => scheduleOnUI(controls.toggleZoom)}
+      />
     </>
   );
 }

@@ -128,6 +128,14 @@ describe('a handle', () => {
     expect(canvas.getLayers()).toMatchObject([{ x: 100, y: 100, rotation }]);
   });
 
+  test('for rotation is above a layer at the bottom of the screen', async () => {
+    const canvas = await renderSelectedSquare({ y: 350 });
+
+    await performDrag([100, 262], [188, 350]);
+
+    expect(canvas.getLayers()).toMatchObject([{ rotation: 90 }]);
+  });
+
   test("on a side sets a shape's width", async () => {
     const canvas = await renderSelectedSquare();
 

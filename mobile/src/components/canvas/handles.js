@@ -1,5 +1,6 @@
 // A handle is `{ kind, x, y, direction? }` in screen points. Its kind is that of the interaction
 // which it starts: 'scale' at a corner, 'resize' on a side, or 'rotate'.
+import { isPointInRect } from '../../document/geometry';
 import { getBoxPoint, isPointInBox } from '../../document/transform';
 import { clampToRange, getDistance } from '../../utils/math';
 
@@ -23,11 +24,16 @@ function getHandleDirections(screenBox, sides) {
   };
 }
 
-/** The handle stays inside `area`, so that a layer which fills the page can be rotated. */
+/**
+ * The handle is below the box, or above it where only that is in view. It stays inside `area`, so
+ * that a layer which fills the screen can be rotated.
+ */
 function createRotateHandle(screenBox, area) {
   'worklet';
   const extendedBox = { ...screenBox, height: screenBox.height + 2 * ROTATE_HANDLE_DISTANCE };
-  const { x, y } = getBoxPoint(extendedBox, { x: 0, y: 1 });
+  const points = [1, -1].map((y) => getBoxPoint(extendedBox, { x: 0, y }));
+  const isInView = (point) => isPointInRect(point, { x: 0, y: 0, ...area });
+  const { x, y } = points.find(isInView) ?? points[0];
   return {
     kind: 'rotate',
     x: clampToRange(x, { min: TOUCH_RADIUS, max: area.width - TOUCH_RADIUS }),

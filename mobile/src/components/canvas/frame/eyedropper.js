@@ -43,14 +43,16 @@ export function readSceneColor(scene, pagePoint) {
   return `#${digits.join('').toUpperCase()}`;
 }
 
-/** The magnifier is above the finger, or below it near the top edge. */
-function getMagnifierCenter(screenPoint, area) {
+/** The magnifier is above the finger. Near the top edge it moves around to the finger's side. */
+function getMagnifierCenter(touch, area) {
   'worklet';
   const outerRadius = RADIUS + RING_WIDTH;
-  const fitsAbove = screenPoint.y - FINGER_DISTANCE >= outerRadius;
+  const rise = clampToRange(touch.y - outerRadius, { min: 0, max: FINGER_DISTANCE });
+  const sideDistance = Math.sqrt(FINGER_DISTANCE ** 2 - rise ** 2);
+  const x = touch.x + (touch.x < area.width / 2 ? sideDistance : -sideDistance);
   return {
-    x: clampToRange(screenPoint.x, { min: outerRadius, max: area.width - outerRadius }),
-    y: screenPoint.y + (fitsAbove ? -FINGER_DISTANCE : FINGER_DISTANCE),
+    x: clampToRange(x, { min: outerRadius, max: area.width - outerRadius }),
+    y: Math.max(outerRadius, touch.y - rise),
   };
 }
 
