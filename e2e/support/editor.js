@@ -69,9 +69,8 @@ async function dragSlider(page, name, fraction) {
   await dragWithMouse(page, getPoint(0.5), getPoint(fraction));
 }
 
-/** Types into the hex field of the color picker in `scope`, whose custom section is closed. */
+/** Types into the hex field of the color picker in `scope`, whose custom section is showing. */
 async function enterHexColor(scope, text) {
-  await tapButton(scope, 'Custom color');
   const field = scope.getByRole('textbox', { name: 'Hex code' });
   await field.fill(text);
   await field.blur();

@@ -1,6 +1,8 @@
-// Where a new layer goes, and what is behind it there.
+// Where a layer goes on the page, and what is behind it there.
+import { LAYER_SCALE_RANGE } from '../constants/limits';
+import { clampToRange } from '../utils/math';
 import { getBackgroundColor } from './colors';
-import { convertToLayerSpace, createCenteredRect, isPointInRect } from './geometry';
+import { convertToLayerSpace, createCenteredRect, getCoverScale, isPointInRect } from './geometry';
 
 const STEP_MULTIPLES = [0, 1, -1, 2, -2, 3, -3];
 const MIN_COVERING_OPACITY = 0.5;
@@ -22,6 +24,12 @@ export function findFreePoint(layers, pageSize, step) {
   const isFree = (point) =>
     layers.every((layer) => Math.hypot(layer.x - point.x, layer.y - point.y) >= minDistance);
   return points.find(isFree) ?? points[0];
+}
+
+/** Returns the upright, centered transform at which a layer's box covers the page. */
+export function getFillTransform({ w, h }, pageSize) {
+  const scale = clampToRange(getCoverScale({ width: w, height: h }, pageSize), LAYER_SCALE_RANGE);
+  return { x: pageSize.width / 2, y: pageSize.height / 2, scale, rotation: 0 };
 }
 
 function isCoveringPoint(layer, point) {

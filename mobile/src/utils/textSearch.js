@@ -1,8 +1,14 @@
-/** Returns whether each word of `query` occurs in `text`, ignoring case and spaces. */
-export function matchesQuery(text, query) {
-  const searchedText = text.toLowerCase().replace(/\s/g, '');
-  return query
+function normalizeText(text) {
+  return text
     .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '');
+}
+
+/** Returns whether each word of `query` is in `text`, ignoring case, spaces, accents and apostrophes. */
+export function matchesQuery(text, query) {
+  const searchedText = normalizeText(text).replace(/\s/g, '');
+  return normalizeText(query)
     .split(/[\s-]+/)
     .every((word) => searchedText.includes(word));
 }

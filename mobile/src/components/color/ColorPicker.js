@@ -44,6 +44,7 @@ function getIconColor(swatchColor) {
  * @param {(color: string | null) => void} props.onChange Runs at every step, with `#RRGGBB`, or
  *   with null for None.
  * @param {() => void} [props.onCommit] Runs once after each tap, drag or typed code.
+ * @param {boolean} [props.isInitiallyExpanded] Starts with the spectrum and the hex field showing.
  * @param {{ name: string, color: string }[]} [props.palette]
  */
 export default function ColorPicker({
@@ -51,6 +52,7 @@ export default function ColorPicker({
   isLabelHidden = false,
   value,
   allowsNone = false,
+  isInitiallyExpanded = false,
   palette = SWATCHES,
   onChange,
   onCommit,
@@ -59,7 +61,7 @@ export default function ColorPicker({
   const [recentColors, rememberColor] = useRecentItems('colors');
   // Read once, so that the swatches do not move while the user tries them.
   const [pageColors] = useState(() => colorSource?.getPageColors() ?? []);
-  const [isCustomOpen, setIsCustomOpen] = useState(false);
+  const [isCustomOpen, setIsCustomOpen] = useState(isInitiallyExpanded);
   const selectedColor = value && normalizeColor(value);
 
   function changeColor(color) {

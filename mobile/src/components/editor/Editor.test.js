@@ -1,6 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createShapeLayer, createTextLayer } from '../../../test/support/builders';
+import {
+  createImageLayer,
+  createShapeLayer,
+  createTextLayer,
+} from '../../../test/support/builders';
 import { renderWithApp } from '../../../test/support/renderWithApp';
 import { createTestApp, openTestProject } from '../../../test/support/testApp';
 import { createPage } from '../../document/factories';
@@ -148,6 +152,14 @@ test('a scale above the limit shows an error and keeps the scale', async () => {
 
   expect(screen.getByText('Enter a number from 5 to 2000.')).toBeOnTheScreen();
   expect(getLayers()[0].scale).toBe(1);
+});
+
+test('Fill page scales a photo to cover the page', async () => {
+  await renderEditor([createImageLayer({ path: null, w: 200, h: 100 }, { rotation: 30 })]);
+
+  await pressButtons('Position', 'Fill page');
+
+  expect(getLayers()[0]).toMatchObject({ x: 200, y: 200, scale: 4, rotation: 0 });
 });
 
 test('the 101st layer is refused with a message', async () => {

@@ -8,6 +8,7 @@ import {
 import { SHAPES } from '../../document/layerSchema';
 import { copySelection, pasteLayers } from '../../store/clipboardThunks';
 import { duplicateSelection, editSelection, setLayersLocked } from '../../store/layerThunks';
+import DrawSheet from './DrawSheet';
 import OpacitySheet from './OpacitySheet';
 import PositionSheet from './position/PositionSheet';
 import ShapeSheet from './shape/ShapeSheet';
@@ -60,6 +61,13 @@ export const LAYER_ACTIONS = [
     isAvailable: isShape,
     isDefault: true,
     Panel: ShapeSheet,
+  },
+  {
+    label: 'Edit',
+    icon: 'brush-outline',
+    isAvailable: isSingle(({ kind }) => kind === 'drawing'),
+    isDefault: true,
+    run: ({ openPanel }) => openPanel(DrawSheet),
   },
   {
     label: 'Duplicate',

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { previewCommitted, selectCurrentPage, selectOpenProject } from '../../../store/editorSlice';
@@ -29,12 +30,14 @@ export default function BackgroundSheet() {
   return (
     <ToolSheet title="Background">
       <SheetTabs tabs={TABS} selectedId={id} className="-mx-4" onSelect={setTabId} />
-      <Content
-        background={background}
-        onEdit={(newBackground) => dispatch(editPage(setBackground(newBackground)))}
-        onPreview={(newBackground) => dispatch(previewPage(setBackground(newBackground)))}
-        onCommit={() => dispatch(previewCommitted())}
-      />
+      <View className="min-h-[200px]">
+        <Content
+          background={background}
+          onEdit={(newBackground) => dispatch(editPage(setBackground(newBackground)))}
+          onPreview={(newBackground) => dispatch(previewPage(setBackground(newBackground)))}
+          onCommit={() => dispatch(previewCommitted())}
+        />
+      </View>
     </ToolSheet>
   );
 }

@@ -5,6 +5,7 @@ export default function SolidTab({ background, onPreview, onCommit }) {
     <ColorPicker
       label="Background color"
       isLabelHidden
+      isInitiallyExpanded
       value={background.color}
       onChange={(color) => onPreview({ type: 'solid', color })}
       onCommit={onCommit}

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { updateLayer } from '../../../document/layerOperations';
 import {
   areLayersAtBack,
   areLayersAtFront,
   bringLayersToFront,
   sendLayersToBack,
 } from '../../../document/layerOrder';
-import { getShortSide } from '../../../document/placement';
+import { getFillTransform, getShortSide } from '../../../document/placement';
 import {
   alignLayers,
   ALIGNMENTS,
@@ -21,6 +22,7 @@ import {
   selectOpenProject,
   selectSelectedLayers,
 } from '../../../store/editorSlice';
+import { editPage } from '../../../store/editThunks';
 import { editSelection } from '../../../store/layerThunks';
 import { AppText, Chip, IconButton, ScrollRow } from '../../common';
 import GlyphButton from '../GlyphButton';
@@ -97,6 +99,10 @@ export default function PositionSheet() {
     );
   }
 
+  function fillPage({ id, props }) {
+    dispatch(editPage((page) => updateLayer(page, id, getFillTransform(props, project))));
+  }
+
   return (
     <ToolSheet title="Position">
       {isGroup && <AlignButtons label="Align to each other" onAlign={alignSelection} />}
@@ -130,6 +136,9 @@ export default function PositionSheet() {
           disabled={areLayersAtBack(layers)}
           onPress={() => dispatch(editSelection(sendLayersToBack))}
         />
+        {!isGroup && layers[0].kind === 'image' && (
+          <Chip label="Fill page" onPress={() => fillPage(layers[0])} />
+        )}
       </ScrollRow>
     </ToolSheet>
   );

@@ -111,7 +111,9 @@ export default function ShapeSheet() {
   return (
     <ToolSheet title="Shape">
       <SheetTabs tabs={TABS} selectedId={tabId} className="-mx-4" onSelect={setTabId} />
-      <Content project={project} />
+      <View className="min-h-36">
+        <Content project={project} />
+      </View>
     </ToolSheet>
   );
 }

@@ -1,5 +1,5 @@
 import LayerColorPicker from '../LayerColorPicker';
 
 export default function TextColorTab() {
-  return <LayerColorPicker label="Text color" propName="color" />;
+  return <LayerColorPicker label="Text color" propName="color" isInitiallyExpanded />;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import useLayerEditor from '../../../hooks/useLayerEditor';
@@ -34,15 +35,30 @@ export default function TextSheet({ initialTabId = 'content' }) {
     setTabId(id);
   }
 
+  // The typing tab is short, to fit above the keyboard. The others share one height, so that the
+  // tabs do not move under the finger.
+  const hasFixedHeight = tabId !== 'content';
+  const content = <Content key={layer.id} />;
+
   return (
-    <ToolSheet title="Text" hasFixedHeight={hasList}>
+    <ToolSheet title="Text" hasFixedHeight={hasFixedHeight}>
       <SheetTabs
         tabs={TABS}
         selectedId={tabId}
-        className={hasList ? '' : '-mx-4'}
+        className={hasFixedHeight ? '' : '-mx-4'}
         onSelect={selectTab}
       />
-      <Content key={layer.id} />
+      {hasFixedHeight && !hasList ? (
+        <ScrollView
+          key={tabId}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-2 px-4 py-2"
+        >
+          {content}
+        </ScrollView>
+      ) : (
+        content
+      )}
     </ToolSheet>
   );
 }

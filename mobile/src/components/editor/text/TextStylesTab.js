@@ -36,7 +36,7 @@ export default function TextStylesTab() {
   );
 
   return (
-    <View className="mt-1 flex-row flex-wrap gap-y-2">
+    <View className="flex-row flex-wrap gap-y-1">
       {TEXT_STYLES.map((style, index) => {
         const styleProps = getTextStyleProps(style, layer.props.size, readableProps);
         return (
