@@ -1,0 +1,1 @@
+export const COVER_STYLE_LABELS = { hard: 'Hard cover', soft: 'Soft cover' };
