@@ -5,7 +5,9 @@ import useThemeColors from '../hooks/useThemeColors';
 import EditorScreen from '../screens/editor/EditorScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import NewProjectScreen from '../screens/newproject/NewProjectScreen';
+import ProjectNotFoundScreen from '../screens/projectnotfound/ProjectNotFoundScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import LinkHandler from './LinkHandler';
 
 const Stack = createStackNavigator();
 
@@ -27,7 +29,9 @@ export default function AppNavigator() {
         <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" getComponent={getLicensesScreen} />
+        <Stack.Screen name="ProjectNotFound" component={ProjectNotFoundScreen} />
       </Stack.Navigator>
+      <LinkHandler />
     </NavigationContainer>
   );
 }

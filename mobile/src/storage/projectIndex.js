@@ -15,13 +15,19 @@ export function createProjectIndex(keyValueStore) {
     return indexKeys.length > 0 ? keyValueStore.multiGet(indexKeys) : [];
   }
 
+  const deleteSummary = (projectId) =>
+    keyValueStore.removeItem(KEY_PREFIX + projectId).catch(() => {});
+
   return {
+    deleteSummary,
     async readSummaries() {
       const entries = await readEntries().catch(() => []);
       return entries.map(([, text]) => parseStoredJson(text, summarySchema)).filter(Boolean);
     },
     writeSummary: (summary) =>
-      keyValueStore.setItem(KEY_PREFIX + summary.id, JSON.stringify(summary)).catch(() => {}),
-    deleteSummary: (projectId) => keyValueStore.removeItem(KEY_PREFIX + projectId).catch(() => {}),
+      keyValueStore
+        .setItem(KEY_PREFIX + summary.id, JSON.stringify(summary))
+        // A missing entry is rebuilt at the next launch; an outdated one would not be.
+        .catch(() => deleteSummary(summary.id)),
   };
 }

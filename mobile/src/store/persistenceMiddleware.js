@@ -5,7 +5,7 @@ import { saveOpenProject } from './openProjectThunks';
 import { selectSettings } from './settingsSlice';
 import { reportError } from './toastSlice';
 
-export const AUTOSAVE_DELAY_MS = 2000;
+const AUTOSAVE_DELAY_MS = 2000;
 
 const isStorageAction = isAnyOf(projectOpened, projectClosed, pagesLoaded);
 

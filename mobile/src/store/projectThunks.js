@@ -68,12 +68,13 @@ export const duplicateProject =
 
     async function copyContent(copyId) {
       const pages = [];
-      for (const pageId of pageIds) {
-        const page = await readPage(pageId);
-        for (const path of listAssetPaths(page)) await assets.copyAsset(projectId, copyId, path);
+      for (const pageId of pageIds) pages.push(await readPage(pageId));
+      throwIfCancelled(signal);
+      const assetPaths = [...new Set(pages.flatMap(listAssetPaths))];
+      for (const [index, path] of assetPaths.entries()) {
+        onProgress?.(index / assetPaths.length);
+        await assets.copyAsset(projectId, copyId, path);
         throwIfCancelled(signal);
-        pages.push(page);
-        onProgress?.(pages.length / pageIds.length);
       }
       const title = createCopyTitle(project.title);
       return { project: { ...project, title, createdAt: new Date().toISOString() }, pages };

@@ -27,7 +27,13 @@ export default function SizeSection() {
       <PresetPicker presets={PRESETS} selectedId={field.value} onSelect={selectPreset} />
       {!fixedSize && (
         <View className="flex-row gap-2">
-          <FormInput name="width" label="Width (px)" inputMode="numeric" className="flex-1" />
+          <FormInput
+            name="width"
+            label="Width (px)"
+            autoFocus
+            inputMode="numeric"
+            className="flex-1"
+          />
           <FormInput name="height" label="Height (px)" inputMode="numeric" className="flex-1" />
         </View>
       )}
