@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 
 import useThemeColors from '../hooks/useThemeColors';
+import BookOverviewScreen from '../screens/bookoverview/BookOverviewScreen';
 import EditorScreen from '../screens/editor/EditorScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import NewProjectScreen from '../screens/newproject/NewProjectScreen';
@@ -27,6 +28,7 @@ export default function AppNavigator() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="BookOverview" component={BookOverviewScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" getComponent={getLicensesScreen} />
         <Stack.Screen name="ProjectNotFound" component={ProjectNotFoundScreen} />
