@@ -1,5 +1,6 @@
 export { drawBackground } from './background';
 export { decodeImage, encodeImage, renderImage } from './images';
+export { listInteractiveAreas } from './interactiveAreas';
 export {
   drawLayer,
   drawLayerContent,

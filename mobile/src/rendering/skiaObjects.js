@@ -36,6 +36,7 @@ export function drawWithPaint(style, draw) {
 
 /** Runs `callback(track)`, then disposes each object that was passed through `track`. */
 export function runWithDisposal(callback) {
+  'worklet';
   const objects = [];
   try {
     return callback((object) => {
@@ -48,6 +49,7 @@ export function runWithDisposal(callback) {
 }
 
 export function drawRect(canvas, rect, style) {
+  'worklet';
   drawWithPaint(style, (paint) => canvas.drawRect(rect, paint));
 }
 
@@ -65,6 +67,7 @@ export function drawPathData(canvas, pathData, style) {
 
 /** Composites what `draw` draws inside `bounds` as one image, with `style`. */
 export function drawGroup(canvas, bounds, style, draw) {
+  'worklet';
   // The native `saveLayer` keeps a dangling pointer to bounds given as a plain object.
   const rect = Skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height);
   drawWithPaint(style, (paint) => canvas.saveLayer(paint, rect));
@@ -74,6 +77,7 @@ export function drawGroup(canvas, bounds, style, draw) {
 
 /** Returns an SkPicture of what `draw(canvas)` draws inside `bounds`. */
 export function recordPicture(bounds, draw) {
+  'worklet';
   return runWithDisposal((track) => {
     const recorder = track(Skia.PictureRecorder());
     draw(recorder.beginRecording(bounds));

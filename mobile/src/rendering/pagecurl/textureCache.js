@@ -1,0 +1,116 @@
+import { hasView, listViewPages } from '../../document/bookViews';
+import { limitImageSize } from '../../utils/imageSize';
+import { yieldToEventLoop } from '../../utils/scheduling';
+import { getArtworkRect } from './bookLayout';
+
+// Offsets from the current view, in the order in which they are rendered.
+const VIEW_OFFSETS = [0, 1, -1, 2, -2, 3, -3];
+const MAX_NEIGHBOR_SIDE = 2048;
+const MAX_CURRENT_SIDE = 3072;
+
+function createRequest(layout, pageIndex, zoomScale, maxSide) {
+  const { width, height } = getArtworkRect(layout, pageIndex);
+  const scale = layout.pageWidth * layout.pixelRatio * zoomScale;
+  return {
+    pageIndex,
+    ...limitImageSize({ width: width * scale, height: height * scale }, maxSide),
+  };
+}
+
+/**
+ * Returns `{ pageIndex, width, height }` in pixels for each texture to keep, most urgent first.
+ *
+ * @param {{ viewIndex: number, pendingIndex: number | null, zoomScale: number }} position
+ *   `pendingIndex` is a view that the book is about to turn to.
+ */
+export function listTextureRequests(layout, { viewIndex, pendingIndex, zoomScale }) {
+  const listRequests = (index, scale, maxSide) =>
+    listViewPages(index, layout).map((pageIndex) =>
+      createRequest(layout, pageIndex, scale, maxSide),
+    );
+  const neighborIndexes = VIEW_OFFSETS.map((offset) => (pendingIndex ?? viewIndex) + offset).filter(
+    (index) => index !== viewIndex && hasView(index, layout),
+  );
+  return [
+    ...listRequests(viewIndex, zoomScale, MAX_CURRENT_SIDE),
+    ...neighborIndexes.flatMap((index) => listRequests(index, 1, MAX_NEIGHBOR_SIDE)),
+  ];
+}
+
+/** A page that failed to render has a null texture, which is drawn as blank paper. */
+export function isViewRendered(textures, viewIndex, pagination) {
+  'worklet';
+  return listViewPages(viewIndex, pagination).every((index) => textures[index] !== undefined);
+}
+
+/**
+ * Renders the requested pages one at a time, and drops the others.
+ *
+ * @param {object} callbacks
+ * @param {(request: object, signal: AbortSignal) => Promise<object>} callbacks.renderTexture
+ * @param {(textures: object, unusedImages: object[]) => void} callbacks.onChange Receives the
+ *   SkImages by page index, and must dispose `unusedImages`.
+ * @param {(error: Error) => void} callbacks.onError
+ */
+export function createTextureCache({ renderTexture, onChange, onError }) {
+  const entries = new Map();
+  let requests = [];
+  let isPaused = false;
+  let activeRender = null;
+
+  const isRequested = (pageIndex) => requests.some((request) => request.pageIndex === pageIndex);
+  const isStale = ({ pageIndex, width }) => entries.get(pageIndex)?.width !== width;
+
+  function publishTextures(removedEntries) {
+    const textures = Object.fromEntries([...entries].map(([index, { image }]) => [index, image]));
+    onChange(textures, removedEntries.map((entry) => entry?.image).filter(Boolean));
+  }
+
+  function storeTexture({ pageIndex, width }, image) {
+    if (!isRequested(pageIndex)) {
+      image?.dispose();
+      return;
+    }
+    const replacedEntry = entries.get(pageIndex);
+    entries.set(pageIndex, { pageIndex, width, image });
+    publishTextures([replacedEntry]);
+  }
+
+  async function renderNextTexture() {
+    // A missing page goes before one that only has the wrong resolution.
+    const request =
+      requests.find(({ pageIndex }) => !entries.has(pageIndex)) ?? requests.find(isStale);
+    if (!request || isPaused || activeRender) return;
+    const controller = new AbortController();
+    activeRender = { pageIndex: request.pageIndex, controller };
+    try {
+      storeTexture(request, await renderTexture(request, controller.signal));
+    } catch (error) {
+      if (!controller.signal.aborted) {
+        storeTexture(request, null);
+        onError(error);
+      }
+    }
+    await yieldToEventLoop();
+    activeRender = null;
+    renderNextTexture();
+  }
+
+  return {
+    /** Also ends a pause. See `listTextureRequests`; an empty list frees every texture. */
+    setRequests(nextRequests) {
+      requests = nextRequests;
+      isPaused = false;
+      if (activeRender && !isRequested(activeRender.pageIndex)) activeRender.controller.abort();
+      const removedEntries = [...entries.values()].filter((entry) => !isRequested(entry.pageIndex));
+      for (const { pageIndex } of removedEntries) entries.delete(pageIndex);
+      if (removedEntries.length > 0) publishTextures(removedEntries);
+      renderNextTexture();
+    },
+
+    pauseRendering() {
+      isPaused = true;
+      activeRender?.controller.abort();
+    },
+  };
+}
