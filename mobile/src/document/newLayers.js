@@ -5,7 +5,7 @@ import { clampToRange } from '../utils/math';
 import { getBackgroundColor, getReadableColor, MIN_SHAPE_CONTRAST } from './colors';
 import { createLayer } from './factories';
 import { getContainScale } from './geometry';
-import { findFreePoint, getColorAtPoint, getShortSide } from './placement';
+import { getColorAtPoint, getShortSide, isBackgroundVisibleAt, listFreePoints } from './placement';
 import { DEFAULT_OUTLINE_FRACTION } from './textFormatting';
 
 export const INITIAL_TEXT = 'Your text';
@@ -14,9 +14,12 @@ export const INITIAL_TEXT = 'Your text';
 const PHOTO_AREA_FRACTION = 0.84;
 const PHOTO_CELL_FILL = 0.94;
 
+// `size` is a fraction of the page's short side. `step` is a fraction of its height, and its sign
+// is the side of the center that is tried first.
+const HEADLINE = { fontVariant: 'bold', size: 0.1, step: -0.13 };
+const BODY_TEXT = { fontVariant: 'regular', size: 0.055, step: 0.13 };
+
 // These lengths are fractions of the page's short side.
-const TEXT_SIZE = 0.09;
-const TEXT_STEP = 0.14;
 const CASCADE_STEP = 0.07;
 const STICKER_SIZE = 0.28;
 const BRUSH_SIZE = 0.012;
@@ -34,7 +37,7 @@ const SHAPE_SIZES = {
 function findCascadePoint(page, project, kind) {
   const step = getShortSide(project) * CASCADE_STEP;
   const layers = page.layers.filter((layer) => layer.kind === kind);
-  return findFreePoint(layers, project, { x: step, y: step });
+  return listFreePoints(layers, project, { x: step, y: step })[0];
 }
 
 /** Returns the `{ color, shadow }` that keep plain text readable at `point`. */
@@ -45,14 +48,21 @@ export function getReadableTextProps(page, project, point) {
     : { color: WHITE, shadow: true };
 }
 
+/**
+ * The first text of a page is a headline, and later ones are body text. It goes on the bare
+ * background where there is room, since most text ends up there and its color must suit it.
+ */
 export function createNewText(page, project) {
-  const shortSide = getShortSide(project);
   const textLayers = page.layers.filter((layer) => layer.kind === 'text');
-  const point = findFreePoint(textLayers, project, { x: 0, y: shortSide * TEXT_STEP });
-  const size = clampToRange(Math.round(shortSide * TEXT_SIZE), FONT_SIZE_RANGE);
+  const preset = textLayers.length === 0 ? HEADLINE : BODY_TEXT;
+  const size = clampToRange(Math.round(getShortSide(project) * preset.size), FONT_SIZE_RANGE);
+  const points = listFreePoints(textLayers, project, { x: 0, y: project.height * preset.step });
+  const isOnBackground = ({ x, y }) =>
+    [-size, 0, size].every((offset) => isBackgroundVisibleAt(page, { x, y: y + offset }));
+  const point = points.find(isOnBackground) ?? points[0];
   const props = {
     text: INITIAL_TEXT,
-    fontVariant: 'bold',
+    fontVariant: preset.fontVariant,
     size,
     outlineWidth: size * DEFAULT_OUTLINE_FRACTION,
     ...getReadableTextProps(page, project, point),

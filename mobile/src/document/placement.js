@@ -12,18 +12,19 @@ export function getShortSide({ width, height }) {
 }
 
 /**
- * Returns the point nearest the page's center, in multiples of `step`, that none of `layers` is on.
- * When all are taken it returns the center.
+ * Returns the points at multiples of `step` from the page's center that none of `layers` is on,
+ * nearest first. When all are taken it returns the center alone.
  */
-export function findFreePoint(layers, pageSize, step) {
+export function listFreePoints(layers, pageSize, step) {
   const minDistance = Math.hypot(step.x, step.y) * 0.75;
   const points = STEP_MULTIPLES.map((multiple) => ({
     x: pageSize.width / 2 + multiple * step.x,
     y: pageSize.height / 2 + multiple * step.y,
   }));
-  const isFree = (point) =>
-    layers.every((layer) => Math.hypot(layer.x - point.x, layer.y - point.y) >= minDistance);
-  return points.find(isFree) ?? points[0];
+  const freePoints = points.filter((point) =>
+    layers.every((layer) => Math.hypot(layer.x - point.x, layer.y - point.y) >= minDistance),
+  );
+  return freePoints.length > 0 ? freePoints : [points[0]];
 }
 
 /** Returns the upright, centered transform at which a layer's box covers the page. */
@@ -40,6 +41,10 @@ function isCoveringPoint(layer, point) {
     Boolean(fill ?? currentPath) &&
     isPointInRect(convertToLayerSpace(point, layer), createCenteredRect(w, h))
   );
+}
+
+export function isBackgroundVisibleAt(page, point) {
+  return !page.layers.some((layer) => isCoveringPoint(layer, point));
 }
 
 /** Returns the color of the top shape or the background at `point`, or null over a photo. */

@@ -6,7 +6,7 @@ import { canShowPanel, listLayerActions, selectCommandTarget } from '../componen
 import DrawSheet from '../components/editor/DrawSheet';
 import { useDialog } from '../context/DialogContext';
 import { createDefaultBrush } from '../document/newLayers';
-import { previewCommitted, selectSelectedLayerIds } from '../store/editorSlice';
+import { layersSelected, previewCommitted, selectSelectedLayerIds } from '../store/editorSlice';
 import usePhotoPicker from './usePhotoPicker';
 import useToast from './useToast';
 
@@ -66,6 +66,9 @@ export default function useEditorController() {
 
   function runTool(tool) {
     setIsMultiSelecting(false);
+    // With no selection, the canvas shows the whole page above the sheet. Draw needs the selection
+    // to continue a drawing.
+    if (tool.Panel !== DrawSheet) dispatch(layersSelected([]));
     runCommand(tool);
   }
 

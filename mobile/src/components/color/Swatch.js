@@ -11,7 +11,7 @@ export default function Swatch({ color, isSelected = false, children, ...touchab
       {...touchableProps}
     >
       <View
-        className="h-9 w-9 items-center justify-center overflow-hidden rounded-full border border-border"
+        className="h-9 w-9 items-center justify-center overflow-hidden rounded-full border border-border dark:border-textMuted"
         style={{ backgroundColor: color }}
       >
         {children}

@@ -1,5 +1,6 @@
 import { createNewText } from '../../document/newLayers';
 import { insertNewLayers } from '../../store/layerThunks';
+import CoverSheet from '../book/CoverSheet';
 import BackgroundSheet from './background/BackgroundSheet';
 import DrawSheet from './DrawSheet';
 import ImageSheet from './ImageSheet';
@@ -20,11 +21,17 @@ export const TOOLS = {
   sticker: { label: 'Sticker', icon: 'happy-outline', Panel: StickerSheet },
   draw: { label: 'Draw', icon: 'brush-outline', Panel: DrawSheet },
   background: { label: 'Background', icon: 'color-fill-outline', Panel: BackgroundSheet },
+  cover: {
+    label: 'Cover',
+    icon: 'book-outline',
+    isAvailable: ({ pageIndex }) => pageIndex === 0,
+    Panel: CoverSheet,
+  },
 };
 
 /** The ids of the toolbar's tools, by project type. */
 export const TOOL_ORDER = {
   poster: ['text', 'image', 'shape', 'sticker', 'draw', 'background'],
   scrapbook: ['image', 'text', 'sticker', 'draw', 'shape', 'background'],
-  book: ['text', 'image', 'shape', 'sticker', 'draw', 'background'],
+  book: ['cover', 'text', 'image', 'shape', 'sticker', 'draw', 'background'],
 };

@@ -48,7 +48,7 @@ export default function LayersHeaderActions() {
         onPress={() => dispatch(editSelection(sendLayersBackward))}
       />
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label="Rename"
         disabled={layers.length > 1}
         onPress={() => renameLayer(layers[0])}
