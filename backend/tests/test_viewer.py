@@ -4,9 +4,11 @@ from urllib.parse import quote, urljoin
 
 import pytest
 from fastapi.testclient import TestClient
+from hypothesis import given, seed, strategies
 from PIL import Image
 
 from app.main import create_app
+from app.viewer.rendering import parse_page_index
 from tests.support.shares import TITLE, create_page, get_share_token, upload_share
 
 
@@ -84,6 +86,12 @@ def test_page_parameter_opens_the_nearest_page(client, share_token, page, expect
     html = client.get(f"/v/{share_token}", params={"page": page}).text
 
     assert f'data-page-index="{expected_index}"' in html
+
+
+@seed(1)
+@given(strategies.text() | strategies.integers().map(str), strategies.integers(1, 200))
+def test_any_page_parameter_gives_an_existing_page(page, page_count):
+    assert parse_page_index(page, page_count) in range(page_count)
 
 
 def test_unknown_link_gets_an_html_page(client):

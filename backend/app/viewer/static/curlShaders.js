@@ -90,7 +90,8 @@ void main() {
   float frontSlope = clamp(frontArc / radius / (PI / 2.0), 0.0, 1.0);
   vec3 front = texture(frontFace, frontPoint / pageSize, -0.5).rgb;
   front *= 1.0 - 0.34 * shading * frontSlope * frontSlope;
-  color = blendOver(color, front, silhouette * getCoverage(frontEdge));
+  // Half a pixel of overlap hides the edge of the page below.
+  color = blendOver(color, front, silhouette * getCoverage(frontEdge - 0.5 * abs(pixelSize.x)));
 
   // The shadow of the raised flap on everything below it.
   float flapShadow = getFalloff(backEdge, 0.015 + 1.3 * radius)
@@ -99,7 +100,7 @@ void main() {
 
   // The tilt is 0 on the crest, positive toward the silhouette and negative along the flap.
   float tilt = PI - backArc / radius;
-  float diffuse = 1.0 - 0.4 * (1.0 - cos(max(tilt, 0.0))) - 0.09 * smoothstep(0.0, 3.0, -tilt);
+  float diffuse = 0.6 + 0.4 * cos(max(tilt, 0.0)) - 0.1 * lift * smoothstep(0.0, 4.0, -tilt);
   float highlight = 0.16 * exp(-7.0 * (tilt - 0.2) * (tilt - 0.2));
   vec3 back = texture(backFace, backPoint / pageSize, -0.5).rgb;
   back = mix(back, mix(back * diffuse, vec3(1.0), highlight), shading);
