@@ -6,6 +6,7 @@ import BookOverviewScreen from '../screens/bookoverview/BookOverviewScreen';
 import EditorScreen from '../screens/editor/EditorScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import NewProjectScreen from '../screens/newproject/NewProjectScreen';
+import PreviewScreen from '../screens/preview/PreviewScreen';
 import ProjectNotFoundScreen from '../screens/projectnotfound/ProjectNotFoundScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import LinkHandler from './LinkHandler';
@@ -29,6 +30,7 @@ export default function AppNavigator() {
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="BookOverview" component={BookOverviewScreen} />
+        <Stack.Screen name="Preview" component={PreviewScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" getComponent={getLicensesScreen} />
         <Stack.Screen name="ProjectNotFound" component={ProjectNotFoundScreen} />
