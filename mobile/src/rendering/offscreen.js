@@ -17,7 +17,7 @@ const THUMBNAIL_FILL_FRACTION = 0.92;
 // A layer's overflow is an upper bound; this much of it holds what is clearly visible.
 const THUMBNAIL_OVERFLOW_FRACTION = 0.25;
 
-const isEmptyFrame = ({ kind, props }) => kind === 'image' && !props.currentPath;
+export const isEmptyFrame = ({ kind, props }) => kind === 'image' && !props.currentPath;
 
 /** The photos of `requests` are leased only while `draw` runs. */
 async function drawStep(canvas, { requests, draw }, resources, isExport) {
@@ -58,6 +58,11 @@ function createLayerStep(layer, output) {
     requests: listLayerRequests(layer, output),
     draw: (canvas, resources) => drawLayer(canvas, layer, resources),
   };
+}
+
+/** Draws a layer at 1× once its screen-size photo has loaded. Its fonts must be loaded. */
+export function drawLoadedLayer(canvas, layer, resources) {
+  return drawStep(canvas, createLayerStep(layer, { pixelScale: 1 }), resources, false);
 }
 
 function createBackgroundStep(page, project, output) {

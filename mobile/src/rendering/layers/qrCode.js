@@ -4,7 +4,7 @@ import { createCenteredRect } from '../../document/geometry';
 import { drawPathData, drawRect, recordPicture } from '../skiaObjects';
 
 // The blank margin, in modules, that the QR standard requires.
-const QUIET_ZONE = 4;
+export const QUIET_ZONE = 4;
 
 function formatModules(code) {
   const moduleCount = code.getModuleCount();
@@ -17,20 +17,25 @@ function formatModules(code) {
   return pathData;
 }
 
-function recordQrCode({ qrText, w, h, fill }) {
+/** Returns the symbol's side in modules, and its dark modules as SVG path data in that unit. */
+export function encodeQrCode(qrText) {
   // Type number 0 selects the smallest symbol that holds the data.
   const code = createQrCode(0, 'M');
   // The library takes one byte per character, so it is given the UTF-8 bytes.
   code.addData(String.fromCharCode(...new TextEncoder().encode(qrText)));
   code.make();
-  const moduleCount = code.getModuleCount();
+  return { moduleCount: code.getModuleCount(), pathData: formatModules(code) };
+}
+
+function recordQrCode({ qrText, w, h, fill }) {
+  const { moduleCount, pathData } = encodeQrCode(qrText);
   const moduleSize = Math.min(w, h) / (moduleCount + 2 * QUIET_ZONE);
   const bounds = createCenteredRect(w, h);
   return recordPicture(bounds, (canvas) => {
     drawRect(canvas, bounds, { color: '#FFFFFF' });
     canvas.scale(moduleSize, moduleSize);
     canvas.translate(-moduleCount / 2, -moduleCount / 2);
-    drawPathData(canvas, formatModules(code), { color: fill });
+    drawPathData(canvas, pathData, { color: fill });
   });
 }
 

@@ -29,15 +29,28 @@ function drawLayout(canvas, layout, props, paintBounds) {
   else drawGlyphs();
 }
 
-function recordText(props, { fonts, project }) {
+function layOutText(props, { fonts, project }, track) {
+  const createTrackedParagraph = (textProps, wrapWidth, style) =>
+    track(createParagraph(textProps, { fonts, wrapWidth, style }));
+  const text = props.text.replace(/\r\n?/g, '\n');
+  const layout =
+    Math.abs(props.curve) < MIN_CURVE
+      ? layOutStraightText({ ...props, text }, createTrackedParagraph, project.width)
+      : layOutCurvedText({ ...props, text }, createTrackedParagraph);
+  return { ...layout, text };
+}
+
+/** Returns the drawn `text`, and its `clusters` in layer space. The fonts must be loaded. */
+export function measureClusters(props, resources) {
   return runWithDisposal((track) => {
-    const createTrackedParagraph = (textProps, wrapWidth, style) =>
-      track(createParagraph(textProps, { fonts, wrapWidth, style }));
-    const normalizedProps = { ...props, text: props.text.replace(/\r\n?/g, '\n') };
-    const layout =
-      Math.abs(props.curve) < MIN_CURVE
-        ? layOutStraightText(normalizedProps, createTrackedParagraph, project.width)
-        : layOutCurvedText(normalizedProps, createTrackedParagraph);
+    const { text, listClusters } = layOutText(props, resources, track);
+    return { text, clusters: listClusters() };
+  });
+}
+
+function recordText(props, resources) {
+  return runWithDisposal((track) => {
+    const layout = layOutText(props, resources, track);
     const paintBounds = expandRect(layout.bounds, getOverflow(props));
     const picture = recordPicture(paintBounds, (canvas) =>
       drawLayout(canvas, layout, props, paintBounds),

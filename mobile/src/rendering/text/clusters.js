@@ -1,3 +1,5 @@
+import { getCorners, getEnclosingRect } from '../../document/geometry';
+
 // Hermes has no Intl.Segmenter.
 const CLUSTER_PATTERN = new RegExp(
   [
@@ -17,4 +19,20 @@ export function splitIntoClusters(text) {
     text: match[0],
     index: match.index,
   }));
+}
+
+/**
+ * Returns `{ text, index, width, transform }` for each cluster. The transform's origin is the
+ * cluster's optical center.
+ *
+ * @param {(x: number, baseline: number) => object} getTransform Takes paragraph coordinates.
+ */
+export function placeClusters(paragraph, lines, text, getTransform) {
+  return splitIntoClusters(text).flatMap((cluster) => {
+    const rects = paragraph.getRectsForRange(cluster.index, cluster.index + cluster.text.length);
+    if (rects.length === 0) return [];
+    const { x, width } = getEnclosingRect(rects.flatMap(getCorners));
+    const { baseline } = lines.findLast((line) => line.startIndex <= cluster.index);
+    return { ...cluster, width, transform: getTransform(x + width / 2, baseline) };
+  });
 }

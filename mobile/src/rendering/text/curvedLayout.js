@@ -6,7 +6,7 @@ import {
 } from '../../document/geometry';
 import { convertToDegrees } from '../../utils/math';
 import { applyTransform, drawPathData } from '../skiaObjects';
-import { splitIntoClusters } from './clusters';
+import { placeClusters } from './clusters';
 import { getHighlightMetrics } from './highlight';
 
 const UNWRAPPED_WIDTH = 100_000;
@@ -37,16 +37,6 @@ function createArcMapping(lines, { curve, size }) {
       radius,
     };
   };
-}
-
-function placeClusters(paragraph, lines, text, mapToArc) {
-  return splitIntoClusters(text).flatMap((cluster) => {
-    const rects = paragraph.getRectsForRange(cluster.index, cluster.index + cluster.text.length);
-    if (rects.length === 0) return [];
-    const { x, width } = getEnclosingRect(rects.flatMap(getCorners));
-    const { baseline } = lines.findLast((line) => line.startIndex <= cluster.index);
-    return { text: cluster.text, width, transform: mapToArc(x + width / 2, baseline) };
-  });
 }
 
 function formatLineArc(line, mapToArc) {
@@ -105,5 +95,11 @@ export function layOutCurvedText(props, createParagraph) {
     );
   }
 
-  return { bounds, drawGlyphs, drawHighlight };
+  const listClusters = () =>
+    placeClusters(paragraph, lines, props.text, (x, baseline) => {
+      const point = mapToArc(x, baseline);
+      return { ...point, x: point.x + bounds.x - extent.x, y: point.y + bounds.y - extent.y };
+    });
+
+  return { bounds, drawGlyphs, drawHighlight, listClusters };
 }

@@ -1,6 +1,7 @@
 import { createCenteredRect } from '../../document/geometry';
 import { getRoundedOutline } from '../outlines';
 import { drawPathData } from '../skiaObjects';
+import { placeClusters } from './clusters';
 import { getHighlightMetrics } from './highlight';
 import { getTrailingSpacing } from './paragraph';
 
@@ -14,7 +15,7 @@ const SPACING_CORRECTIONS = { left: -0.5, center: 0.5, right: 1 };
  * @param {object} props Text props.
  * @param {(props: object, wrapWidth: number, style: object) => object} createParagraph
  * @param {number} pageWidth The wrap width when `props.boxWidth` is null.
- * @returns {{ bounds: object, drawGlyphs: Function, drawHighlight: Function }}
+ * @returns {{ bounds: object, drawGlyphs: Function, drawHighlight: Function, listClusters: Function }}
  */
 export function layOutStraightText(props, createParagraph, pageWidth) {
   const wrapWidth = props.boxWidth ?? pageWidth;
@@ -43,9 +44,18 @@ export function layOutStraightText(props, createParagraph, pageWidth) {
     drawPathData(canvas, outlines.join(''), { color: props.highlightColor });
   }
 
+  const listClusters = () =>
+    placeClusters(paragraph, paragraph.getLineMetrics(), props.text, (x, baseline) => ({
+      x: left + x,
+      y: bounds.y + baseline - getHighlightMetrics(props).baselineOffset,
+      rotation: 0,
+      scale: 1,
+    }));
+
   return {
     bounds,
     drawHighlight,
+    listClusters,
     drawGlyphs: (canvas, style) =>
       createParagraph(props, wrapWidth, style).paint(canvas, left, bounds.y),
   };
