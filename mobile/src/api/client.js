@@ -5,7 +5,7 @@ import { ERROR_MESSAGES } from './errorMessages';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
-function createApiError(code, cause) {
+export function createApiError(code, cause) {
   const messages = ERROR_MESSAGES[code] ?? ERROR_MESSAGES.server_error;
   return new UserFacingError(`API request failed with code ${code}`, { ...messages, code, cause });
 }
@@ -24,8 +24,8 @@ function convertError(error) {
 }
 
 /**
- * Returns an axios instance that rejects with a `UserFacingError`, whose `code` is a key of
- * `ERROR_MESSAGES`, or with a `CancellationError`.
+ * Returns an axios instance that rejects with a `UserFacingError`, whose `code` is the server's or
+ * the client's own, or with a `CancellationError`.
  *
  * @param {object} options
  * @param {() => string | null} options.getServerUrl Read at each request that sets no `baseURL`.
@@ -41,4 +41,15 @@ export function createApiClient({ getServerUrl, allowsHttp }) {
   });
   client.interceptors.response.use(undefined, (error) => Promise.reject(convertError(error)));
   return client;
+}
+
+/**
+ * Returns the config of an authenticated request. It names the server that issued the token, so
+ * the token reaches no other server even if the setting changes meanwhile.
+ *
+ * @param {{ serverUrl: string, token: string }} session
+ */
+export function createSessionConfig({ serverUrl, token }, config = {}) {
+  const headers = { ...config.headers, Authorization: `Bearer ${token}` };
+  return { ...config, baseURL: serverUrl, headers };
 }

@@ -8,6 +8,14 @@ export const ERROR_MESSAGES = {
     title: 'This server isn’t secure',
     description: 'Its address must start with https://.',
   },
+  invalid_server_url: {
+    title: 'That isn’t a server address',
+    description: 'It should look like books.example.com.',
+  },
+  unknown_server: {
+    title: 'There’s no Snipfold server at that address',
+    description: 'Check it and try again.',
+  },
   unreachable: {
     title: 'Can’t reach the server',
     description: 'Check your connection and try again.',
@@ -32,6 +40,30 @@ export const ERROR_MESSAGES = {
   quota_exceeded: {
     title: 'Your drive is full',
     description: 'Stop sharing another book in Settings to make room.',
+  },
+  upload_timeout: {
+    title: 'The upload took too long',
+    description: 'Try again on a faster connection.',
+  },
+  storage_full: {
+    title: 'The server is out of space',
+    description: 'Tell the person who runs it, then try again.',
+  },
+  not_owner: {
+    title: 'Another account shared this book',
+    description: 'Sign in with that account to present it.',
+  },
+  not_presenting: {
+    title: 'Presenting has stopped',
+    description: 'Another device is presenting this book now.',
+  },
+  passcode_changed: {
+    title: 'The passcode has changed',
+    description: 'Tap Present to start again.',
+  },
+  page_not_found: {
+    title: 'This page isn’t in the shared book',
+    description: 'Update the shared book, then present again.',
   },
   share_not_found: {
     title: 'This link no longer works',

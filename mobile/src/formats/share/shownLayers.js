@@ -1,0 +1,94 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { createSurface } from '../../rendering/images';
+import { drawLoadedLayer, isEmptyFrame } from '../../rendering/offscreen';
+import { runWithDisposal } from '../../rendering/skiaObjects';
+import { ALPHA_CHANNEL, createPixelReader, getLayerRegion } from './pixelReader';
+import { findReadableText } from './readableText';
+
+// Text stays readable under a highlighter or translucent tape, whose alpha is lower.
+const MIN_COVERING_ALPHA = 200;
+const MIN_SHOWN_FRACTION = 0.25;
+const SAMPLE_COUNT = 2048;
+// The steps of the R2 low-discrepancy sequence. A grid would miss thin lines and outlines.
+const SAMPLE_STEP = { x: 0.7548776662, y: 0.569840291 };
+
+const hasAnnotation = ({ kind, link, note, props }) =>
+  Boolean(kind === 'text' || link || note || props.description);
+
+function createSurfaceReader(surface, region) {
+  return runWithDisposal((track) => createPixelReader(track(surface.makeImageSnapshot()), region));
+}
+
+async function runWithSurface(size, task) {
+  const surface = createSurface(size);
+  try {
+    surface.getCanvas().clear(Skia.Color('transparent'));
+    return await task(surface);
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** Resolves to a sample of the points of `region` that the layer paints. */
+function listPaintedPoints(layer, region, resources) {
+  return runWithSurface(resources.project, async (surface) => {
+    await drawLoadedLayer(surface.getCanvas(), layer, resources);
+    const readChannel = createSurfaceReader(surface, region);
+    const points = Array.from({ length: SAMPLE_COUNT }, (_, index) => ({
+      x: region.x + ((index * SAMPLE_STEP.x) % 1) * region.width,
+      y: region.y + ((index * SAMPLE_STEP.y) % 1) * region.height,
+    }));
+    const paintedPoints = points.filter((point) => readChannel(point, ALPHA_CHANNEL) > 0);
+    // A shape without fill or stroke is a link area of a flattened book.
+    return paintedPoints.length === 0 && layer.kind === 'shape' ? points : paintedPoints;
+  });
+}
+
+/** @param {object} upperSurface Holds the layers above `layer`. */
+async function inspectLayer(layer, resources, { upperSurface, pageImage }) {
+  const region = getLayerRegion(layer, resources);
+  if (!region) return null;
+  const readUpperChannel = createSurfaceReader(upperSurface, region);
+  function isPointCovered(point) {
+    const alpha = readUpperChannel(point, ALPHA_CHANNEL);
+    const isOffPage = alpha === undefined;
+    return isOffPage || alpha >= MIN_COVERING_ALPHA;
+  }
+
+  if (layer.kind === 'text') {
+    const readPageChannel = createPixelReader(pageImage, region);
+    const result = findReadableText(layer, resources, { isPointCovered, readPageChannel });
+    return result.text ? { layer, ...result } : null;
+  }
+  const points = await listPaintedPoints(layer, region, resources);
+  const shownCount = points.filter((point) => !isPointCovered(point)).length;
+  const isShown = shownCount > MIN_SHOWN_FRACTION * points.length;
+  return isShown ? { layer, text: '', concealedWords: [] } : null;
+}
+
+/**
+ * Resolves to `{ layer, text, concealedWords }`, bottom first, for each layer with text, a link, a
+ * note or a description that a reader of the page can see.
+ *
+ * @param {object} pageImage The page as an SkImage at 1×, whose rendering loaded the fonts.
+ */
+export async function listShownLayers(page, pageImage, resources) {
+  const layers = page.layers.filter(
+    (layer) => layer.visible && layer.opacity > 0 && !isEmptyFrame(layer),
+  );
+  const lowestIndex = layers.findIndex(hasAnnotation);
+  if (lowestIndex === -1) return [];
+
+  return runWithSurface(resources.project, async (upperSurface) => {
+    const shownLayers = [];
+    // The combined alpha of layers does not depend on their order, so one pass from the top works.
+    for (const layer of layers.slice(lowestIndex).reverse()) {
+      if (hasAnnotation(layer)) {
+        shownLayers.unshift(await inspectLayer(layer, resources, { upperSurface, pageImage }));
+      }
+      await drawLoadedLayer(upperSurface.getCanvas(), layer, resources);
+    }
+    return shownLayers.filter(Boolean);
+  });
+}

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { openPresentation } from '../api/services/presentationService';
+import { authorizePresentation } from '../store/shareThunks';
+import useSignInGate from './useSignInGate';
+
+/**
+ * Presents a shared book while mounted: its readers follow `pageIndex`. Returns their count, or
+ * null while it connects. After `onError`, the presentation is over.
+ */
+export default function usePresentation({ projectId, pageIndex, onError }) {
+  const dispatch = useDispatch();
+  const runSignedIn = useSignInGate();
+  const presentationRef = useRef(null);
+  const [viewerCount, setViewerCount] = useState(null);
+
+  const getPageIndex = useEffectEvent(() => pageIndex);
+  const reportError = useEffectEvent(onError);
+  const requestAccess = useEffectEvent((id) =>
+    runSignedIn(() => dispatch(authorizePresentation(id))),
+  );
+
+  useEffect(() => {
+    let isMounted = true;
+    async function startPresenting() {
+      const { session, share } = await requestAccess(projectId);
+      if (!isMounted) return;
+      presentationRef.current = openPresentation(session, share, {
+        pageIndex: getPageIndex(),
+        onAudienceChange: setViewerCount,
+        onError: (error) => reportError(error),
+      });
+    }
+
+    startPresenting().catch((error) => isMounted && reportError(error));
+    return () => {
+      isMounted = false;
+      presentationRef.current?.stopPresenting();
+    };
+  }, [projectId]);
+
+  useEffect(() => {
+    presentationRef.current?.turnToPage(pageIndex);
+  }, [pageIndex]);
+
+  return viewerCount;
+}

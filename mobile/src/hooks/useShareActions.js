@@ -1,0 +1,88 @@
+import { useDispatch } from 'react-redux';
+
+import { useDialog } from '../context/DialogContext';
+import { findUnavailableFonts } from '../store/exportThunks';
+import { changeShareAccess, stopSharing } from '../store/shareThunks';
+import { shareProject } from '../store/shareUploadThunks';
+import { CancellationError } from '../utils/errors';
+import useSignInGate from './useSignInGate';
+import useToast from './useToast';
+
+const PASSCODE_LENGTH_RANGE = { min: 4, max: 64 };
+
+/** Sharing commands with their dialogs. Each signs in if needed, and shows a failure in a toast. */
+export default function useShareActions() {
+  const dispatch = useDispatch();
+  const { confirmAction, promptText, runWithProgress } = useDialog();
+  const { runWithErrorToast, showToast } = useToast();
+  const runSignedIn = useSignInGate();
+
+  const runCommand = (thunk, successTitle) =>
+    runWithErrorToast(async () => {
+      await runSignedIn(() => dispatch(thunk));
+      showToast({ tone: 'success', title: successTitle });
+    });
+
+  async function confirmFonts(projectId, taskOptions) {
+    const families = await dispatch(findUnavailableFonts(projectId, {}, taskOptions));
+    if (families.length === 0) return;
+    const isConfirmed = await confirmAction({
+      title: 'Font unavailable',
+      message: `${families.join(', ')} couldn’t be downloaded, so that text will be in the default font.`,
+      confirmLabel: 'Share anyway',
+    });
+    if (!isConfirmed) throw new CancellationError();
+  }
+
+  function shareBook(projectId, { includesLayers }) {
+    async function uploadBook(taskOptions) {
+      await confirmFonts(projectId, taskOptions);
+      await dispatch(shareProject(projectId, { includesLayers, ...taskOptions }));
+    }
+    return runWithErrorToast(() => runSignedIn(() => runWithProgress('Sharing', uploadBook)));
+  }
+
+  async function requestPasscode(projectId, rejectedText) {
+    const { min, max } = PASSCODE_LENGTH_RANGE;
+    const passcode = await promptText({
+      title: 'Set a passcode',
+      message: 'Readers will need it to open the book. Send it to them yourself.',
+      label: 'Passcode',
+      initialValue: rejectedText,
+      error: rejectedText && `Use at least ${min} characters.`,
+      maxLength: max,
+      autoCapitalize: 'none',
+      autoCorrect: false,
+    });
+    if (!passcode) return;
+    if ([...passcode].length < min) await requestPasscode(projectId, passcode);
+    else await runCommand(changeShareAccess(projectId, { passcode }), 'Passcode set');
+  }
+
+  const removePasscode = (projectId) =>
+    runCommand(changeShareAccess(projectId, { passcode: null }), 'Passcode removed');
+
+  async function requestLinkReset(projectId) {
+    const isConfirmed = await confirmAction({
+      title: 'Reset the link?',
+      message: 'The book gets a new link. The old one stops working, in QR codes and embeds too.',
+      confirmLabel: 'Reset link',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await runCommand(changeShareAccess(projectId, { resetLink: true }), 'The book has a new link');
+  }
+
+  async function requestStopSharing(projectId, title) {
+    const isConfirmed = await confirmAction({
+      title: `Stop sharing “${title}”?`,
+      message:
+        'Its link stops working and it’s removed from your drive. Nothing on this phone is deleted.',
+      confirmLabel: 'Stop sharing',
+      isDestructive: true,
+    });
+    if (isConfirmed) await runCommand(stopSharing(projectId), 'No longer shared');
+  }
+
+  return { removePasscode, requestLinkReset, requestPasscode, requestStopSharing, shareBook };
+}
