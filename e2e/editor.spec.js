@@ -165,6 +165,19 @@ test('the eyedropper gives the selected shape a color from the page', async ({ p
   await expectCanvasColor(page, BLUE_SQUARE, '#FF0000');
 });
 
+test('a drag across the spectrum is one undo step', async ({ page }) => {
+  await openEditor(page, { layers: [RED_SQUARE] });
+  await tapCanvas(page, RED_SQUARE);
+  await tapLayerAction(page, 'Edit');
+  await tapButton(page, 'Custom color');
+
+  await dragSlider(page, 'Hue', 0.7);
+  await expectLayers(page, [{ props: { fill: expect.stringMatching(/00FF$/) } }]);
+
+  await tapButton(page, 'Undo');
+  await expectLayers(page, [RED_SQUARE]);
+});
+
 test('Opacity fades the selected layer', async ({ page }) => {
   await openEditor(page, { layers: [RED_SQUARE] });
   await tapCanvas(page, RED_SQUARE);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -19,6 +20,7 @@ export default function DrawSheet() {
   const { showToast } = useToast();
   const { brush, setBrush } = useEditor();
   const isDrawingSelected = useSelector(selectIsDrawingSelected);
+  const [areSettingsShown, setAreSettingsShown] = useState(true);
   const isEraser = brush.tool === 'eraser';
   const changeBrush = (changes) => setBrush({ ...brush, ...changes });
 
@@ -50,32 +52,38 @@ export default function DrawSheet() {
             disabled={!isDrawingSelected || isEraser}
             onPress={startNewDrawing}
           />
-          <View className="mx-1 h-6 w-px bg-border" />
+          <IconButton
+            icon={areSettingsShown ? 'chevron-down' : 'options-outline'}
+            label={areSettingsShown ? 'Hide brush settings' : 'Show brush settings'}
+            onPress={() => setAreSettingsShown(!areSettingsShown)}
+          />
         </>
       }
     >
-      <View>
-        <SliderRow
-          label={isEraser ? 'Eraser size' : 'Brush size'}
-          value={brush.sizes[brush.tool]}
-          {...BRUSH_SIZE_RANGE}
-          onChange={(size) => changeBrush({ sizes: { ...brush.sizes, [brush.tool]: size } })}
-        />
-        {/* These stay for the eraser, or the canvas would move between strokes. Both select the brush. */}
-        <View className={isEraser ? 'opacity-40' : 'opacity-100'}>
-          <OpacitySlider
-            value={brush.opacity}
-            min={0.05}
-            onChange={(opacity) => changeBrush({ tool: 'brush', opacity })}
+      {areSettingsShown && (
+        <View>
+          <SliderRow
+            label={isEraser ? 'Eraser size' : 'Brush size'}
+            value={brush.sizes[brush.tool]}
+            {...BRUSH_SIZE_RANGE}
+            onChange={(size) => changeBrush({ sizes: { ...brush.sizes, [brush.tool]: size } })}
           />
-          <ColorPicker
-            label="Brush color"
-            isLabelHidden
-            value={brush.color}
-            onChange={(color) => changeBrush({ tool: 'brush', color })}
-          />
+          {/* These stay for the eraser, or the canvas would move between strokes. Both select the brush. */}
+          <View className={isEraser ? 'opacity-40' : 'opacity-100'}>
+            <OpacitySlider
+              value={brush.opacity}
+              min={0.05}
+              onChange={(opacity) => changeBrush({ tool: 'brush', opacity })}
+            />
+            <ColorPicker
+              label="Brush color"
+              isLabelHidden
+              value={brush.color}
+              onChange={(color) => changeBrush({ tool: 'brush', color })}
+            />
+          </View>
         </View>
-      </View>
+      )}
     </ToolSheet>
   );
 }

@@ -162,6 +162,18 @@ test('Fill page scales a photo to cover the page', async () => {
   expect(getLayers()[0]).toMatchObject({ x: 200, y: 200, scale: 4, rotation: 0 });
 });
 
+test('Next page opens the following page of a book', async () => {
+  app = await createTestApp();
+  const pages = [createPage(), createPage({ id: 'second' })];
+  await openTestProject(app, { project: { type: 'book' }, pages });
+  renderWithApp(<Editor />, app);
+
+  await pressButtons('Next page');
+
+  expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
+  expect(selectCurrentPage(app.store.getState()).id).toBe('second');
+});
+
 test('the 101st layer is refused with a message', async () => {
   await renderEditor(Array.from({ length: 100 }, () => createShapeLayer()));
 

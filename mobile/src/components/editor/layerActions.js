@@ -6,9 +6,12 @@ import {
   sendLayersBackward,
 } from '../../document/layerOrder';
 import { SHAPES } from '../../document/layerSchema';
+import { isQrCode } from '../../document/qrCodeLayer';
 import { copySelection, pasteLayers } from '../../store/clipboardThunks';
 import { duplicateSelection, editSelection, setLayersLocked } from '../../store/layerThunks';
 import DrawSheet from './DrawSheet';
+import LinkSheet from './link/LinkSheet';
+import QrCodeSheet from './link/QrCodeSheet';
 import OpacitySheet from './OpacitySheet';
 import PositionSheet from './position/PositionSheet';
 import ShapeSheet from './shape/ShapeSheet';
@@ -70,6 +73,13 @@ export const LAYER_ACTIONS = [
     run: ({ openPanel }) => openPanel(DrawSheet),
   },
   {
+    label: 'Edit',
+    icon: 'create-outline',
+    isAvailable: isSingle(isQrCode),
+    isDefault: true,
+    Panel: QrCodeSheet,
+  },
+  {
     label: 'Duplicate',
     icon: 'duplicate-outline',
     run: ({ dispatch }) => dispatch(duplicateSelection()),
@@ -92,6 +102,12 @@ export const LAYER_ACTIONS = [
     icon: 'arrow-down-outline',
     isDisabled: ({ layers }) => areLayersAtBack(layers),
     run: ({ dispatch }) => dispatch(editSelection(sendLayersBackward)),
+  },
+  {
+    label: 'Link',
+    icon: 'link-outline',
+    isAvailable: ({ layers }) => layers.length === 1,
+    Panel: LinkSheet,
   },
   { label: 'Copy', icon: 'copy-outline', run: copyLayers },
   PASTE_ACTION,

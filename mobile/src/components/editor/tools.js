@@ -4,6 +4,7 @@ import CoverSheet from '../book/CoverSheet';
 import BackgroundSheet from './background/BackgroundSheet';
 import DrawSheet from './DrawSheet';
 import ImageSheet from './ImageSheet';
+import AddQrCodeSheet from './link/AddQrCodeSheet';
 import AddShapeSheet from './shape/AddShapeSheet';
 import StickerSheet from './sticker/StickerSheet';
 import TextSheet from './text/TextSheet';
@@ -21,6 +22,7 @@ export const TOOLS = {
   sticker: { label: 'Sticker', icon: 'happy-outline', Panel: StickerSheet },
   draw: { label: 'Draw', icon: 'brush-outline', Panel: DrawSheet },
   background: { label: 'Background', icon: 'color-fill-outline', Panel: BackgroundSheet },
+  qrCode: { label: 'QR code', icon: 'qr-code-outline', Panel: AddQrCodeSheet },
   cover: {
     label: 'Cover',
     icon: 'book-outline',
@@ -31,7 +33,7 @@ export const TOOLS = {
 
 /** The ids of the toolbar's tools, by project type. */
 export const TOOL_ORDER = {
-  poster: ['text', 'image', 'shape', 'sticker', 'draw', 'background'],
-  scrapbook: ['image', 'text', 'sticker', 'draw', 'shape', 'background'],
-  book: ['cover', 'text', 'image', 'shape', 'sticker', 'draw', 'background'],
+  poster: ['text', 'image', 'shape', 'sticker', 'draw', 'background', 'qrCode'],
+  scrapbook: ['image', 'text', 'sticker', 'draw', 'shape', 'background', 'qrCode'],
+  book: ['cover', 'text', 'image', 'shape', 'sticker', 'draw', 'background', 'qrCode'],
 };

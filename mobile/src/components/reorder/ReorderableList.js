@@ -64,6 +64,7 @@ export default function ReorderableList({
   return (
     <GestureDetector gesture={gesture}>
       <View
+        testID="reorder-viewport"
         collapsable={false}
         style={styles.viewport}
         onLayout={(event) => setViewport(event.nativeEvent.layout)}
