@@ -7,4 +7,7 @@ export const CANVAS_COLORS = {
   handleIcon: '#1B1F24',
   halo: '#FFFFFF99',
   shadow: '#00000033',
+  croppedArea: '#00000099',
+  checkerLight: '#D9DEE3',
+  checkerDark: '#BCC3CB',
 };

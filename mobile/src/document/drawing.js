@@ -16,7 +16,7 @@ export function findDrawingLayer(page, selectedLayerIds, tool) {
   return selectedDrawing ?? (tool === 'eraser' ? drawings.at(-1) : undefined);
 }
 
-function listStrokePoints({ points }) {
+export function listStrokePoints({ points }) {
   return Array.from({ length: points.length / 2 }, (_, index) => ({
     x: points[2 * index],
     y: points[2 * index + 1],

@@ -1,6 +1,13 @@
 // An image layer is a frame (box, mask, border, outline, shadow, colors) and the photo in it.
 import { createLayer } from './factories';
+import { getDefaultFrameLengths } from './frameFormatting';
+import { updateLayers } from './layerOperations';
 import { FULL_CROP } from './layerSchema';
+import { findFreePoint, getShortSide } from './placement';
+
+// Fractions of the page's short side.
+const NEW_FRAME_SIDE = 0.5;
+const CASCADE_STEP = 0.07;
 
 export function isEmptyFrame({ kind, props }) {
   return kind === 'image' && !props.currentPath;
@@ -38,4 +45,26 @@ export function fillFrame(layer, photo) {
       description: '',
     },
   };
+}
+
+export function createNewFrame(page, project, frameProps) {
+  const side = Math.round(getShortSide(project) * NEW_FRAME_SIDE);
+  const step = getShortSide(project) * CASCADE_STEP;
+  const props = { w: side, h: side, ...getDefaultFrameLengths(side), ...frameProps };
+  return createEmptyFrame(props, findFreePoint(page.layers, project, { x: step, y: step }));
+}
+
+/** Returns `firstLayerId`, then the ids of the other empty frames that the user can tap. */
+export function listFillableLayerIds(page, firstLayerId) {
+  const otherFrames = page.layers.filter(
+    (layer) => layer.id !== firstLayerId && isEmptyFrame(layer) && layer.visible && !layer.locked,
+  );
+  return [firstLayerId, ...otherFrames.map((layer) => layer.id)];
+}
+
+/** Puts `photos` into the frames of `layerIds`, in order. Frames past the last photo stay. */
+export function fillFrames(page, layerIds, photos) {
+  return updateLayers(page, layerIds.slice(0, photos.length), (layer) =>
+    fillFrame(layer, photos[layerIds.indexOf(layer.id)]),
+  );
 }

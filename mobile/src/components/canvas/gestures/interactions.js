@@ -20,13 +20,8 @@ import {
   createViewport,
   getZoomRange,
 } from '../viewport';
-import {
-  getAngle,
-  moveSelection,
-  pinchSelection,
-  rotateSelection,
-  scaleSelection,
-} from './selectionDeltas';
+import { moveSelection, pinchSelection, rotateSelection, scaleSelection } from './selectionDeltas';
+import { getCentroid, measurePinch } from './touches';
 
 // In screen points.
 const TAP_TOLERANCE = 6;
@@ -35,22 +30,6 @@ const SNAP_TOLERANCE = 6;
 const STROKE_POINT_SPACING = 1.5;
 // The first finger of a pinch can draw this far before the second one lands.
 const ACCIDENTAL_STROKE_LENGTH = 32;
-
-function getCentroid([first, second = first]) {
-  'worklet';
-  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
-}
-
-/** Returns the `{ scale, rotation }` between two positions of the same fingers. */
-function measurePinch(previous, current) {
-  'worklet';
-  if (current.length < 2) return { scale: 1, rotation: 0 };
-  const getSpan = ([first, second]) => Math.max(1, getDistance(first, second));
-  return {
-    scale: getSpan(current) / getSpan(previous),
-    rotation: getAngle(current[0], current[1]) - getAngle(previous[0], previous[1]),
-  };
-}
 
 function isOnSelection(screenPoint, { selection, viewport }) {
   'worklet';

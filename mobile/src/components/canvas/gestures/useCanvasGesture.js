@@ -11,12 +11,7 @@ import {
   moveTouches,
   startInteraction,
 } from './interactions';
-
-/** Returns `knownTouches` at their new positions. The order of `allTouches` differs by platform. */
-function updateTouches(knownTouches, allTouches) {
-  'worklet';
-  return knownTouches.map((touch) => allTouches.find(({ id }) => id === touch.id) ?? touch);
-}
+import { updateTouches } from './touches';
 
 /**
  * Runs the interactions on the UI thread, and hands each to `controller` when it ends.

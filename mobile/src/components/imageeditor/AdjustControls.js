@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import useLayerEditor from '../../hooks/useLayerEditor';
+import { IconButton } from '../common';
+import PercentageSlider from './PercentageSlider';
+
+const ADJUSTMENT_LABELS = {
+  brightness: 'Brightness',
+  contrast: 'Contrast',
+  saturation: 'Saturation',
+};
+
+const formatSigned = (value) => (value > 0 ? `+${value}` : String(value));
+
+export default function AdjustControls() {
+  const { layer, editProps } = useLayerEditor();
+  return (
+    <View className="gap-1 pt-1">
+      {Object.entries(ADJUSTMENT_LABELS).map(([propName, label]) => (
+        <View key={propName} className="-mr-2 flex-row items-center">
+          <View className="flex-1">
+            <PercentageSlider
+              label={label}
+              propName={propName}
+              min={-100}
+              formatValue={formatSigned}
+            />
+          </View>
+          <IconButton
+            label={`Reset ${label.toLowerCase()}`}
+            icon="close-circle-outline"
+            color="textMuted"
+            disabled={layer.props[propName] === 0}
+            onPress={() => editProps({ [propName]: 0 })}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}

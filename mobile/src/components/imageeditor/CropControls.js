@@ -1,0 +1,101 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import {
+  getCropChanges,
+  getCropRect,
+  getCropResetChanges,
+  getOrientedSize,
+  getRotationChanges,
+} from '../../document/crop';
+import {
+  getCropZoom,
+  moveCropRect,
+  setCropAspectRatio,
+  zoomCropRect,
+} from '../../document/cropRect';
+import useLayerEditor from '../../hooks/useLayerEditor';
+import { selectOpenProject } from '../../store/editorSlice';
+import { Chip, IconButton, ScrollRow, SliderRow, ToolButton } from '../common';
+import { CROP_MODES, FRAME_MODE } from './cropModes';
+
+const ZOOM_PERCENTAGE_RANGE = { min: 100, max: 500 };
+// A fraction of the crop rectangle.
+const NUDGE_STEP = 0.05;
+const NUDGES = [
+  { label: 'Move left', icon: 'chevron-back', x: -1, y: 0 },
+  { label: 'Move up', icon: 'chevron-up', x: 0, y: -1 },
+  { label: 'Move down', icon: 'chevron-down', x: 0, y: 1 },
+  { label: 'Move right', icon: 'chevron-forward', x: 1, y: 0 },
+];
+
+export default function CropControls({ settings: { cropMode }, onSettingsChange }) {
+  const project = useSelector(selectOpenProject);
+  const { layer, editProps, previewProps, commitPreview } = useLayerEditor();
+  const { props } = layer;
+  const rect = getCropRect(props);
+  const photoSize = getOrientedSize(props);
+
+  function selectMode(mode) {
+    onSettingsChange({ cropMode: mode });
+    if (!mode.aspectRatio) return;
+    const newRect = setCropAspectRatio(rect, mode.aspectRatio, photoSize);
+    editProps(getCropChanges(layer, newRect, project, mode));
+  }
+
+  function previewZoom(percentage) {
+    const newRect = zoomCropRect(rect, percentage / 100, photoSize);
+    previewProps(getCropChanges(layer, newRect, project, FRAME_MODE));
+  }
+
+  /** Moves what a drag moves: the photo inside a kept frame, and otherwise the rectangle. */
+  function nudgeCrop({ x, y }) {
+    const step = cropMode.keepsFrame ? -NUDGE_STEP : NUDGE_STEP;
+    const newRect = moveCropRect(rect, { x: x * step, y: y * step }, photoSize);
+    editProps(getCropChanges(layer, newRect, project, FRAME_MODE));
+  }
+
+  return (
+    <View>
+      <ScrollRow className="grow justify-center gap-2">
+        {CROP_MODES.map((mode) => (
+          <Chip
+            key={mode.label}
+            label={mode.label}
+            isSelected={mode === cropMode}
+            onPress={() => selectMode(mode)}
+          />
+        ))}
+      </ScrollRow>
+      <SliderRow
+        label="Zoom"
+        value={Math.round(100 * getCropZoom(rect, photoSize))}
+        {...ZOOM_PERCENTAGE_RANGE}
+        formatValue={(percentage) => `${percentage}%`}
+        onChange={previewZoom}
+        onCommit={commitPreview}
+      />
+      <ScrollRow className="grow justify-between">
+        <ToolButton
+          label="Rotate"
+          icon="reload-outline"
+          onPress={() => editProps(getRotationChanges(props, cropMode))}
+        />
+        <ToolButton
+          label="Flip"
+          icon="swap-horizontal-outline"
+          onPress={() => editProps({ flipped: !props.flipped })}
+        />
+        <ToolButton
+          label="Reset"
+          icon="scan-outline"
+          onPress={() => editProps(getCropResetChanges(layer, project, cropMode))}
+        />
+        <View className="h-6 w-px bg-border" />
+        {NUDGES.map(({ label, icon, ...direction }) => (
+          <IconButton key={label} label={label} icon={icon} onPress={() => nudgeCrop(direction)} />
+        ))}
+      </ScrollRow>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { BottomBar, Screen, ToolButton } from '../common';
+import OutlineControls from '../photo/OutlineControls';
+import RemoveBackgroundButton from '../photo/RemoveBackgroundButton';
+import AdjustControls from './AdjustControls';
+import BrushControls from './BrushControls';
+import BrushStage from './BrushStage';
+import CropControls from './CropControls';
+import { FRAME_MODE, FREE_MODE, resolveCropMode } from './cropModes';
+import CropStage from './CropStage';
+import FilterControls from './FilterControls';
+import ImageEditorTopBar from './ImageEditorTopBar';
+import PreviewStage from './PreviewStage';
+import { MIN_STAGE_SIDE } from './stageViewport';
+
+const TOOLS = {
+  crop: { label: 'Crop', icon: 'crop-outline', Stage: CropStage, Controls: CropControls },
+  filters: { label: 'Filters', icon: 'color-filter-outline', Controls: FilterControls },
+  adjust: { label: 'Adjust', icon: 'options-outline', Controls: AdjustControls },
+  brush: { label: 'Erase', icon: 'brush-outline', Stage: BrushStage, Controls: BrushControls },
+  effects: { label: 'Effects', icon: 'color-wand-outline', Controls: OutlineControls },
+};
+
+const INITIAL_BRUSH_SETTINGS = { brushTool: 'erase', brushSize: 32, isSizingBrush: false };
+
+/** Edits the selected photo `layer`. Each change goes to the store at once, so it is autosaved. */
+export default function ImageEditor({ layer, initialToolId = 'crop', isFrameInitiallyKept }) {
+  const [toolId, setToolId] = useState(initialToolId);
+  const [area, setArea] = useState(null);
+  const [chosenSettings, setChosenSettings] = useState({
+    ...INITIAL_BRUSH_SETTINGS,
+    cropMode: isFrameInitiallyKept ? FRAME_MODE : FREE_MODE,
+  });
+  const cropMode = resolveCropMode(chosenSettings.cropMode, layer.props);
+  const settings = { ...chosenSettings, cropMode };
+  const { Stage = PreviewStage, Controls } = TOOLS[toolId];
+
+  function changeSettings(changes) {
+    setChosenSettings((previous) => ({ ...previous, ...changes }));
+  }
+
+  function handleStageLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    if (Math.min(width, height) >= MIN_STAGE_SIDE) setArea({ width, height });
+  }
+
+  return (
+    <Screen className="bg-canvasBackdrop">
+      <ImageEditorTopBar />
+      <View
+        role="group"
+        aria-label="Photo"
+        className="flex-1 overflow-hidden"
+        onLayout={handleStageLayout}
+      >
+        {area && <Stage layer={layer} area={area} settings={settings} />}
+      </View>
+      <BottomBar>
+        <View className="px-4 pb-1 pt-2">
+          <RemoveBackgroundButton />
+        </View>
+        {/* One height for all tools, so that the photo stays in position. */}
+        <View className="h-[152px]">
+          <ScrollView
+            key={toolId}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="px-4"
+          >
+            <Controls settings={settings} onSettingsChange={changeSettings} />
+          </ScrollView>
+        </View>
+        <View
+          role="toolbar"
+          aria-label="Photo tools"
+          className="flex-row border-t border-border px-1 py-1"
+        >
+          {Object.entries(TOOLS).map(([id, { label, icon }]) => (
+            <ToolButton
+              key={id}
+              label={label}
+              icon={icon}
+              isSelected={id === toolId}
+              className="grow"
+              onPress={() => setToolId(id)}
+            />
+          ))}
+        </View>
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useLayoutEffect } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import { useSelector } from 'react-redux';
+
+import { getPageBounds } from '../../document/geometry';
+import useRenderResources from '../../hooks/useRenderResources';
+import { drawLayer, getLayerPaintBounds } from '../../rendering';
+import { recordPicture } from '../../rendering/skiaObjects';
+import { selectOpenProject } from '../../store/editorSlice';
+import { createCheckerboardShader } from './checkerboard';
+
+function disposeScene({ checkerboard, pictures }) {
+  'worklet';
+  for (const object of [checkerboard, ...pictures]) object.dispose();
+}
+
+function recordLayer(layer, resources) {
+  const bounds = getPageBounds(getLayerPaintBounds(layer, resources), layer);
+  return recordPicture(bounds, (canvas) => drawLayer(canvas, layer, resources));
+}
+
+/**
+ * Returns a shared value with what the UI thread needs to draw a stage: `pictures`, one for each of
+ * `layers`, a `checkerboard` shader, and the plain data of `fields`. Memoize both arguments.
+ */
+export default function useStageScene(layers, fields) {
+  const project = useSelector(selectOpenProject);
+  const resources = useRenderResources(project, { layers }, { pixelScale: Infinity });
+  const scene = useSharedValue(null);
+
+  useLayoutEffect(() => {
+    const objects = {
+      checkerboard: createCheckerboardShader(),
+      pictures: layers.map((layer) => recordLayer(layer, resources)),
+    };
+    scene.set({ ...fields, ...objects });
+    return () => {
+      // Both calls join the UI thread's queue, so the objects are out of use when they are disposed.
+      scene.set(null);
+      scheduleOnUI(disposeScene, objects);
+    };
+  }, [fields, layers, resources, scene]);
+
+  return scene;
+}

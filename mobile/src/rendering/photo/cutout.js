@@ -1,0 +1,116 @@
+// The server sees a small copy of the photo, and its answer is applied to the full-size original.
+import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
+
+import { createLayer } from '../../document/factories';
+import { throwIfCancelled } from '../../utils/errors';
+import { yieldToEventLoop } from '../../utils/scheduling';
+import { createImageShader, createSurface, encodeImage, renderImage } from '../images';
+import { drawWithPaint, runWithDisposal } from '../skiaObjects';
+import { drawPhotoPixels } from './photoPixels';
+import { listLayerRequests, PROXY_SIDES } from './photoRequests';
+
+const UPLOAD_QUALITY = 85;
+// JPEG has no transparency. Gray stands apart from both light and dark subjects.
+const UPLOAD_BACKDROP_COLOR = '#808080';
+// Cancel can be tapped between bands.
+const BAND_HEIGHT = 256;
+
+// Keeps the colors, and makes exactly the pixels with an alpha under 255 opaque.
+const EDGE_COLOR_MATRIX = [
+  [1, 0, 0, 0, 0],
+  [0, 1, 0, 0, 0],
+  [0, 0, 1, 0, 0],
+  [0, 0, 0, -255, 255],
+].flat();
+
+const createProxyRequest = (path) => ({ path, side: PROXY_SIDES.at(-1) });
+
+/** Runs `task(getPhoto)` while the photos of `lease` are decoded. */
+async function runWithLease(lease, task) {
+  try {
+    const [error] = await lease.loading;
+    if (error) throw error;
+    return await task(lease.getPhoto);
+  } finally {
+    await lease.release();
+  }
+}
+
+/** Decodes a photo into the cache, so that no placeholder shows when a layer starts to use it. */
+export function preloadPhoto(path, { photos, project }) {
+  return photos.leasePhotos(project.id, [createProxyRequest(path)]).release();
+}
+
+/** Resolves to a screen-size JPEG of the whole photo. */
+export function encodeCutoutUpload(path, { photos, project }) {
+  return runWithLease(photos.leasePhotos(project.id, [createProxyRequest(path)]), (getPhoto) => {
+    const photo = getPhoto(path);
+    const image = renderImage({ width: photo.width(), height: photo.height() }, (canvas) => {
+      canvas.clear(Skia.Color(UPLOAD_BACKDROP_COLOR));
+      canvas.drawImage(photo, 0, 0);
+    });
+    return runWithDisposal((track) =>
+      encodeImage(track(image), { format: 'jpeg', quality: UPLOAD_QUALITY }),
+    );
+  });
+}
+
+/** Returns a layer that draws the source pixel for pixel, with only its erase and restore strokes. */
+function createSourceLayer({ originalPath, currentPath, sourceWidth, sourceHeight, maskStrokes }) {
+  const sizes = { sourceWidth, sourceHeight, w: sourceWidth, h: sourceHeight };
+  return createLayer('image', { originalPath, currentPath, maskStrokes, ...sizes });
+}
+
+/** The photo's own edge pixels are mixed with its background, so they take the server's colors. */
+function applyEdges(canvas, edges, { width, height }) {
+  runWithDisposal((track) => {
+    const [scaleX, scaleY] = [width / edges.width(), height / edges.height()];
+    const shader = track(createImageShader(edges, [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1]));
+    const colorFilter = track(Skia.ColorFilter.MakeMatrix(EDGE_COLOR_MATRIX));
+    const fillCanvas = (paint) => canvas.drawPaint(paint);
+    drawWithPaint({ shader, colorFilter, blendMode: BlendMode.SrcATop }, fillCanvas);
+    drawWithPaint({ shader, blendMode: BlendMode.DstIn }, fillCanvas);
+  });
+}
+
+async function encodeInBands(size, draw, signal) {
+  const surface = createSurface(size);
+  try {
+    const canvas = surface.getCanvas();
+    for (let y = 0; y < size.height; y += BAND_HEIGHT) {
+      canvas.save();
+      canvas.clipRect({ x: 0, y, width: size.width, height: BAND_HEIGHT }, ClipOp.Intersect, false);
+      draw(canvas);
+      canvas.restore();
+      await yieldToEventLoop();
+      throwIfCancelled(signal);
+    }
+    return runWithDisposal((track) =>
+      encodeImage(track(surface.makeImageSnapshot()), { format: 'png' }),
+    );
+  } finally {
+    surface.dispose();
+  }
+}
+
+/**
+ * Resolves to a full-size PNG of the subject of an image layer's `props`.
+ *
+ * @param {object} edges An SkImage of the server's answer to `encodeCutoutUpload`.
+ */
+export function encodeCutout(props, edges, { photos, project }, { signal } = {}) {
+  const sourceLayer = createSourceLayer(props);
+  const size = { width: props.sourceWidth, height: props.sourceHeight };
+  const requests = listLayerRequests(sourceLayer, { pixelScale: 1, isExport: true });
+  const lease = photos.leasePhotos(project.id, requests, { isCacheable: false });
+
+  function drawCutout(canvas) {
+    canvas.save();
+    canvas.translate(size.width / 2, size.height / 2);
+    drawPhotoPixels(canvas, sourceLayer.props, lease.getPhoto);
+    canvas.restore();
+    applyEdges(canvas, edges, size);
+  }
+
+  return runWithLease(lease, () => encodeInBands(size, drawCutout, signal));
+}
