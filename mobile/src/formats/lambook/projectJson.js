@@ -1,9 +1,27 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { MAX_LAYERS_PER_PAGE, MAX_PAGES_PER_BOOK } from '../../constants/limits';
 import { pageSchema, projectSchema } from '../../document/projectSchema';
 import { FORMAT_VERSION } from './constants';
 import { createInvalidBookError } from './errors';
+
+const CONTROL_CHARACTERS_PATTERN = /[\x00-\x1f\x7f]+/g;
+
+// Other programs write ISO 8601 in many forms. `toJSON` gives UTC, or null for an invalid date.
+const fileDateSchema = z
+  .string()
+  .transform((text) => parseISO(text).toJSON())
+  .pipe(z.iso.datetime());
+
+const fileProjectSchema = projectSchema.extend({
+  title: z
+    .string()
+    .transform((text) => text.replace(CONTROL_CHARACTERS_PATTERN, ' '))
+    .pipe(projectSchema.shape.title),
+  createdAt: fileDateSchema,
+  updatedAt: fileDateSchema,
+});
 
 const filePageSchema = pageSchema.extend({ index: z.int().min(0) });
 
@@ -96,7 +114,7 @@ function parsePage(page, position) {
 export function parseProjectJson(text) {
   const file = parseJson(text);
   checkFormatVersion(file?.formatVersion);
-  const project = parseValue(projectSchema, file.project, 'The project');
+  const project = parseValue(fileProjectSchema, file.project, 'The project');
   checkPageCount(file.pages, project);
   const pages = file.pages
     .map(parsePage)

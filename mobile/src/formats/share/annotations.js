@@ -4,16 +4,17 @@ import { listInteractiveAreas } from '../../rendering/interactiveAreas';
 import { listShownLayers } from './shownLayers';
 
 const TERM_PATTERN = /[\p{L}\p{N}]+/gu;
+// Terms such as `a` and `to` occur in almost any link or note.
+const SHORT_TERM_PATTERN = /^\w{1,2}$/;
 
 const listTerms = (text) => text.toLowerCase().match(TERM_PATTERN) ?? [];
 
 /** A covered name is often repeated in its layer's link, as in `mailto:anna@example.com`. */
 function revealsConcealedWord(value, { text, concealedWords }) {
   const readableTerms = listTerms(text);
-  const concealedTerms = listTerms(concealedWords.join(' '));
-  return listTerms(value).some(
-    (term) => concealedTerms.includes(term) && !readableTerms.includes(term),
-  );
+  return listTerms(concealedWords.join(' '))
+    .filter((term) => !readableTerms.includes(term) && !SHORT_TERM_PATTERN.test(term))
+    .some((term) => value.toLowerCase().includes(term));
 }
 
 /** Returns `{ url }` or `{ pageIndex }`, or null when the layer has no link that can be shared. */

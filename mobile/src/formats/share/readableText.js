@@ -1,3 +1,5 @@
+import { Skia } from '@shopify/react-native-skia';
+
 import { convertToPageSpace } from '../../document/geometry';
 import { measureClusters } from '../../rendering/layers/text';
 import { getHighlightMetrics } from '../../rendering/text/highlight';
@@ -12,6 +14,13 @@ const SAMPLE_ROWS = [-0.3, -0.05, 0.2, 0.45];
 // A strikethrough covers one row of samples at most, and leaves the word readable.
 const MAX_COVERED_SAMPLE_COUNT = 4;
 const MIN_CHANNEL_CONTRAST = 16;
+
+/** Over a photo the page has contrast everywhere, so transparent text needs its own check. */
+function hasInk({ opacity, props }) {
+  const colors = [props.color, props.outlineWidth > 0 && props.outlineColor].filter(Boolean);
+  const isOpaqueEnough = (color) => 255 * opacity * Skia.Color(color)[3] >= MIN_CHANNEL_CONTRAST;
+  return props.text.trim() !== '' && colors.some(isOpaqueEnough);
+}
 
 /** `x` and `y` are fractions of the cluster's width and of the height of a capital letter. */
 function getClusterPoint(cluster, layer, x, y) {
@@ -69,7 +78,7 @@ function isWordReadable(clusters, layer, { isPointCovered, readPageChannel }) {
  * @param {(point: object, channel: number) => number} pixels.readPageChannel The finished page.
  */
 export function findReadableText(layer, resources, pixels) {
-  if (layer.props.text.trim() === '') return { text: '', concealedWords: [] };
+  if (!hasInk(layer)) return { text: '', concealedWords: [] };
   const { text, clusters } = measureClusters(layer.props, resources);
   const concealedWords = [];
   const readableText = text.replace(WORD_PATTERN, (word, startIndex) => {

@@ -15,6 +15,8 @@ import { drawGroup, drawPathData, drawRect } from '../../rendering/skiaObjects';
 
 // In pixels of the new image: how far beyond an edge bilinear sampling reads.
 const SAMPLING_MARGIN = 1.5;
+// Keeps a floating-point error from adding a row of pixels.
+const ROUNDING_TOLERANCE = 1e-6;
 // These stay parameters of the layer, so they are not drawn into its new image.
 const NEUTRAL_PROPS = {
   crop: FULL_CROP,
@@ -34,9 +36,8 @@ const NEUTRAL_PROPS = {
 function measureAxis(sourceLength, centerFraction, shownFraction) {
   const shownStart = Math.max(0, centerFraction - shownFraction / 2) * sourceLength;
   const shownLength = shownFraction * sourceLength;
-  // The tolerance keeps a rounding error from adding a row of cropped-off pixels.
-  const start = Math.floor(shownStart + 1e-6);
-  const length = Math.max(1, Math.ceil(shownStart + shownLength - 1e-6) - start);
+  const start = Math.floor(shownStart + ROUNDING_TOLERANCE);
+  const length = Math.max(1, Math.ceil(shownStart + shownLength - ROUNDING_TOLERANCE) - start);
   const cropStart = Math.max(0, shownStart - start) / length;
   return { sourceLength, start, length, cropStart, cropLength: Math.min(1, shownLength / length) };
 }
@@ -47,7 +48,11 @@ function measureShownSource({ props, scale }) {
   const resampleScale = Math.min(1, sourceScale * scale);
   const [width, height] = props.rotation90 % 2 === 0 ? [props.w, props.h] : [props.h, props.w];
   const measure = (side, center, boxSide) =>
-    measureAxis(Math.ceil(side * resampleScale), center, boxSide / sourceScale / side);
+    measureAxis(
+      Math.max(1, Math.ceil(side * resampleScale - ROUNDING_TOLERANCE)),
+      center,
+      boxSide / sourceScale / side,
+    );
   return {
     columns: measure(sourceWidth, crop.x + crop.w / 2, width),
     rows: measure(sourceHeight, crop.y + crop.h / 2, height),

@@ -116,9 +116,13 @@ export async function openZip(fileSystem, uri) {
     /** Resolves to the entry's content as a list of Uint8Array views. */
     async readChunks(entry, { signal, checksCrc = true } = {}) {
       const archive = await readSingleEntryArchive(entry);
-      const chunks = await collectChunks(await openEntryStream(archive, entry), entry, signal);
-      // The check inflates without a bound, so it runs only after the size has been verified.
-      if (checksCrc) await openEntryStream(archive, entry, { checkCRC32: true });
+      // The CRC check inflates without a bound, so a compressed entry has its size verified first.
+      const checkCRC32 = checksCrc && !entry.isCompressed;
+      const stream = await openEntryStream(archive, entry, { checkCRC32 });
+      const chunks = await collectChunks(stream, entry, signal);
+      if (checksCrc && entry.isCompressed) {
+        await openEntryStream(archive, entry, { checkCRC32: true });
+      }
       return chunks;
     },
   };

@@ -7,6 +7,7 @@ const LOCAL_HEADER = { length: 30, nameLength: 26, extraLength: 28 };
 const DIRECTORY_RECORD = {
   signature: 0x02014b50,
   length: 46,
+  compressionMethod: 10,
   compressedSize: 20,
   size: 24,
   nameLength: 28,
@@ -91,6 +92,7 @@ export function parseDirectoryRecord(bytes) {
   const extraEnd = nameEnd + readField('extraLength', 2);
   const entry = {
     name: new TextDecoder().decode(bytes.subarray(DIRECTORY_RECORD.length, nameEnd)),
+    isCompressed: readField('compressionMethod', 2) !== 0,
     record: bytes.subarray(0, extraEnd + readField('commentLength', 2)),
   };
 
