@@ -6,6 +6,7 @@ import usePhotoPicker from '../../hooks/usePhotoPicker';
 import useToast from '../../hooks/useToast';
 import { selectCurrentPage } from '../../store/editorSlice';
 import { insertNewLayers } from '../../store/layerThunks';
+import EmptyFrameRow from '../photo/EmptyFrameRow';
 import PhotoSourceButtons from './PhotoSourceButtons';
 import SheetMessage from './SheetMessage';
 import ToolSheet from './ToolSheet';
@@ -27,7 +28,10 @@ export default function ImageSheet({ onClose }) {
   return (
     <ToolSheet title="Add photos">
       {maxCount > 0 ? (
-        <PhotoSourceButtons onSelect={(source) => runWithErrorToast(() => addPhotos(source))} />
+        <>
+          <PhotoSourceButtons onSelect={(source) => runWithErrorToast(() => addPhotos(source))} />
+          <EmptyFrameRow onAdded={onClose} />
+        </>
       ) : (
         <SheetMessage>
           This page is full. Delete one of its {MAX_LAYERS_PER_PAGE} layers to add a photo.

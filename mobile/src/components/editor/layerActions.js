@@ -9,6 +9,7 @@ import { SHAPES } from '../../document/layerSchema';
 import { isQrCode } from '../../document/qrCodeLayer';
 import { copySelection, pasteLayers } from '../../store/clipboardThunks';
 import { duplicateSelection, editSelection, setLayersLocked } from '../../store/layerThunks';
+import { PHOTO_ACTIONS } from '../photo/photoActions';
 import DrawSheet from './DrawSheet';
 import LinkSheet from './link/LinkSheet';
 import QrCodeSheet from './link/QrCodeSheet';
@@ -79,6 +80,7 @@ export const LAYER_ACTIONS = [
     isDefault: true,
     Panel: QrCodeSheet,
   },
+  ...PHOTO_ACTIONS,
   {
     label: 'Duplicate',
     icon: 'duplicate-outline',

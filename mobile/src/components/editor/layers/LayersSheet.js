@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useEditor } from '../../../context/EditorContext';
@@ -46,6 +47,7 @@ export default function LayersSheet() {
 
   return (
     <ToolSheet title="Layers" hasFixedHeight headerActions={<LayersHeaderActions />}>
+      <View className="h-px bg-border" />
       <ReorderableList
         data={rows}
         keyExtractor={(layer) => layer.id}
