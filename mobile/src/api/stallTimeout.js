@@ -1,22 +1,23 @@
 import { throwIfCancelled } from '../utils/errors';
 import { createApiError } from './client';
 
-const STALL_TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 
 /**
  * Runs `transfer({ signal, onProgress })`, and aborts it with a `timeout` error when it reports no
- * progress for a minute. A limit on the total time would fail large books on slow connections.
+ * progress for `timeoutMs`. A total time limit would fail large books on slow connections.
  */
-export async function runWithStallTimeout(transfer, { signal, onProgress } = {}) {
+export async function runWithStallTimeout(transfer, options = {}) {
+  const { signal, onProgress, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   throwIfCancelled(signal);
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
-  let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  let timer = setTimeout(abortTransfer, timeoutMs);
   signal?.addEventListener('abort', abortTransfer);
 
   function reportProgress(fraction) {
     clearTimeout(timer);
-    timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+    timer = setTimeout(abortTransfer, timeoutMs);
     // After the last byte, the server acts on the request whether or not it is aborted.
     if (fraction === 1) signal?.removeEventListener('abort', abortTransfer);
     onProgress?.(fraction);

@@ -8,10 +8,9 @@ export function createEmbedSnippet({ title, webLink }) {
     title,
     style: 'width:100%;aspect-ratio:4/3;min-height:360px;border:0',
     loading: 'lazy',
-    allow: 'fullscreen',
   };
   const attributeList = Object.entries(attributes).map(
     ([name, value]) => `${name}="${escapeHtml(value)}"`,
   );
-  return `<iframe ${attributeList.join(' ')}></iframe>`;
+  return `<iframe ${attributeList.join(' ')} allowfullscreen></iframe>`;
 }

@@ -1,0 +1,89 @@
+import { openPresentation } from './presentationService';
+
+const SESSION = { serverUrl: 'https://snipfold.test', token: 'session' };
+const SHARE = { webLink: 'https://links.test/v/abc', accessKey: 'key' };
+
+let sockets;
+let listeners;
+let presentation;
+
+class FakeWebSocket {
+  static OPEN = 1;
+  messages = [];
+  close = jest.fn(() => (this.readyState = 3));
+
+  constructor(url) {
+    this.url = url;
+    sockets.push(this);
+  }
+
+  send(text) {
+    this.messages.push(JSON.parse(text));
+  }
+
+  acceptConnection() {
+    this.readyState = FakeWebSocket.OPEN;
+    this.onopen();
+    this.receiveEvent({ type: 'audience', viewerCount: 2 });
+  }
+
+  receiveEvent(event) {
+    this.onmessage({ data: JSON.stringify(event) });
+  }
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  globalThis.WebSocket = FakeWebSocket;
+  sockets = [];
+  listeners = { onAudienceChange: jest.fn(), onError: jest.fn() };
+  presentation = openPresentation(SESSION, SHARE, { pageIndex: 1, ...listeners });
+  sockets[0].acceptConnection();
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('it connects to the session’s server, not the link’s host', () => {
+  expect(sockets[0].url).toBe('wss://snipfold.test/shares/abc/events?key=key');
+});
+
+test('it reports the audience, and null while disconnected', () => {
+  sockets[0].onclose();
+
+  expect(listeners.onAudienceChange.mock.calls).toEqual([[2], [null]]);
+});
+
+test('after a reconnect it presents the page that was turned to meanwhile', () => {
+  sockets[0].onclose();
+
+  presentation.turnToPage(4);
+  jest.advanceTimersByTime(500);
+  sockets[1].acceptConnection();
+
+  expect(sockets[1].messages).toEqual([{ type: 'present', sessionToken: 'session', pageIndex: 4 }]);
+});
+
+test('it reconnects when a turn gets no echo', () => {
+  presentation.turnToPage(2);
+
+  jest.advanceTimersByTime(10_500);
+
+  expect(sockets).toHaveLength(2);
+});
+
+test('a refusal ends it without a reconnect', () => {
+  sockets[0].receiveEvent({ type: 'error', code: 'not_presenting' });
+  jest.runAllTimers();
+
+  expect(listeners.onError.mock.calls).toMatchObject([[{ code: 'not_presenting' }]]);
+  expect(sockets).toHaveLength(1);
+});
+
+test('stopping cancels a pending reconnect', () => {
+  sockets[0].onclose();
+
+  presentation.stopPresenting();
+  jest.runAllTimers();
+
+  expect(sockets).toHaveLength(1);
+});
