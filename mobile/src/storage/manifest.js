@@ -7,6 +7,11 @@ export const STORAGE_VERSION = 1;
 const coverSchema = pageSchema.pick({ coverStyle: true, spineColor: true });
 const shareSchema = z.looseObject({ status: z.string() }).nullable();
 
+const isPageEntry = (entry) =>
+  typeof entry?.id === 'string' &&
+  typeof entry.fileName === 'string' &&
+  Array.isArray(entry.assetPaths);
+
 /** One revision of a project. `pages` is in page order, and names each page's file and assets. */
 export const manifestSchema = z.object({
   storageVersion: z.literal(STORAGE_VERSION),
@@ -14,9 +19,8 @@ export const manifestSchema = z.object({
   project: projectSchema,
   share: shareSchema,
   cover: coverSchema,
-  pages: z
-    .array(z.object({ id: z.string(), fileName: z.string(), assetPaths: z.array(z.string()) }))
-    .min(1),
+  // One loop instead of a schema per entry, which would dominate the opening of a long book.
+  pages: z.custom((pages) => Array.isArray(pages) && pages.length > 0 && pages.every(isPageEntry)),
 });
 
 /** What Home shows of a project. Only `lastOpenedAt` cannot be rebuilt from the manifest. */
