@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { MAX_TITLE_LENGTH } from '../constants/limits';
 import { useDialog } from '../context/DialogContext';
 import { deleteProject, duplicateProject, renameProject } from '../store/projectThunks';
+import useDeleteSharedProject from './useDeleteSharedProject';
 import useToast from './useToast';
 
 /** Rename, Duplicate and Delete with their dialogs. Each takes a project or its summary. */
@@ -10,6 +11,7 @@ export default function useProjectActions() {
   const dispatch = useDispatch();
   const { confirmAction, promptText, runWithProgress } = useDialog();
   const { runWithErrorToast, showToast } = useToast();
+  const requestSharedDelete = useDeleteSharedProject();
 
   async function requestRename(project) {
     const title = await promptText({
@@ -29,6 +31,10 @@ export default function useProjectActions() {
   }
 
   async function requestDelete(project) {
+    if (project.share?.webLink) {
+      await requestSharedDelete(project);
+      return;
+    }
     const isConfirmed = await confirmAction({
       title: `Delete “${project.title}”?`,
       message: 'It will be removed from this phone. You can’t undo this.',

@@ -5,10 +5,13 @@ import useThemeColors from '../hooks/useThemeColors';
 import BookOverviewScreen from '../screens/bookoverview/BookOverviewScreen';
 import EditorScreen from '../screens/editor/EditorScreen';
 import HomeScreen from '../screens/home/HomeScreen';
+import ImageEditorScreen from '../screens/imageeditor/ImageEditorScreen';
 import NewProjectScreen from '../screens/newproject/NewProjectScreen';
 import PreviewScreen from '../screens/preview/PreviewScreen';
 import ProjectNotFoundScreen from '../screens/projectnotfound/ProjectNotFoundScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import ShareScreen from '../screens/share/ShareScreen';
+import SignInScreen from '../screens/signin/SignInScreen';
 import LinkHandler from './LinkHandler';
 
 const Stack = createStackNavigator();
@@ -29,8 +32,11 @@ export default function AppNavigator() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="ImageEditor" component={ImageEditorScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="BookOverview" component={BookOverviewScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Licenses" getComponent={getLicensesScreen} />
         <Stack.Screen name="ProjectNotFound" component={ProjectNotFoundScreen} />

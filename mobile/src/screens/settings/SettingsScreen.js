@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AccountSection from '../../components/account/AccountSection';
 import { Screen, TopBar } from '../../components/common';
 import AboutSection from '../../components/settings/AboutSection';
 import ExportSection from '../../components/settings/ExportSection';
@@ -13,6 +14,7 @@ export default function SettingsScreen() {
       <TopBar title="Settings" />
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
         <View className="w-full max-w-2xl gap-6 self-center px-4 pb-6 pt-2">
+          <AccountSection />
           <ExportSection />
           <StorageSection />
           <AboutSection />
