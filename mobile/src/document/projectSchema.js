@@ -5,6 +5,7 @@ import { layerSchema } from './layerSchema';
 import {
   assetPathSchema,
   colorSchema,
+  coordinateSchema,
   createRangeSchema,
   idSchema,
   lengthSchema,
@@ -26,11 +27,22 @@ const backgroundSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('paper'), color: colorSchema, paperId: idSchema }),
 ]);
 
+const rectSchema = z.object({
+  x: coordinateSchema,
+  y: coordinateSchema,
+  width: lengthSchema,
+  height: lengthSchema,
+});
+
 const collageSchema = z.object({
   layerIds: z.array(idSchema).max(MAX_LAYERS_PER_PAGE),
   layoutIndex: z.int().min(0),
   gap: lengthSchema,
   cornerRadius: lengthSchema,
+  // In page pixels. With null, the collage covers the page, less a margin of `gap`.
+  area: rectSchema.nullable().default(null),
+  // The cell of each of `layerIds`, in fractions of the area and without gaps.
+  cells: z.array(rectSchema).max(MAX_LAYERS_PER_PAGE).default([]),
 });
 
 /**
