@@ -41,6 +41,7 @@ export default function usePageActions(projectId) {
     return {
       openEditor: (pageId) => navigation.navigate('Editor', { projectId, pageId }),
       openPreview: (pageIndex) => navigation.navigate('Preview', { projectId, pageIndex }),
+      openShare: () => navigation.navigate('Share', { projectId }),
       insertBlankPage: (pageIndex) => runAction(insertBlankPage(pageIndex)),
       duplicatePage: (pageId) => runAction(duplicatePage(pageId)),
       movePage: (fromIndex, toIndex) => runAction(movePage(fromIndex, toIndex)),

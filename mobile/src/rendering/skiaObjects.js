@@ -34,6 +34,11 @@ export function drawWithPaint(style, draw) {
   paint.dispose();
 }
 
+export function disposeObjects(objects) {
+  'worklet';
+  for (const object of objects) object.dispose();
+}
+
 /** Runs `callback(track)`, then disposes each object that was passed through `track`. */
 export function runWithDisposal(callback) {
   'worklet';
@@ -44,7 +49,7 @@ export function runWithDisposal(callback) {
       return object;
     });
   } finally {
-    for (const object of objects) object.dispose();
+    disposeObjects(objects);
   }
 }
 

@@ -7,10 +7,14 @@ import {
   removePageId,
 } from '../document/bookPages';
 import { createPage } from '../document/factories';
-import { pageEdited, pageOrderChanged, selectPage, selectPageIds } from './editorSlice';
-import { loadPages } from './openProjectThunks';
-
-const selectHasPage = (state, pageId) => selectPageIds(state).includes(pageId);
+import {
+  pageEdited,
+  pageOrderChanged,
+  selectOpenProject,
+  selectPage,
+  selectPageIds,
+} from './editorSlice';
+import { loadPages, selectIsProjectOpen } from './openProjectThunks';
 
 /** Without `index`, the pages go at the end. */
 export const insertPages = (pages, index) => (dispatch, getState) => {
@@ -28,10 +32,10 @@ const findReadablePage = (pageId) => async (dispatch, getState) => {
 
 /** The new page continues the previous page's background, unless that is a photo or the cover's. */
 export const insertBlankPage = (index) => async (dispatch, getState) => {
-  const [coverId, ...innerIds] = selectPageIds(getState()).slice(0, index);
-  const previousId = innerIds.at(-1);
+  const project = selectOpenProject(getState());
+  const previousId = selectPageIds(getState()).slice(FIRST_PAGE_INDEX, index).at(-1);
   const previousPage = previousId && (await dispatch(findReadablePage(previousId)));
-  if (!selectHasPage(getState(), coverId)) return;
+  if (!selectIsProjectOpen(getState(), project.id)) return;
   const background = previousPage?.background?.type === 'photo' ? null : previousPage?.background;
   dispatch(insertPages([createPage({ background })], index));
 };
@@ -67,11 +71,11 @@ const setBackgrounds = (changes) => (dispatch, getState) => {
 
 /** Sets the background of every page but the cover. Resolves to an action that undoes it. */
 export const applyBackgroundToPages = (background) => async (dispatch, getState) => {
+  const project = selectOpenProject(getState());
   const pageIds = selectPageIds(getState()).slice(FIRST_PAGE_INDEX);
   await dispatch(loadPages(pageIds));
-  const pages = pageIds
-    .filter((pageId) => selectHasPage(getState(), pageId))
-    .map((pageId) => selectPage(getState(), pageId));
+  if (!selectIsProjectOpen(getState(), project.id)) return null;
+  const pages = pageIds.map((pageId) => selectPage(getState(), pageId));
   dispatch(setBackgrounds(pages.map(({ id }) => ({ id, background }))));
   return setBackgrounds(pages);
 };

@@ -1,11 +1,9 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import usePageActions from '../../hooks/usePageActions';
 import { selectOpenProject, selectPageIds } from '../../store/editorSlice';
-import { shadows } from '../../styles';
-import { Button, IconButton, Screen, TopBar } from '../common';
+import { IconButton, Screen, TopBar } from '../common';
 import ExportSheet from '../export/ExportSheet';
 import BookActions from './BookActions';
 import BookSettingsSheet from './BookSettingsSheet';
@@ -31,30 +29,24 @@ export default function BookOverview() {
   return (
     <Screen>
       <TopBar title={project.title}>
+        <IconButton icon="add-circle-outline" label="Add page" onPress={addPage} />
         <IconButton
           icon="options-outline"
           label="Book settings"
           onPress={() => setSheetName('settings')}
         />
       </TopBar>
-      <View className="flex-1">
-        <PageGrid
-          ref={listRef}
-          project={project}
-          pageIds={pageIds}
-          actions={actions}
-          onShowMenu={setMenuPageId}
-        />
-        <Button
-          label="Add page"
-          icon="add"
-          className="absolute bottom-3 right-4"
-          style={shadows.floating}
-          onPress={addPage}
-        />
-      </View>
+      <PageGrid
+        project={project}
+        pageIds={pageIds}
+        actions={actions}
+        ref={listRef}
+        onAddPage={addPage}
+        onShowMenu={setMenuPageId}
+      />
       <BookActions
         onPreview={() => actions.openPreview(0)}
+        onShare={actions.openShare}
         onExport={() => setSheetName('export')}
       />
       {menuPageId && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FIRST_PAGE_INDEX } from '../../document/bookPages';
 import { fitImageSize } from '../../utils/imageSize';
+import { Button } from '../common';
 import ReorderableList from '../reorder/ReorderableList';
 import OverviewHeader from './OverviewHeader';
 import PageCell, { CAPTION_HEIGHT } from './PageCell';
@@ -24,7 +25,7 @@ function computeGrid(project, gridWidth) {
 }
 
 /** The cover, then the other pages in a grid that a long press reorders. `ref` is the list's. */
-export default function PageGrid({ ref, project, pageIds, actions, onShowMenu }) {
+export default function PageGrid({ ref, project, pageIds, actions, onAddPage, onShowMenu }) {
   const [layout, setLayout] = useState(null);
 
   function handleLayout({ nativeEvent }) {
@@ -63,8 +64,15 @@ export default function PageGrid({ ref, project, pageIds, actions, onShowMenu })
               onEditCover={() => actions.openEditor(pageIds[0])}
             />
           }
-          // Keeps the last row clear of the Add page button.
-          footer={<View className="h-16" />}
+          footer={
+            <Button
+              label="Add a page"
+              icon="add"
+              variant="secondary"
+              className="mx-1.5 mb-4"
+              onPress={onAddPage}
+            />
+          }
           onReorder={(fromIndex, toIndex) =>
             actions.movePage(fromIndex + FIRST_PAGE_INDEX, toIndex + FIRST_PAGE_INDEX)
           }

@@ -1,8 +1,9 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue } from 'react-native-reanimated';
 
+import usePictureDisposal from '../../hooks/usePictureDisposal';
 import { recordFrame } from './frame/recordFrame';
 
 /** All props are shared values, so this renders once and then draws on the UI thread. */
@@ -17,18 +18,7 @@ function SceneView({ scene, viewport, interactions, visibleArea }) {
       pixelRatio,
     }),
   );
-
-  // A picture keeps its rasters in memory. It is disposed one frame after it was replaced, because
-  // <Canvas> reads it from the JS thread while it mounts.
-  const replacedPicture = useSharedValue(null);
-  useAnimatedReaction(
-    () => picture.get(),
-    (current, previous) => {
-      if (current === previous) return;
-      replacedPicture.get()?.dispose();
-      replacedPicture.set(previous);
-    },
-  );
+  usePictureDisposal(picture);
 
   return (
     <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">

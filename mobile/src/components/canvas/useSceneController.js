@@ -2,17 +2,13 @@ import { useLayoutEffect, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { disposeObjects } from '../../rendering/skiaObjects';
 import {
   selectCurrentPage,
   selectCurrentPageIndex,
   selectSelectedLayerIds,
 } from '../../store/editorSlice';
 import { createCanvasController } from './canvasController';
-
-function disposeObjects(objects) {
-  'worklet';
-  for (const object of objects) object.dispose();
-}
 
 /** Keeps the shared value `scene` in step with the store, and returns the canvas controller. */
 export default function useSceneController(scene, { mode, tool, resources, regions }, callbacks) {

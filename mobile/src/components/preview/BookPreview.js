@@ -34,7 +34,7 @@ function useBookLayout(project, pageIds, area) {
  */
 export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
   const { links } = useDevice();
-  const { runWithErrorToast } = useToast();
+  const { showToast } = useToast();
   const project = useSelector(selectOpenProject);
   const pageIds = useSelector(selectPageIds);
   const stageRef = useRef(null);
@@ -75,9 +75,18 @@ export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
     turnToView(nextViewIndex);
   }
 
+  async function openUrl(url) {
+    try {
+      await links.openUrl(url);
+    } catch {
+      const description = 'Check that a browser or mail app is set up on this phone.';
+      showToast({ tone: 'error', title: 'Couldn’t open this link', description });
+    }
+  }
+
   function openLink(link) {
     if (link.type === 'page') turnToView(getViewIndex(pageIds.indexOf(link.pageId), layout));
-    else runWithErrorToast(() => links.openUrl(link.url));
+    else openUrl(link.url);
   }
 
   return (

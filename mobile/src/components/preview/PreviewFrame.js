@@ -7,10 +7,10 @@ import { AppText, IconButton, TopBar } from '../common';
 const COMPACT_HEIGHT = 480;
 
 /** Keeps the controls readable over a zoomed page. */
-function StageBar({ style, children }) {
+function StageBar({ isZoomed, style, children }) {
   return (
     <View style={style}>
-      <View className="absolute inset-0 bg-stage opacity-80" />
+      {isZoomed && <View className="absolute inset-0 bg-stage opacity-80" />}
       {children}
     </View>
   );
@@ -43,7 +43,7 @@ export default function PreviewFrame({
 
   return (
     <>
-      <StageBar style={{ ...sideInsets, paddingTop: insets.top }}>
+      <StageBar isZoomed={isZoomed} style={{ ...sideInsets, paddingTop: insets.top }}>
         <TopBar title={title} color="onStage">
           {isCompact && <View className="w-5/12">{scrubber}</View>}
           <AppText
@@ -65,14 +65,13 @@ export default function PreviewFrame({
         {banner}
       </StageBar>
       <View
-        testID="book-area"
         className={`flex-1 items-center ${isCompact ? 'justify-start' : 'justify-end'}`}
         style={{ marginLeft: insets.left, marginRight: insets.right, pointerEvents: 'none' }}
         onLayout={handleLayout}
       >
         {children}
       </View>
-      <StageBar style={{ ...sideInsets, paddingBottom: insets.bottom }}>
+      <StageBar isZoomed={isZoomed} style={{ ...sideInsets, paddingBottom: insets.bottom }}>
         {!isCompact && (
           <View className="h-14 w-full max-w-2xl justify-center self-center px-2">{scrubber}</View>
         )}

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { renderPageImage } from '../../rendering';
 import { createTextureCache } from '../../rendering/pagecurl/textureCache';
+import { disposeObjects } from '../../rendering/skiaObjects';
 import { selectOpenProject, selectPage, selectPageIds } from '../../store/editorSlice';
 import { loadPages } from '../../store/openProjectThunks';
 import { reportError } from '../../store/toastSlice';
@@ -21,11 +22,6 @@ const renderTexture =
     return renderPageImage(selectPage(getState(), pageId), resources, options);
   };
 
-function disposeImages(images) {
-  'worklet';
-  for (const image of images) image.dispose();
-}
-
 /** Returns a texture cache of the open book, and a shared value with its SkImages by page index. */
 export default function usePageTextures() {
   const dispatch = useDispatch();
@@ -38,7 +34,7 @@ export default function usePageTextures() {
         onChange(nextTextures, unusedImages) {
           // The UI thread runs these in order, so no frame draws a disposed image.
           textures.set(nextTextures);
-          scheduleOnUI(disposeImages, unusedImages);
+          scheduleOnUI(disposeObjects, unusedImages);
         },
         onError: (error) => dispatch(reportError(error)),
       }),

@@ -94,6 +94,7 @@ export default function usePageTurner({
 
   function updateDrag({ y, translationX, translationY }) {
     'worklet';
+    if (translationX === 0) return;
     // A finger that moves back past its starting point picks up the leaf on the other side.
     const toIndex = viewIndex.get() + getDragStep(translationX, layout);
     const isLeafHeld = turn.get()?.isHeld && turn.get().toIndex === toIndex;

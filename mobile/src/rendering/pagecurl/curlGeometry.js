@@ -1,4 +1,6 @@
+import { getCorners, getEnclosingRect } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
+import { expandRect } from '../outlines';
 
 // A fraction of the page's short side.
 const MAX_RADIUS = 0.13;
@@ -8,6 +10,9 @@ const CORNER_SLOPE = 0.62;
 const SLOPE_RANGE = { min: -1.3, max: 1.3 };
 // Keeps the first millimeters of a drag from swinging the fold.
 const MIN_SLOPE_RUN = 0.2;
+// The flap's shadow and perspective reach this far past it, plus so many radii.
+const SHADOW_MARGIN = 0.02;
+const SHADOW_RADIUS_COUNT = 1.5;
 
 /**
  * @typedef {object} Pose
@@ -38,4 +43,17 @@ export function computeCurl({ progress, grabY, dragY }, pageHeight) {
   // The fold stops at the spine's nearer end, because the leaf is bound there.
   const spineOffset = Math.max(0, pageHeight * normal.y);
   return { normal, offset: spineOffset + Math.max(0, normal.x - liftedLength), radius, lift };
+}
+
+/** Returns a rectangle in book space that holds the curled leaf and its shadows. */
+export function getCurlBounds({ normal, offset, radius }, pageRect) {
+  'worklet';
+  const corners = getCorners(pageRect);
+  const foldedCorners = corners.map(({ x, y }) => {
+    const foldDistance = x * normal.x + y * normal.y - offset;
+    const travel = Math.max(0, foldDistance, 2 * foldDistance - Math.PI * radius);
+    return { x: x - travel * normal.x, y: y - travel * normal.y };
+  });
+  const margin = SHADOW_MARGIN + SHADOW_RADIUS_COUNT * radius * Math.max(1, pageRect.height);
+  return expandRect(getEnclosingRect([...corners, ...foldedCorners]), margin);
 }

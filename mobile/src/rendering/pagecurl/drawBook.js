@@ -58,7 +58,7 @@ function drawFlatPages(canvas, track, scene, { verso, recto }) {
   drawSide(canvas, track, scene, recto, RECTO);
 }
 
-/** Draws the book at rest, in points. @param {Scene} scene */
+/** Draws a `Scene` at rest, in points. */
 export function drawView(canvas, scene, viewIndex) {
   'worklet';
   drawInBookSpace(canvas, scene.layout, viewIndex === 0 ? 0 : 1, (track) =>

@@ -64,7 +64,8 @@ export function createPageFace(track, scene, pageIndex, side) {
 export function createLeafFaces(track, scene, { earlierView, laterView }) {
   'worklet';
   const front = createPageFace(track, scene, earlierView.recto, RECTO);
-  const back = scene.layout.isSpread
+  const isOpaque = scene.layout.isSpread || earlierView.recto === 0;
+  const back = isOpaque
     ? createPageFace(track, scene, laterView.verso, VERSO)
     : createOverlay(track, front, Skia.Shader.MakeColor(Skia.Color(TRANSLUCENT_PAPER_COLOR)));
   return { front, back };

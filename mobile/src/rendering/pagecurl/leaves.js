@@ -3,12 +3,10 @@ import { ClipOp } from '@shopify/react-native-skia';
 
 import { drawRect } from '../skiaObjects';
 import { clipToBoard, drawBoard, drawCoverFace, fillWithGradient } from './binding';
-import { computeCurl } from './curlGeometry';
+import { computeCurl, getCurlBounds } from './curlGeometry';
 
 // In page widths, above the book.
 const CAMERA_HEIGHT = 5;
-// How far the curl and its shadow can reach past the pages' outer edges.
-const CURL_OVERFLOW = 0.25;
 // With one page on screen, the board has left the screen soon after it stands upright.
 const SINGLE_PAGE_SWING_RADIANS = 0.58 * Math.PI;
 const BOARD_SHADOW_COLORS = ['#000000A6', '#00000080', '#00000047', '#00000014', '#00000000'];
@@ -19,22 +17,15 @@ const MAX_BOARD_SHADE = 0.42;
 export function drawSoftLeaf(canvas, { layout, curlEffect }, faces, pose) {
   'worklet';
   const { pageHeight, pageWidth, pixelRatio, isSpread } = layout;
-  const { normal, offset, radius, lift } = computeCurl(pose, pageHeight);
+  const curl = computeCurl(pose, pageHeight);
+  const { normal, offset, radius, lift } = curl;
   const camera = [isSpread ? 0 : 0.5, pageHeight / 2, CAMERA_HEIGHT];
   const pixelSize = 1 / (pageWidth * pixelRatio);
   const shader = curlEffect.makeShaderWithChildren(
     [1, pageHeight, ...camera, normal.x, normal.y, offset, radius, lift, pixelSize],
     [faces.front, faces.back],
   );
-  // A slanted fold carries a corner past the top or bottom edge.
-  const overflowY = CURL_OVERFLOW * Math.max(1, pageHeight) + 2 * Math.abs(normal.x * normal.y);
-  const bounds = {
-    x: -1 - CURL_OVERFLOW - Math.abs(normal.y) * pageHeight,
-    y: -overflowY,
-    width: 2 + 2 * CURL_OVERFLOW + Math.abs(normal.y) * pageHeight,
-    height: pageHeight + 2 * overflowY,
-  };
-  drawRect(canvas, bounds, { shader });
+  drawRect(canvas, getCurlBounds(curl, layout.pageRect), { shader });
   shader.dispose();
 }
 

@@ -72,8 +72,9 @@ export function createTextureCache({ renderTexture, onChange, onError }) {
       return;
     }
     const replacedEntry = entries.get(pageIndex);
-    entries.set(pageIndex, { pageIndex, width, image });
-    publishTextures([replacedEntry]);
+    // After a failed render, a texture of another resolution is better than none.
+    entries.set(pageIndex, { pageIndex, width, image: image ?? replacedEntry?.image ?? null });
+    publishTextures(image ? [replacedEntry] : []);
   }
 
   async function renderNextTexture() {

@@ -1,0 +1,78 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { openTestBook } from '../../../test/support/book';
+import { renderWithApp } from '../../../test/support/renderWithApp';
+import { selectOpenProject, selectPage, selectPageIds } from '../../store/editorSlice';
+import { selectToast } from '../../store/toastSlice';
+import BookOverview from './BookOverview';
+import PageGrid from './PageGrid';
+
+jest.useFakeTimers();
+
+async function renderOverview() {
+  const app = await openTestBook();
+  const { navigation } = renderWithApp(<BookOverview />, app, ['Preview', 'Share']);
+  return { navigation, projectId: app.projectId, getState: app.store.getState };
+}
+
+const pressButton = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
+const showPageMenu = (pageId) =>
+  act(async () => fireEvent(screen.UNSAFE_getByType(PageGrid), 'showMenu', pageId));
+
+test.each([
+  ['Move earlier', ['page-0', 'page-2', 'page-1', 'page-3']],
+  ['Move later', ['page-0', 'page-1', 'page-3', 'page-2']],
+])('%s moves a page by one index', async (actionLabel, expectedIds) => {
+  const { getState } = await renderOverview();
+  await showPageMenu('page-2');
+
+  await pressButton(actionLabel);
+
+  expect(selectPageIds(getState())).toEqual(expectedIds);
+});
+
+test('page 1 cannot move before the cover', async () => {
+  await renderOverview();
+
+  await showPageMenu('page-1');
+
+  expect(screen.getByLabelText('Move earlier')).toBeDisabled();
+});
+
+test('the background of one page can be applied to the others', async () => {
+  const { getState } = await renderOverview();
+  await showPageMenu('page-1');
+
+  await pressButton('Use background on all pages');
+
+  const { background } = selectPage(getState(), 'page-1');
+  expect(selectPage(getState(), 'page-3').background).toEqual(background);
+});
+
+test('leaving the overview dismisses its Undo toast', async () => {
+  const { getState } = await renderOverview();
+  await showPageMenu('page-1');
+  await pressButton('Delete');
+  expect(selectToast(getState()).title).toBe('Page 1 deleted');
+
+  screen.unmount();
+
+  expect(selectToast(getState())).toBeNull();
+});
+
+test('the Page numbers switch changes the project', async () => {
+  const { getState } = await renderOverview();
+  await pressButton('Book settings');
+
+  fireEvent(screen.getByLabelText('Page numbers'), 'valueChange', true);
+
+  expect(selectOpenProject(getState()).showPageNumbers).toBe(true);
+});
+
+test.each(['Preview', 'Share'])('%s opens its screen for the book', async (name) => {
+  const { navigation, projectId } = await renderOverview();
+
+  await pressButton(name);
+
+  expect(navigation.getCurrentRoute()).toMatchObject({ name, params: { projectId } });
+});
