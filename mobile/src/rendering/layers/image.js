@@ -1,6 +1,7 @@
 import { PAGE_SIDE_RANGE } from '../../constants/limits';
+import { getBorderBounds } from '../../document/photoBorders';
 import { expandRect } from '../outlines';
-import { drawBorder, getBorderBounds } from '../photo/borders';
+import { drawBorder } from '../photo/borders';
 import { drawPhotoPixels } from '../photo/photoPixels';
 import { drawEmptyFrame, drawPhotoPlaceholder } from '../photo/placeholders';
 import { drawWithOutline } from '../photo/stickerOutline';

@@ -1,25 +1,16 @@
 import { StrokeJoin } from '@shopify/react-native-skia';
 
-import { createCenteredRect, getCorners } from '../../document/geometry';
-import { expandRect, getRoundedOutline } from '../outlines';
+import { getCorners } from '../../document/geometry';
+import { getBorderBounds } from '../../document/photoBorders';
+import { getRoundedOutline } from '../outlines';
 import { drawPathData } from '../skiaObjects';
 import { getMaskOutline, getTornOutline } from './masks';
 
 // Multiples of `borderWidth`.
-const INSTANT_BOTTOM_MARGIN = 4;
 const PERFORATION_PITCH = 1.1;
 const PERFORATION_RADIUS = 0.34;
 
 const MAX_PERFORATIONS_PER_EDGE = 200;
-
-/** Returns the photo's box together with its border, in layer space. */
-export function getBorderBounds({ w, h, border, borderWidth }) {
-  const box = createCenteredRect(w, h);
-  if (border === 'none') return box;
-  const bounds = expandRect(box, borderWidth);
-  if (border !== 'instant') return bounds;
-  return { ...bounds, height: h + (1 + INSTANT_BOTTOM_MARGIN) * borderWidth };
-}
 
 function formatPerforatedEdge(start, end, borderWidth) {
   const length = Math.hypot(end.x - start.x, end.y - start.y);

@@ -1,0 +1,170 @@
+// A collage's photos are ordinary image layers. `page.collage` records the cell of each, and may
+// name layers that have since been deleted.
+import { getCellRects, listCollageLayouts, MAX_COLLAGE_PHOTOS } from './collageLayouts';
+import { convertToPageSpace } from './geometry';
+import { applyChanges, findLayer, updateLayers } from './layerOperations';
+import { getBorderBounds } from './photoBorders';
+import { getShortSide } from './placement';
+
+// Fractions of the page's short side.
+const DEFAULT_GAP = 0.025;
+export const MAX_GAP = 0.1;
+export const MAX_CORNER_RADIUS = 0.15;
+
+// A fraction of the cell's short side. An instant photo's border takes five times as much height.
+const MAX_BORDER_WIDTH = 0.08;
+const RECTANGULAR_MASKS = ['none', 'rounded'];
+
+const isMovable = (layer) => layer?.kind === 'image' && layer.visible && !layer.locked;
+
+/** Returns the collage's visible, unlocked photos, in the order of their cells. */
+export function listCollageLayers(page) {
+  return (page.collage?.layerIds ?? []).map((id) => findLayer(page, id)).filter(isMovable);
+}
+
+/** Returns the photos that a layout arranges: the collage's own first, and no other cut-outs. */
+export function listArrangeableLayers(page) {
+  const otherLayers = page.layers.filter((layer) => isMovable(layer) && !layer.props.bgRemoved);
+  return [...new Set([...listCollageLayers(page), ...otherLayers])].slice(0, MAX_COLLAGE_PHOTOS);
+}
+
+/** Whether each arrangeable photo has a cell, and each cell a photo. */
+export function isCollageComplete(page) {
+  const layerCount = listCollageLayers(page).length;
+  return (
+    layerCount === page.collage?.layerIds.length &&
+    layerCount === page.collage.cells.length &&
+    layerCount === listArrangeableLayers(page).length
+  );
+}
+
+/** Returns the page's `{ area, gap, cornerRadius }`, or those that a new collage starts with. */
+export function getCollageStyle(page, pageSize) {
+  const {
+    area = null,
+    gap = Math.round(DEFAULT_GAP * getShortSide(pageSize)),
+    cornerRadius = 0,
+  } = page.collage ?? {};
+  return { area, gap, cornerRadius };
+}
+
+function getPhotoAspectRatio({ props }) {
+  const { currentPath, sourceWidth, sourceHeight, crop, rotation90, w, h } = props;
+  if (!currentPath) return w / h;
+  const aspectRatio = (sourceWidth * crop.w) / (sourceHeight * crop.h);
+  return rotation90 % 2 === 0 ? aspectRatio : 1 / aspectRatio;
+}
+
+/** Returns the layouts for `layers` in an area of `size`; see `listCollageLayouts`. */
+export function listLayerLayouts(layers, { width, height }) {
+  return listCollageLayouts(layers.map(getPhotoAspectRatio), width / height);
+}
+
+/** Returns the changes that make a photo and its border fill a box centered at `x`, `y`. */
+function fitLayerToBox({ props }, { x, y, width, height, rotation }) {
+  const borderWidth =
+    props.border === 'none'
+      ? props.borderWidth
+      : Math.min(props.borderWidth, MAX_BORDER_WIDTH * Math.min(width, height));
+  const margins = getBorderBounds({ w: 0, h: 0, border: props.border, borderWidth });
+  const transform = { x, y, rotation, scale: 1 };
+  return {
+    ...transform,
+    ...convertToPageSpace({ x: 0, y: -margins.y - margins.height / 2 }, transform),
+    props: applyChanges(props, {
+      w: width - margins.width,
+      h: height - margins.height,
+      borderWidth,
+    }),
+  };
+}
+
+function getLayerBox(layer) {
+  const { y, width, height } = getBorderBounds(layer.props);
+  return {
+    ...convertToPageSpace({ x: 0, y: y + height / 2 }, layer),
+    width: width * layer.scale,
+    height: height * layer.scale,
+    rotation: layer.rotation,
+  };
+}
+
+function fitLayerToCell(layer, { x, y, width, height }, cornerRadius) {
+  const box = { x: x + width / 2, y: y + height / 2, width, height, rotation: 0 };
+  const changes = fitLayerToBox(layer, box);
+  if (!RECTANGULAR_MASKS.includes(layer.props.mask)) return changes;
+  const maskProps = cornerRadius > 0 ? { mask: 'rounded', cornerRadius } : { mask: 'none' };
+  return { ...changes, props: applyChanges(changes.props, maskProps) };
+}
+
+function getPageArea(pageSize, gap) {
+  const margin = Math.min(gap, MAX_GAP * getShortSide(pageSize));
+  const { width, height } = pageSize;
+  return { x: margin, y: margin, width: width - 2 * margin, height: height - 2 * margin };
+}
+
+function applyCollage(page, pageSize, collage) {
+  const { layerIds, cells, area, gap, cornerRadius } = collage;
+  const rects = getCellRects(cells, area ?? getPageArea(pageSize, gap), gap);
+  return updateLayers({ ...page, collage }, layerIds, (layer) =>
+    fitLayerToCell(layer, rects[layerIds.indexOf(layer.id)], cornerRadius),
+  );
+}
+
+/**
+ * Moves photos into the cells of a layout, and records it in `page.collage`.
+ *
+ * @param {object} [options] Also any of the fields of `getCollageStyle`.
+ * @param {string[]} [options.layerIds] By default, those of `listArrangeableLayers`.
+ * @param {number} [options.layoutIndex] 0 is the best layout. The index wraps around.
+ */
+export function arrangeCollage(page, pageSize, options = {}) {
+  const {
+    layerIds = listArrangeableLayers(page).map((layer) => layer.id),
+    layoutIndex = 0,
+    ...styleChanges
+  } = options;
+  if (layerIds.length === 0) return applyChanges(page, { collage: null });
+  const style = { ...getCollageStyle(page, pageSize), ...styleChanges };
+  const layers = layerIds.map((layerId) => findLayer(page, layerId));
+  const layouts = listLayerLayouts(layers, style.area ?? pageSize);
+  const wrappedIndex = layoutIndex % layouts.length;
+  const collage = { ...style, layerIds, layoutIndex: wrappedIndex, cells: layouts[wrappedIndex] };
+  return applyCollage(page, pageSize, collage);
+}
+
+/** Changes `gap` or `cornerRadius`. A complete collage keeps its layout. */
+export function restyleCollage(page, pageSize, styleChanges) {
+  return isCollageComplete(page)
+    ? applyCollage(page, pageSize, { ...page.collage, ...styleChanges })
+    : arrangeCollage(page, pageSize, styleChanges);
+}
+
+/** Moves on to the next layout, with the photos in another order. */
+export function shuffleCollage(page, pageSize) {
+  const layerIds = listArrangeableLayers(page).map((layer) => layer.id);
+  return arrangeCollage(page, pageSize, {
+    layerIds: [...layerIds.slice(1), ...layerIds.slice(0, 1)],
+    layoutIndex: isCollageComplete(page) ? page.collage.layoutIndex + 1 : 0,
+  });
+}
+
+/** Each of two collage photos takes the other's cell, position, size and angle. */
+export function swapCollagePhotos(page, firstId, secondId) {
+  const otherIds = new Map([
+    [firstId, secondId],
+    [secondId, firstId],
+  ]);
+  const layerIds = page.collage.layerIds.map((layerId) => otherIds.get(layerId) ?? layerId);
+  const collage = { ...page.collage, layerIds };
+  return updateLayers({ ...page, collage }, [firstId, secondId], (layer) =>
+    fitLayerToBox(layer, getLayerBox(findLayer(page, otherIds.get(layer.id)))),
+  );
+}
+
+/** Lays the collage out again if any of its photos has been deleted. */
+export function removeEmptyCells(page, pageSize) {
+  if (!page.collage || page.collage.layerIds.every((id) => findLayer(page, id))) return page;
+  const layerIds = listCollageLayers(page).map((layer) => layer.id);
+  return arrangeCollage(page, pageSize, { layerIds });
+}
