@@ -10,6 +10,7 @@ const { doubleTapCanvas, dragOnCanvas, expectCanvasColor, tapCanvas } = require(
 const {
   addPhotos,
   addText,
+  chooseFont,
   dragSlider,
   enterHexColor,
   openEditor,
@@ -82,6 +83,21 @@ test.describe('Text', () => {
     await expectLayers(page, [
       { props: { highlightColor: '#FFE14D', fontVariant: 'bold-italic', outlineColor: '#E63946' } },
     ]);
+  });
+
+  test('a font that fails to download is reported, and loads on a second tap', async ({ page }) => {
+    await openEditor(page, { layers: [TITLE] });
+    await page.route('**/fonts/Lobster/*', (route) => route.abort());
+    await tapCanvas(page, CENTER);
+    await tapLayerAction(page, 'Font');
+
+    await chooseFont(page, 'Lobster');
+    await expect(page.getByText('Lobster couldn’t be downloaded')).toBeVisible();
+    await expect(page.getByText('Font unavailable')).toBeVisible();
+
+    await page.unrouteAll();
+    await tapButton(page, 'Lobster');
+    await expect(page.getByText('Font unavailable')).toBeHidden();
   });
 
   test('offline, the font picker lists only fonts on the device', async ({ page }) => {

@@ -22,7 +22,7 @@ export default function DrawSheet() {
   const isDrawingSelected = useSelector(selectIsDrawingSelected);
   const [areSettingsShown, setAreSettingsShown] = useState(true);
   const isEraser = brush.tool === 'eraser';
-  const changeBrush = (changes) => setBrush({ ...brush, ...changes });
+  const changeBrush = (changes) => setBrush((latestBrush) => ({ ...latestBrush, ...changes }));
 
   function startNewDrawing() {
     dispatch(layersSelected([]));

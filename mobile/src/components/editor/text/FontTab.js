@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { useServices } from '../../../context/ServicesContext';
 import { findClosestVariant } from '../../../document/textFormatting';
@@ -8,6 +9,8 @@ import useAvailableFonts from '../../../hooks/useAvailableFonts';
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import useRecentItems from '../../../hooks/useRecentItems';
 import useToast from '../../../hooks/useToast';
+import { listMissingFonts, loadFonts } from '../../../rendering';
+import { selectOpenProject } from '../../../store/editorSlice';
 import { OfflineBar } from '../../common';
 import CatalogFilter from '../CatalogFilter';
 import SheetMessage from '../SheetMessage';
@@ -15,8 +18,9 @@ import { filterFonts, listFontCategories } from './fontCatalog';
 import FontOption from './FontOption';
 
 export default function FontTab() {
-  const { fontCache } = useServices();
-  const { runWithErrorToast } = useToast();
+  const { renderer } = useServices();
+  const project = useSelector(selectOpenProject);
+  const { showToast } = useToast();
   const { layer, editProps } = useLayerEditor();
   const fonts = useAvailableFonts();
   const [recentFamilies, rememberFamily] = useRecentItems('fonts');
@@ -26,12 +30,24 @@ export default function FontTab() {
 
   async function selectFont({ family, variants }) {
     const fontVariant = findClosestVariant(layer.props.fontVariant, variants);
+    const changes = { fontFamily: family, fontVariant };
     Keyboard.dismiss();
-    editProps({ fontFamily: family, fontVariant });
+    editProps(changes);
     rememberFamily(family);
+
+    // The renderer shares this download with the canvas.
+    const layers = [{ ...layer, props: { ...layer.props, ...changes } }];
+    const resources = renderer.getResources(project);
     setLoadingFamily(family);
-    await runWithErrorToast(() => fontCache.readFont(family, fontVariant));
+    renderer.fonts.clearRetryDelays();
+    await loadFonts(layers, resources);
     setLoadingFamily((latestFamily) => (latestFamily === family ? null : latestFamily));
+    if (listMissingFonts(layers, resources).length === 0) return;
+    showToast({
+      tone: 'error',
+      title: `${family} couldn’t be downloaded`,
+      description: 'Check your connection, then tap it again.',
+    });
   }
 
   return (
