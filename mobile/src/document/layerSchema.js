@@ -71,6 +71,8 @@ const imagePropsSchema = z.object({
   // Both paths are null in an empty frame.
   originalPath: assetPathSchema.nullable(),
   currentPath: assetPathSchema.nullable(),
+  // The tone of an empty frame's artwork.
+  placeholderColor: colorSchema.default('#DCE7EE'),
   // The pixel size of the source and the size of the photo's box. A file can omit these four;
   // import then derives them from the image.
   sourceWidth: z.int().positive().optional(),
