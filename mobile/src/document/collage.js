@@ -1,8 +1,10 @@
 // A collage's photos are ordinary image layers. `page.collage` records the cell of each, and may
 // name layers that have since been deleted.
+import { getDistance } from '../utils/math';
 import { getCellRects, listCollageLayouts, MAX_COLLAGE_PHOTOS } from './collageLayouts';
 import { convertToPageSpace } from './geometry';
-import { applyChanges, findLayer, updateLayers } from './layerOperations';
+import { applyChanges, findLayer, replaceLayers, updateLayers } from './layerOperations';
+import { createNewPhotos } from './newLayers';
 import { getBorderBounds } from './photoBorders';
 import { getShortSide } from './placement';
 
@@ -18,7 +20,7 @@ const RECTANGULAR_MASKS = ['none', 'rounded'];
 const isMovable = (layer) => layer?.kind === 'image' && layer.visible && !layer.locked;
 
 /** Returns the collage's visible, unlocked photos, in the order of their cells. */
-export function listCollageLayers(page) {
+function listCollageLayers(page) {
   return (page.collage?.layerIds ?? []).map((id) => findLayer(page, id)).filter(isMovable);
 }
 
@@ -48,16 +50,12 @@ export function getCollageStyle(page, pageSize) {
   return { area, gap, cornerRadius };
 }
 
-function getPhotoAspectRatio({ props }) {
-  const { currentPath, sourceWidth, sourceHeight, crop, rotation90, w, h } = props;
-  if (!currentPath) return w / h;
+/** Returns the aspect ratio of the cropped photo, whatever its box. An empty frame is square. */
+export function getPhotoAspectRatio({ props }) {
+  const { currentPath, sourceWidth, sourceHeight, crop, rotation90 } = props;
+  if (!currentPath) return 1;
   const aspectRatio = (sourceWidth * crop.w) / (sourceHeight * crop.h);
   return rotation90 % 2 === 0 ? aspectRatio : 1 / aspectRatio;
-}
-
-/** Returns the layouts for `layers` in an area of `size`; see `listCollageLayouts`. */
-export function listLayerLayouts(layers, { width, height }) {
-  return listCollageLayouts(layers.map(getPhotoAspectRatio), width / height);
 }
 
 /** Returns the changes that make a photo and its border fill a box centered at `x`, `y`. */
@@ -126,11 +124,24 @@ export function arrangeCollage(page, pageSize, options = {}) {
   } = options;
   if (layerIds.length === 0) return applyChanges(page, { collage: null });
   const style = { ...getCollageStyle(page, pageSize), ...styleChanges };
-  const layers = layerIds.map((layerId) => findLayer(page, layerId));
-  const layouts = listLayerLayouts(layers, style.area ?? pageSize);
+  const { width, height } = style.area ?? pageSize;
+  const aspectRatios = layerIds.map((layerId) => getPhotoAspectRatio(findLayer(page, layerId)));
+  const layouts = listCollageLayouts(aspectRatios, width / height);
   const wrappedIndex = layoutIndex % layouts.length;
   const collage = { ...style, layerIds, layoutIndex: wrappedIndex, cells: layouts[wrappedIndex] };
   return applyCollage(page, pageSize, collage);
+}
+
+/**
+ * Adds photos just above the page's other photos, so that they cover no text or decoration.
+ *
+ * @param {{ path: string, width: number, height: number }[]} photos
+ */
+export function addCollagePhotos(page, pageSize, photos) {
+  const layers = [...page.layers];
+  const photoIndexes = listArrangeableLayers(page).map((layer) => layers.indexOf(layer));
+  layers.splice(Math.max(-1, ...photoIndexes) + 1, 0, ...createNewPhotos(page, pageSize, photos));
+  return arrangeCollage(replaceLayers(page, layers), pageSize);
 }
 
 /** Changes `gap` or `cornerRadius`. A complete collage keeps its layout. */
@@ -140,6 +151,18 @@ export function restyleCollage(page, pageSize, styleChanges) {
     : arrangeCollage(page, pageSize, styleChanges);
 }
 
+/** Whether the collage is complete and no photo has been moved out of its cell. */
+export function isCollageIntact(page, pageSize) {
+  if (!isCollageComplete(page)) return false;
+  return restyleCollage(page, pageSize, {}).layers.every((arrangedLayer, index) => {
+    const layer = page.layers[index];
+    const { scale, rotation } = arrangedLayer;
+    return (
+      getDistance(layer, arrangedLayer) < 1 && layer.scale === scale && layer.rotation === rotation
+    );
+  });
+}
+
 /** Moves on to the next layout, with the photos in another order. */
 export function shuffleCollage(page, pageSize) {
   const layerIds = listArrangeableLayers(page).map((layer) => layer.id);
@@ -147,6 +170,12 @@ export function shuffleCollage(page, pageSize) {
     layerIds: [...layerIds.slice(1), ...layerIds.slice(0, 1)],
     layoutIndex: isCollageComplete(page) ? page.collage.layoutIndex + 1 : 0,
   });
+}
+
+/** Returns the other photos of the collage, or none if `layer` is not in it. */
+export function listSwapTargets(page, layer) {
+  const layers = listCollageLayers(page);
+  return layers.includes(layer) ? layers.filter((otherLayer) => otherLayer !== layer) : [];
 }
 
 /** Each of two collage photos takes the other's cell, position, size and angle. */

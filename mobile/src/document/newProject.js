@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_TITLE_LENGTH, PAGE_SIDE_RANGE } from '../constants/limits';
+import { PAPERS } from '../constants/papers';
 import { createPage, DEFAULT_COVER } from './factories';
 import { projectSchema } from './projectSchema';
 
@@ -34,6 +35,8 @@ export function createDefaultTitle(existingTitles) {
 }
 
 /** Returns the pages that a blank project starts with. */
-export function createBlankPages({ type }) {
-  return type === 'book' ? [createPage(DEFAULT_COVER), createPage()] : [createPage()];
+export function createBlankPages({ type, background = PAPERS.kraft.color }) {
+  if (type === 'book') return [createPage(DEFAULT_COVER), createPage()];
+  if (type === 'poster') return [createPage()];
+  return [createPage({ background: { type: 'paper', paperId: 'kraft', color: background } })];
 }

@@ -49,3 +49,9 @@ test('a blank book has a hard cover and one page', () => {
     { coverStyle: null },
   ]);
 });
+
+test('a blank scrapbook has paper in the chosen color', () => {
+  expect(createBlankPages({ type: 'scrapbook', background: '#CDEFD9' })).toMatchObject([
+    { background: { type: 'paper', paperId: 'kraft', color: '#CDEFD9' } },
+  ]);
+});

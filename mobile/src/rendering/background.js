@@ -3,6 +3,7 @@ import { Skia, TileMode } from '@shopify/react-native-skia';
 import { getCoverScale } from '../document/geometry';
 import { convertToRadians } from '../utils/math';
 import { createImageShader } from './images';
+import { drawPaper } from './scrapbook/paper';
 import { drawRect } from './skiaObjects';
 
 export const getPageRect = ({ width, height }) => ({ x: 0, y: 0, width, height });
@@ -28,7 +29,7 @@ function createCoverShader(image, pageRect) {
   return createImageShader(image, [scale, 0, left, 0, scale, top, 0, 0, 1]);
 }
 
-export function drawBackground(canvas, page, { project, getPhoto }) {
+export function drawBackground(canvas, page, { project, getPhoto, pictures }) {
   const background = page.background ?? { type: 'solid', color: project.background };
   const pageRect = getPageRect(project);
   const fillWithShader = (shader) => {
@@ -53,6 +54,8 @@ export function drawBackground(canvas, page, { project, getPhoto }) {
       break;
     }
     case 'paper':
+      drawPaper(canvas, background, pageRect, pictures);
+      break;
     case 'solid':
       drawRect(canvas, pageRect, { color: background.color });
   }

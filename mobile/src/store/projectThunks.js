@@ -5,8 +5,6 @@ import { projectChanged, projectClosed } from './editorSlice';
 import { removeSummary, storeSummary } from './libraryThunks';
 import { saveOpenProject, selectIsProjectOpen } from './openProjectThunks';
 
-const COPY_SUFFIX = ' copy';
-
 /**
  * Creates a project with a new id, and resolves to its summary. A failure leaves nothing on disk.
  *
@@ -54,15 +52,21 @@ export const renameProject =
       if (manifest) await dispatch(storeSummary(manifest));
     });
 
-function createCopyTitle(title) {
-  const prefix = title.slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length);
+function createCopyTitle(title, suffix) {
+  const prefix = title.slice(0, MAX_TITLE_LENGTH - suffix.length);
   // The cut may fall inside a surrogate pair.
-  return prefix.replace(/[\ud800-\udbff]$/, '') + COPY_SUFFIX;
+  return prefix.replace(/[\ud800-\udbff]$/, '') + suffix;
 }
 
-/** Page and layer ids are scoped to their project, so the copy keeps them, and its links hold. */
+/**
+ * Page and layer ids are scoped to their project, so the copy keeps them, and its links hold.
+ * `transformContent` takes the copy's `{ project, pages }` and resolves to those that are saved.
+ */
 export const duplicateProject =
-  (projectId, { signal, onProgress } = {}) =>
+  (
+    projectId,
+    { signal, onProgress, titleSuffix = ' copy', transformContent = (content) => content } = {},
+  ) =>
   async (dispatch, getState, { assets }) => {
     const { project, pageIds, readPage } = await dispatch(readProject(projectId));
 
@@ -76,8 +80,9 @@ export const duplicateProject =
         await assets.copyAsset(projectId, copyId, path);
         throwIfCancelled(signal);
       }
-      const title = createCopyTitle(project.title);
-      return { project: { ...project, title, createdAt: new Date().toISOString() }, pages };
+      const title = createCopyTitle(project.title, titleSuffix);
+      const createdAt = new Date().toISOString();
+      return transformContent({ project: { ...project, title, createdAt }, pages });
     }
 
     return dispatch(buildProject(copyContent));

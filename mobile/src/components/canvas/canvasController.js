@@ -98,9 +98,7 @@ export function createCanvasController(store, onSceneChange) {
     const { delta } = interaction;
     const target = findSwapTarget(selection, interaction);
     store.dispatch(
-      target
-        ? dropCollagePhoto({ layerId: layerIds[0], targetLayerId: target.layerId, delta })
-        : commitTransform(layerIds, delta),
+      target ? dropCollagePhoto(layerIds[0], target.layerId) : commitTransform(layerIds, delta),
     );
   }
 

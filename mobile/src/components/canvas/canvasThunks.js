@@ -1,3 +1,4 @@
+import { swapCollagePhotos } from '../../document/collage';
 import { addStroke } from '../../document/drawing';
 import { transformLayers } from '../../document/transform';
 import {
@@ -6,6 +7,7 @@ import {
   selectCurrentPage,
   selectSelectedLayerIds,
 } from '../../store/editorSlice';
+import { editPage } from '../../store/editThunks';
 
 export const toggleLayerSelection = (layerId) => (dispatch, getState) => {
   const layerIds = selectSelectedLayerIds(getState());
@@ -27,9 +29,6 @@ export const commitStroke = (pageStroke) => (dispatch, getState) => {
   );
 };
 
-/**
- * Ends the drag of a collage photo over another photo of the same collage.
- *
- * @param {{ layerId: string, targetLayerId: string, delta: object }} drop
- */
-export const dropCollagePhoto = ({ layerId, delta }) => commitTransform([layerId], delta);
+/** Ends the drag of a collage photo over another photo of the same collage. */
+export const dropCollagePhoto = (layerId, targetLayerId) =>
+  editPage((page) => swapCollagePhotos(page, layerId, targetLayerId));

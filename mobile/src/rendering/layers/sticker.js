@@ -1,5 +1,7 @@
+import { DECORATIONS } from '../../constants/decorations';
 import { createCenteredRect } from '../../document/geometry';
 import { loadStickerCategory } from '../../generated/stickers';
+import { drawDecoration } from '../scrapbook/decorations';
 import { drawPathData, recordPicture } from '../skiaObjects';
 
 function recordSticker({ width, height, paths }) {
@@ -12,7 +14,7 @@ function recordSticker({ width, height, paths }) {
 }
 
 /** An id that the catalog lacks, as in a file from a later release, draws nothing. */
-function drawSticker(canvas, { stickerId, w, h }, { pictures }) {
+function drawCatalogSticker(canvas, { stickerId, w, h }, pictures) {
   const [categoryId, name] = stickerId.split('/');
   const stickers = loadStickerCategory(categoryId);
   if (!Object.hasOwn(stickers, name)) return;
@@ -22,6 +24,11 @@ function drawSticker(canvas, { stickerId, w, h }, { pictures }) {
   canvas.scale(w / sticker.width, h / sticker.height);
   canvas.drawPicture(pictures.getEntry(sticker, () => recordSticker(sticker)).picture);
   canvas.restore();
+}
+
+function drawSticker(canvas, props, { pictures }) {
+  if (Object.hasOwn(DECORATIONS, props.stickerId)) drawDecoration(canvas, props, pictures);
+  else drawCatalogSticker(canvas, props, pictures);
 }
 
 export default {

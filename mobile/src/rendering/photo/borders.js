@@ -31,7 +31,7 @@ function formatPerforatedEdge(start, end, borderWidth) {
   return `${notches.join('')}L${end.x} ${end.y}`;
 }
 
-function getStampOutline(bounds, borderWidth) {
+export function getStampOutline(bounds, borderWidth) {
   const corners = getCorners(bounds);
   const edges = corners.map((corner, index) =>
     formatPerforatedEdge(corner, corners[(index + 1) % 4], borderWidth),
