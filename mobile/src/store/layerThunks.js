@@ -1,3 +1,4 @@
+import { removeEmptyCells } from '../document/collage';
 import { copyLayersOntoPage } from '../document/layerCopies';
 import { findLayer, removeLayers, updateLayers } from '../document/layerOperations';
 import {
@@ -24,6 +25,13 @@ export const editSelection = (updatePage) => (dispatch, getState) => {
 export const duplicateSelection = () => (dispatch, getState) => {
   const layers = selectSelectedLayers(getState());
   dispatch(insertNewLayers((page, project) => copyLayersOntoPage(layers, page, project)));
+};
+
+/** A collage closes the gap that its deleted photos leave. */
+export const deleteLayers = (layers) => (dispatch, getState) => {
+  const project = selectOpenProject(getState());
+  const layerIds = layers.map((layer) => layer.id);
+  dispatch(editPage((page) => removeEmptyCells(removeLayers(page, layerIds), project)));
 };
 
 /** A locked layer also leaves the selection. */

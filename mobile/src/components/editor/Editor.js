@@ -12,8 +12,12 @@ import { selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
 import EditorCanvas from '../canvas/EditorCanvas';
 import { Screen } from '../common';
 import ExportSheet from '../export/ExportSheet';
+import ResizeSheet from '../resize/ResizeSheet';
 import EditorBottomBars from './EditorBottomBars';
 import EditorTopBar from './EditorTopBar';
+
+// These dim the canvas instead of moving it.
+const MODAL_PANELS = [ExportSheet, ResizeSheet];
 
 function getCanvasMode({ isDrawing, isMultiSelecting }, eyedropper) {
   if (eyedropper.isActive) return 'eyedropper';
@@ -29,7 +33,7 @@ export default function Editor() {
   const eyedropper = useEyedropper(panel);
   const sheetTop = useSharedValue(useWindowDimensions().height);
 
-  const isToolSheetOpen = panel !== null && panel.Component !== ExportSheet;
+  const isToolSheetOpen = panel !== null && !MODAL_PANELS.includes(panel.Component);
 
   const canvasBrush = useMemo(() => {
     if (!brush) return undefined;

@@ -1,4 +1,5 @@
-import { removeLayers } from '../../document/layerOperations';
+import { listSwapTargets } from '../../document/collage';
+import { isDecoration } from '../../document/decorationLayers';
 import {
   areLayersAtBack,
   areLayersAtFront,
@@ -8,8 +9,15 @@ import {
 import { SHAPES } from '../../document/layerSchema';
 import { isQrCode } from '../../document/qrCodeLayer';
 import { copySelection, pasteLayers } from '../../store/clipboardThunks';
-import { duplicateSelection, editSelection, setLayersLocked } from '../../store/layerThunks';
+import {
+  deleteLayers,
+  duplicateSelection,
+  editSelection,
+  setLayersLocked,
+} from '../../store/layerThunks';
+import SwapSheet from '../collage/SwapSheet';
 import { PHOTO_ACTIONS } from '../photo/photoActions';
+import DecorationColorSheet from '../scrapbook/DecorationColorSheet';
 import DrawSheet from './DrawSheet';
 import LinkSheet from './link/LinkSheet';
 import QrCodeSheet from './link/QrCodeSheet';
@@ -80,7 +88,21 @@ export const LAYER_ACTIONS = [
     isDefault: true,
     Panel: QrCodeSheet,
   },
+  {
+    label: 'Color',
+    icon: 'color-palette-outline',
+    isAvailable: isSingle(isDecoration),
+    isDefault: true,
+    Panel: DecorationColorSheet,
+  },
   ...PHOTO_ACTIONS,
+  {
+    label: 'Swap',
+    icon: 'shuffle-outline',
+    isAvailable: ({ layers, page }) =>
+      layers.length === 1 && listSwapTargets(page, layers[0]).length > 0,
+    Panel: SwapSheet,
+  },
   {
     label: 'Duplicate',
     icon: 'duplicate-outline',
@@ -89,7 +111,7 @@ export const LAYER_ACTIONS = [
   {
     label: 'Delete',
     icon: 'trash-outline',
-    run: ({ dispatch }) => dispatch(editSelection(removeLayers)),
+    run: ({ dispatch, layers }) => dispatch(deleteLayers(layers)),
   },
   { label: 'Opacity', icon: 'water-outline', Panel: OpacitySheet },
   { label: 'Position', icon: 'move-outline', Panel: PositionSheet },

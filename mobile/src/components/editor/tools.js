@@ -1,6 +1,11 @@
 import { createNewText } from '../../document/newLayers';
 import { insertNewLayers } from '../../store/layerThunks';
 import CoverSheet from '../book/CoverSheet';
+import CollageSheet from '../collage/CollageSheet';
+import PaletteSheet from '../palettes/PaletteSheet';
+import ResizeSheet from '../resize/ResizeSheet';
+import DecorationSheet from '../scrapbook/DecorationSheet';
+import PaperSheet from '../scrapbook/PaperSheet';
 import BackgroundSheet from './background/BackgroundSheet';
 import DrawSheet from './DrawSheet';
 import ImageSheet from './ImageSheet';
@@ -22,6 +27,11 @@ export const TOOLS = {
   sticker: { label: 'Sticker', icon: 'happy-outline', Panel: StickerSheet },
   draw: { label: 'Draw', icon: 'brush-outline', Panel: DrawSheet },
   background: { label: 'Background', icon: 'color-fill-outline', Panel: BackgroundSheet },
+  paper: { label: 'Paper', icon: 'document-outline', Panel: PaperSheet },
+  decoration: { label: 'Decorate', icon: 'flower-outline', Panel: DecorationSheet },
+  collage: { label: 'Collage', icon: 'grid-outline', Panel: CollageSheet },
+  palette: { label: 'Palettes', icon: 'color-palette-outline', Panel: PaletteSheet },
+  resize: { label: 'Resize', icon: 'resize-outline', Panel: ResizeSheet },
   qrCode: { label: 'QR code', icon: 'qr-code-outline', Panel: AddQrCodeSheet },
   cover: {
     label: 'Cover',
@@ -31,9 +41,28 @@ export const TOOLS = {
   },
 };
 
+const DEFAULT_TOOL_ORDER = [
+  'text',
+  'image',
+  'shape',
+  'sticker',
+  'draw',
+  'background',
+  'collage',
+  'palette',
+  'decoration',
+  'paper',
+  'qrCode',
+  'resize',
+];
+
+function putToolsFirst(toolIds) {
+  return [...new Set([...toolIds, ...DEFAULT_TOOL_ORDER])];
+}
+
 /** The ids of the toolbar's tools, by project type. */
 export const TOOL_ORDER = {
-  poster: ['text', 'image', 'shape', 'sticker', 'draw', 'background', 'qrCode'],
-  scrapbook: ['image', 'text', 'sticker', 'draw', 'shape', 'background', 'qrCode'],
-  book: ['cover', 'text', 'image', 'shape', 'sticker', 'draw', 'background', 'qrCode'],
+  poster: DEFAULT_TOOL_ORDER,
+  scrapbook: putToolsFirst(['paper', 'decoration', 'collage', 'image', 'text', 'sticker', 'draw']),
+  book: putToolsFirst(['cover']),
 };

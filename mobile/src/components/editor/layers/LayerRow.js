@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { getLayerName } from '../../../document/layerNames';
-import { removeLayers, updateLayer } from '../../../document/layerOperations';
+import { updateLayer } from '../../../document/layerOperations';
 import { selectOpenProject } from '../../../store/editorSlice';
 import { editPage } from '../../../store/editThunks';
-import { setLayersLocked } from '../../../store/layerThunks';
+import { deleteLayers, setLayersLocked } from '../../../store/layerThunks';
 import { shadows } from '../../../styles';
 import { AppText, Icon, IconButton, Touchable } from '../../common';
 import LayerThumbnail from '../../thumbnails/LayerThumbnail';
@@ -22,10 +22,7 @@ function LayerRow({ layer, backdropColor, isSelected, isDragged, onSelect }) {
   const name = getLayerName(layer);
 
   return (
-    <SwipeToDelete
-      isEnabled={!locked}
-      onDelete={() => dispatch(editPage((page) => removeLayers(page, [id])))}
-    >
+    <SwipeToDelete isEnabled={!locked} onDelete={() => dispatch(deleteLayers([layer]))}>
       <View
         className={`flex-1 flex-row items-center ${isSelected ? 'bg-primaryTint' : 'bg-surface'}`}
         style={isDragged ? shadows.floating : undefined}

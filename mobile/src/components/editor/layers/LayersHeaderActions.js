@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MAX_LAYER_NAME_LENGTH } from '../../../constants/limits';
 import { useDialog } from '../../../context/DialogContext';
 import { getLayerName } from '../../../document/layerNames';
-import { removeLayers, updateLayer } from '../../../document/layerOperations';
+import { updateLayer } from '../../../document/layerOperations';
 import {
   areLayersAtBack,
   areLayersAtFront,
@@ -12,7 +12,7 @@ import {
 } from '../../../document/layerOrder';
 import { selectCurrentPage, selectSelectedLayers } from '../../../store/editorSlice';
 import { editPage } from '../../../store/editThunks';
-import { editSelection } from '../../../store/layerThunks';
+import { deleteLayers, editSelection } from '../../../store/layerThunks';
 import { IconButton } from '../../common';
 
 /** Rename, and the buttons that do for the selection what a drag or a swipe does for a row. */
@@ -56,7 +56,7 @@ export default function LayersHeaderActions() {
       <IconButton
         icon="trash-outline"
         label="Delete"
-        onPress={() => dispatch(editSelection(removeLayers))}
+        onPress={() => dispatch(deleteLayers(layers))}
       />
     </>
   );
