@@ -12,7 +12,7 @@ HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
 // A browser can scroll an `overflow: hidden` view to reveal an element; a phone cannot. A scroll
 // view with `scrollEnabled={false}` is told apart by its `touch-action`.
 function resetHiddenOverflowScroll({ target }) {
-  if (target === document) return;
+  if (target === document || target.scrollTop === 0) return;
   const { overflowY, touchAction } = getComputedStyle(target);
   if (overflowY === 'hidden' && touchAction !== 'none') target.scrollTop = 0;
 }
