@@ -15,6 +15,8 @@ export const MAX_CORNER_RADIUS = 0.15;
 
 // A fraction of the cell's short side. An instant photo's border takes five times as much height.
 const MAX_BORDER_WIDTH = 0.08;
+// A fraction of the page's area.
+const LARGE_LAYER_AREA = 0.3;
 const RECTANGULAR_MASKS = ['none', 'rounded'];
 
 const isMovable = (layer) => layer?.kind === 'image' && layer.visible && !layer.locked;
@@ -132,15 +134,23 @@ export function arrangeCollage(page, pageSize, options = {}) {
   return applyCollage(page, pageSize, collage);
 }
 
+function isLargeLayer({ scale, props: { w = 0, h = 0 } }, { width, height }) {
+  return w * h * scale ** 2 >= LARGE_LAYER_AREA * width * height;
+}
+
 /**
- * Adds photos just above the page's other photos, so that they cover no text or decoration.
+ * Adds photos just above the page's other photos, so that they cover no text or decoration. The
+ * first photos go above any layer that is large enough to hide them.
  *
  * @param {{ path: string, width: number, height: number }[]} photos
  */
 export function addCollagePhotos(page, pageSize, photos) {
   const layers = [...page.layers];
-  const photoIndexes = listArrangeableLayers(page).map((layer) => layers.indexOf(layer));
-  layers.splice(Math.max(-1, ...photoIndexes) + 1, 0, ...createNewPhotos(page, pageSize, photos));
+  const photoLayers = listArrangeableLayers(page);
+  const lowerIndex = layers.findLastIndex((layer) =>
+    photoLayers.length > 0 ? photoLayers.includes(layer) : isLargeLayer(layer, pageSize),
+  );
+  layers.splice(lowerIndex + 1, 0, ...createNewPhotos(page, pageSize, photos));
   return arrangeCollage(replaceLayers(page, layers), pageSize);
 }
 
@@ -163,13 +173,10 @@ export function isCollageIntact(page, pageSize) {
   });
 }
 
-/** Moves on to the next layout, with the photos in another order. */
+/** Moves on to the next layout. */
 export function shuffleCollage(page, pageSize) {
-  const layerIds = listArrangeableLayers(page).map((layer) => layer.id);
-  return arrangeCollage(page, pageSize, {
-    layerIds: [...layerIds.slice(1), ...layerIds.slice(0, 1)],
-    layoutIndex: isCollageComplete(page) ? page.collage.layoutIndex + 1 : 0,
-  });
+  const layoutIndex = isCollageComplete(page) ? page.collage.layoutIndex + 1 : 0;
+  return arrangeCollage(page, pageSize, { layoutIndex });
 }
 
 /** Returns the other photos of the collage, or none if `layer` is not in it. */

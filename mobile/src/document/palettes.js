@@ -13,8 +13,8 @@ export const TEXT_CONTRAST = 4.5;
 const NEUTRAL_COLORS = [WHITE, CHARCOAL, '#000000'];
 const LIGHTNESS_STEPS = [-0.08, 0.08, -0.16, 0.16];
 const GRADIENT_MIX = 0.3;
-// In the units of `getLogContrast`.
-const REUSE_COST = 0.8;
+// Exceeds any difference in `getLogContrast`, so every color is used before one is used again.
+const REUSE_COST = 4;
 
 /** Returns the layer's props with `mapColor` applied to each color that a palette replaces. */
 function mapLayerColors(layer, mapColor) {

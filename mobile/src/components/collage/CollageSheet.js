@@ -43,6 +43,7 @@ export default function CollageSheet() {
         label="Shuffle"
         icon="shuffle"
         variant="text"
+        disabled={photoCount === 1}
         onPress={() => dispatch(editPage((page) => shuffleCollage(page, project)))}
       />
       <IconButton

@@ -1,0 +1,99 @@
+import * as fc from 'fast-check';
+
+import { createImageLayer, createShapeLayer } from '../../test/support/builders';
+import { createCollagePage, hasOverlap, isRectInside } from '../../test/support/collage';
+import { PAGE_PRESETS } from '../constants/presets';
+import { createPage } from './factories';
+import { createCenteredRect, getPageBounds } from './geometry';
+import { updateLayer } from './layerOperations';
+import { resizePage } from './resize';
+
+const SQUARE = { width: 1000, height: 1000 };
+const TALL = { width: 1000, height: 2000 };
+const WIDE = { width: 2000, height: 500 };
+
+const getBounds = ({ props }) => createCenteredRect(props.w, props.h);
+const getRect = (layer) => getPageBounds(getBounds(layer), layer);
+const resizeLayers = (layers, targetSize) =>
+  resizePage(createPage({ layers }), SQUARE, targetSize, getBounds).layers;
+
+const sideArbitrary = fc.integer({ min: 10, max: 300 });
+const layerArbitrary = fc
+  .tuple(
+    fc.record({ w: sideArbitrary, h: sideArbitrary }),
+    fc.record({ x: fc.nat(1000), y: fc.nat(1000), rotation: fc.nat(359) }),
+  )
+  .map(([props, fields]) => createShapeLayer(props, fields))
+  .filter((layer) => isRectInside(getRect(layer), SQUARE));
+
+function assertForResizedLayers(assertLayers) {
+  const layersArbitrary = fc.array(layerArbitrary, { minLength: 2, maxLength: 8 });
+  fc.assert(
+    fc.property(layersArbitrary, fc.constantFrom(...PAGE_PRESETS), (layers, preset) => {
+      assertLayers({ layers, resizedLayers: resizeLayers(layers, preset), preset });
+    }),
+  );
+}
+
+test('nothing leaves the page', () => {
+  assertForResizedLayers(({ resizedLayers, preset }) => {
+    expect(resizedLayers.filter((layer) => !isRectInside(getRect(layer), preset))).toEqual([]);
+  });
+});
+
+test('two layers overlap only if they did before', () => {
+  const isPairOverlapping = (layers) => hasOverlap(layers.slice(0, 2).map(getRect));
+
+  assertForResizedLayers(({ layers, resizedLayers }) => {
+    expect(isPairOverlapping(resizedLayers)).toBe(isPairOverlapping(layers));
+  });
+});
+
+test('layers keep their order, proportions and angles', () => {
+  assertForResizedLayers(({ layers, resizedLayers }) => {
+    expect(resizedLayers).toMatchObject(
+      layers.map(({ id, props, rotation }) => ({ id, props, rotation })),
+    );
+  });
+});
+
+test('a full-bleed photo fills the new page', () => {
+  const photo = createImageLayer({ w: 800, h: 500 }, { x: 500, y: 500, scale: 2 });
+
+  expect(resizeLayers([photo], WIDE).map(getRect)).toEqual([{ x: 0, y: 0, ...WIDE }]);
+});
+
+test('a band across the bottom still runs across the bottom', () => {
+  const band = createShapeLayer({ w: 1000, h: 200 }, { x: 500, y: 900 });
+
+  expect(resizeLayers([band], WIDE).map(getRect)).toEqual([
+    { x: 0, y: 400, width: 2000, height: 100 },
+  ]);
+});
+
+test('a layer in a corner stays in that corner', () => {
+  const layer = createShapeLayer({}, { x: 950, y: 950 });
+
+  expect(resizeLayers([layer], WIDE).map(getRect)).toEqual([
+    { x: 1950, y: 450, width: 50, height: 50 },
+  ]);
+});
+
+test('overlapping layers move together', () => {
+  const layers = [475, 525].map((y) => createShapeLayer({}, { x: 500, y }));
+
+  expect(resizeLayers(layers, TALL)).toMatchObject([{ y: 975 }, { y: 1025 }]);
+});
+
+test('a collage is laid out for the new page', () => {
+  const { layers } = resizePage(createCollagePage([1, 1, 1.5], SQUARE), SQUARE, TALL, getBounds);
+
+  expect(layers.map(getRect)).toEqual(createCollagePage([1, 1, 1.5], TALL).layers.map(getRect));
+});
+
+test('a collage photo that was turned by hand keeps its angle', () => {
+  const page = createCollagePage([1, 1], SQUARE);
+  const editedPage = updateLayer(page, page.layers[0].id, { rotation: 8 });
+
+  expect(resizePage(editedPage, SQUARE, TALL, getBounds).layers[0].rotation).toBe(8);
+});
