@@ -11,7 +11,7 @@ export default function useImportProject() {
   const dispatch = useDispatch();
   const { documentPicker } = useDevice();
   const { runWithProgress } = useDialog();
-  const { runWithErrorToast } = useToast();
+  const { runWithErrorToast, showToast } = useToast();
   const showProject = useShowProject();
 
   const importFile = (uri) =>
@@ -19,6 +19,7 @@ export default function useImportProject() {
       const summary = await runWithProgress('Importing', (taskOptions) =>
         dispatch(importProject(uri, taskOptions)),
       );
+      showToast({ tone: 'success', title: 'Added to your projects' });
       await showProject(summary);
     });
 

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useDevice } from '../context/ServicesContext';
 import useImportProject from '../hooks/useImportProject';
 import useIncomingUrls from '../hooks/useIncomingUrls';
+import useOpenWebLink from '../hooks/useOpenWebLink';
 import useShowProject from '../hooks/useShowProject';
 import { findProjectSummary } from '../store/libraryThunks';
 import { parseLink } from './parseLink';
@@ -23,6 +24,7 @@ export default function LinkHandler() {
   const navigation = useNavigation();
   const { fileSystem } = useDevice();
   const { importFile } = useImportProject();
+  const openWebLink = useOpenWebLink();
   const showProject = useShowProject();
 
   async function openProjectLink({ projectId }) {
@@ -36,7 +38,7 @@ export default function LinkHandler() {
     if (isInboxCopy(uri, fileSystem)) await fileSystem.deleteFile(uri);
   }
 
-  const handlersByType = { project: openProjectLink, file: openFileLink };
+  const handlersByType = { project: openProjectLink, file: openFileLink, share: openWebLink };
 
   useIncomingUrls(async (url) => {
     const link = parseLink(url);

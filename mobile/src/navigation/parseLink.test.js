@@ -1,5 +1,7 @@
 import { parseLink } from './parseLink';
 
+const WEB_LINK = 'https://books.example.com/v/Qm9va3NBcmVGb3JTaGFyaW5n';
+
 test.each([
   'app://open?project=a1',
   'snipfold://open?project=a1',
@@ -14,6 +16,13 @@ test.each([
 test.each(['content://downloads/42', 'file:///Inbox/My%20book.lambook'])('%s is a file', (uri) => {
   expect(parseLink(uri)).toEqual({ type: 'file', uri });
 });
+
+test.each([WEB_LINK, `snipfold://import?url=${encodeURIComponent(WEB_LINK)}`])(
+  '%s names a shared book',
+  (url) => {
+    expect(parseLink(url)).toEqual({ type: 'share', url: WEB_LINK });
+  },
+);
 
 test.each([
   'snipfold://',

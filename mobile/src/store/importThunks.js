@@ -10,10 +10,9 @@ import { throwIfCancelled, UserFacingError } from '../utils/errors';
 import { yieldToEventLoop } from '../utils/scheduling';
 import { buildProject } from './projectThunks';
 
-/** Resolves to a `file://` URI, because only such a file can be read in ranges. */
-async function resolveLocalUri(fileSystem, uri, createUri) {
+/** A `content://` file cannot be read in ranges, and iOS can delete a picked file at any time. */
+async function copyToTemporaryFile(fileSystem, uri, createUri) {
   try {
-    if (uri.startsWith('file://') && (await fileSystem.hasFile(uri))) return uri;
     // A content provider does not always know the size; the copy is checked again.
     checkSizeLimit('The file', (await fileSystem.getFileSize(uri)) ?? 0, MAX_ARCHIVE_BYTES);
     const localUri = await createUri('import.lambook');
@@ -63,7 +62,7 @@ export const importProject =
     const { fileSystem } = services.device;
 
     async function readContent(projectId, createUri) {
-      const localUri = await resolveLocalUri(fileSystem, uri, createUri);
+      const localUri = await copyToTemporaryFile(fileSystem, uri, createUri);
       const book = await readLambook(fileSystem, localUri, createUri, signal);
       const photosByPath = new Map();
       for (const path of book.assetPaths) {

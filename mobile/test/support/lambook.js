@@ -12,8 +12,8 @@ import { buildProject, readProject } from '../../src/store/projectThunks';
 import { createTestProject } from './builders';
 import { createPhotoBytes } from './rendering';
 
-export function readFixtureBook() {
-  return new Uint8Array(fs.readFileSync(path.join(__dirname, '../fixtures/version-1.lambook')));
+export function readFixtureBook(fileName = 'version-1.lambook') {
+  return new Uint8Array(fs.readFileSync(path.join(__dirname, '../fixtures', fileName)));
 }
 
 export const createFileLayer = (kind, props, fields) => ({

@@ -34,7 +34,9 @@ async function renderSheet({ layers, photos, defaultScope } = {}) {
 async function pressControls(...labels) {
   for (const label of labels) {
     const control = await screen.findByLabelText(label, {}, WAIT_OPTIONS);
-    await act(async () => fireEvent.press(control));
+    await act(async () => {
+      fireEvent.press(control);
+    });
   }
 }
 

@@ -6,6 +6,7 @@ import {
   createZip,
   importBytes,
   listAppFiles,
+  readFixtureBook,
   readNormalizedBook,
 } from '../../../test/support/lambook';
 import { createPhotoBytes } from '../../../test/support/rendering';
@@ -56,6 +57,12 @@ describe('a book that was unzipped and zipped again', () => {
     const expected = await importNormalizedBook(await createZip(files));
 
     expect(await importNormalizedBook(await createZip(rezippedFiles, DEFLATE))).toEqual(expected);
+  });
+
+  test('with ZIP64 records gives the same project', async () => {
+    const book = await importNormalizedBook(readFixtureBook('version-1-zip64.zip'));
+
+    expect(book).toEqual(await importNormalizedBook(readFixtureBook()));
   });
 
   test('with decomposed accents in a file name finds its photo', async () => {

@@ -1,11 +1,8 @@
 import { convertToPageSpace, getCorners } from '../../document/geometry';
-import { getLayerBounds } from '../../rendering';
+import { listInteractiveAreas } from '../../rendering/interactiveAreas';
 
 const SHORT_SIDE_TILE_COUNT = 3;
 const MAX_TILES_PER_SIDE = 16;
-
-const isExported = ({ visible, opacity, kind, props }) =>
-  visible && opacity > 0 && (kind !== 'image' || props.currentPath !== null);
 
 function splitIntoTiles({ x, y, width, height }) {
   const tileSide = Math.min(width, height) / SHORT_SIDE_TILE_COUNT;
@@ -19,9 +16,7 @@ function splitIntoTiles({ x, y, width, height }) {
   }));
 }
 
-function listLayerAreas(layer, resources) {
-  const bounds = getLayerBounds(layer, resources);
-  if (bounds.width === 0 || bounds.height === 0) return [];
+function listLayerAreas({ layer, bounds }) {
   // Many PDF readers ignore a link's corners and use its upright bounding box. The boxes of small
   // tiles follow a tilted layer closely.
   const rects = layer.rotation % 90 === 0 ? [bounds] : splitIntoTiles(bounds);
@@ -33,7 +28,7 @@ function listLayerAreas(layer, resources) {
 
 /** Returns `{ link, corners }` in page pixels, bottom layer first. The fonts must be loaded. */
 export function listLinkAreas(page, resources) {
-  return page.layers
-    .filter((layer) => layer.link && isExported(layer))
-    .flatMap((layer) => listLayerAreas(layer, resources));
+  return listInteractiveAreas(page, resources)
+    .filter(({ layer }) => layer.link)
+    .flatMap(listLayerAreas);
 }
