@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 
+import { PAPERS } from '../constants/papers';
 import { PAGE_PRESETS } from '../constants/presets';
 import { WHITE } from '../constants/swatches';
-import { useDialog } from '../context/DialogContext';
 import { createDefaultTitle, newProjectSchema } from '../document/newProject';
 import { selectProjectSummaries } from '../store/librarySlice';
+import useDiscardConfirmation from './useDiscardConfirmation';
 
 const DEFAULT_PRESET = PAGE_PRESETS.find((preset) => preset.id === 'portrait');
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+const getDefaultBackground = (type) => (type === 'scrapbook' ? PAPERS.kraft.color : WHITE);
 
 function createDefaultValues(type, summaries) {
   return {
@@ -19,16 +20,14 @@ function createDefaultValues(type, summaries) {
     presetId: DEFAULT_PRESET.id,
     width: String(DEFAULT_PRESET.width),
     height: String(DEFAULT_PRESET.height),
-    background: WHITE,
+    background: getDefaultBackground(type),
     title: createDefaultTitle(summaries.map((summary) => summary.title)),
   };
 }
 
-/** Returns the New project form. Going back asks before it discards a typed title. */
+/** Returns `{ form, selectType }`. Going back asks before it discards a typed title. */
 export default function useNewProjectForm(initialType) {
   const store = useStore();
-  const navigation = useNavigation();
-  const { confirmAction } = useDialog();
   const [defaultValues] = useState(() =>
     createDefaultValues(initialType, selectProjectSummaries(store.getState())),
   );
@@ -37,20 +36,13 @@ export default function useNewProjectForm(initialType) {
     mode: 'onChange',
     resolver: zodResolver(newProjectSchema),
   });
+  useDiscardConfirmation(Boolean(form.formState.dirtyFields.title));
 
-  const confirmDiscard = () =>
-    confirmAction({
-      title: 'Discard this project?',
-      message: 'It hasn’t been created yet.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+  function selectType(type) {
+    form.setValue('type', type);
+    if (form.getFieldState('background').isDirty) return;
+    form.resetField('background', { defaultValue: getDefaultBackground(type) });
+  }
 
-  usePreventRemove(Boolean(form.formState.dirtyFields.title), async ({ data: { action } }) => {
-    const isGoingBack = BACK_ACTION_TYPES.includes(action.type);
-    if (!isGoingBack || (await confirmDiscard())) navigation.dispatch(action);
-  });
-
-  return form;
+  return { form, selectType };
 }

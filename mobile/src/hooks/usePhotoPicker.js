@@ -5,6 +5,7 @@ import { useDevice } from '../context/ServicesContext';
 import { selectOpenProject } from '../store/editorSlice';
 import { selectIsProjectOpen } from '../store/openProjectThunks';
 import { importPhotos } from '../store/photoImportThunks';
+import { describeSkippedPhotos } from '../utils/photoLabels';
 import usePermissionDialog from './usePermissionDialog';
 import useToast from './useToast';
 
@@ -39,17 +40,8 @@ export default function usePhotoPicker() {
     // A link can open another project while the picker is showing.
     if (!result || !selectIsProjectOpen(store.getState(), projectId)) return [];
 
-    const { photos, unreadableCount } = result;
-    if (photos.length < uris.length) {
-      showToast({
-        title: `Added ${photos.length} of ${uris.length} photos`,
-        description:
-          unreadableCount > 0
-            ? `${unreadableCount} couldn’t be opened.`
-            : 'There’s no room for more here.',
-      });
-    }
-    return photos;
+    if (result.photos.length < uris.length) showToast(describeSkippedPhotos(result, uris.length));
+    return result.photos;
   }
 
   return { pickPhotoUris, pickPhotos };

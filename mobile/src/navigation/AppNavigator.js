@@ -7,11 +7,14 @@ import EditorScreen from '../screens/editor/EditorScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import ImageEditorScreen from '../screens/imageeditor/ImageEditorScreen';
 import NewProjectScreen from '../screens/newproject/NewProjectScreen';
+import PhotoBookScreen from '../screens/photobook/PhotoBookScreen';
 import PreviewScreen from '../screens/preview/PreviewScreen';
 import ProjectNotFoundScreen from '../screens/projectnotfound/ProjectNotFoundScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import ShareScreen from '../screens/share/ShareScreen';
 import SignInScreen from '../screens/signin/SignInScreen';
+import TemplateScreen from '../screens/template/TemplateScreen';
+import TemplateGalleryScreen from '../screens/templategallery/TemplateGalleryScreen';
 import LinkHandler from './LinkHandler';
 
 const Stack = createStackNavigator();
@@ -31,6 +34,9 @@ export default function AppNavigator() {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="TemplateGallery" component={TemplateGalleryScreen} />
+        <Stack.Screen name="Template" component={TemplateScreen} />
+        <Stack.Screen name="PhotoBook" component={PhotoBookScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="ImageEditor" component={ImageEditorScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="BookOverview" component={BookOverviewScreen} />

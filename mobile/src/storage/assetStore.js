@@ -19,6 +19,8 @@ const getAssetName = (path) => path.split('/')[1];
 export function createAssetStore({ fileSystem, imageManipulator }) {
   // A decoded photo takes up to 200 MB, so conversions run one at a time.
   const enqueueConversion = createSerialQueue();
+  // The target of a move can exist before it is complete.
+  const incompleteProxyUris = new Set();
 
   const getUri = (projectId, path) =>
     getProjectsUri(fileSystem, projectId, 'assets', getAssetName(path));
@@ -62,7 +64,8 @@ export function createAssetStore({ fileSystem, imageManipulator }) {
     if (await fileSystem.hasFile(proxyUri)) return;
     const uri = getUri(projectId, path);
     const [proxy] = await convertPhoto(uri, await chooseFormat(uri), [MAX_PROXY_SIDE]);
-    await moveFile(proxy.uri, proxyUri);
+    incompleteProxyUris.add(proxyUri);
+    await moveFile(proxy.uri, proxyUri).finally(() => incompleteProxyUris.delete(proxyUri));
   }
 
   const readOriginal = (projectId, path) => fileSystem.readBytes(getUri(projectId, path));
@@ -73,7 +76,8 @@ export function createAssetStore({ fileSystem, imageManipulator }) {
 
     async readProxy(projectId, path) {
       const proxyUri = getProxyUri(projectId, path);
-      if (await fileSystem.hasFile(proxyUri)) return fileSystem.readBytes(proxyUri);
+      const hasProxy = (await fileSystem.hasFile(proxyUri)) && !incompleteProxyUris.has(proxyUri);
+      if (hasProxy) return fileSystem.readBytes(proxyUri);
       try {
         await enqueueConversion(() => restoreProxy(projectId, path));
       } catch (error) {
@@ -85,11 +89,11 @@ export function createAssetStore({ fileSystem, imageManipulator }) {
     },
 
     /**
-     * Stores an upright copy without metadata, and deletes the file at `uri`.
+     * Stores an upright copy without metadata, and deletes the file at `uri` unless `keepsSource`.
      *
      * @returns {Promise<{ path: string, width: number, height: number }>}
      */
-    importPhoto: (projectId, uri, { maxSide = MAX_PHOTO_SIDE, format } = {}) =>
+    importPhoto: (projectId, uri, { maxSide = MAX_PHOTO_SIDE, format, keepsSource = false } = {}) =>
       enqueueConversion(async () => {
         try {
           const outputFormat = format ?? (await chooseFormat(uri));
@@ -100,7 +104,7 @@ export function createAssetStore({ fileSystem, imageManipulator }) {
           await moveFile(proxy.uri, getProxyUri(projectId, path));
           return { path, width: photo.width, height: photo.height };
         } finally {
-          await fileSystem.deleteFile(uri);
+          if (!keepsSource) await fileSystem.deleteFile(uri);
         }
       }),
 

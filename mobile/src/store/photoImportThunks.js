@@ -1,13 +1,17 @@
 import { throwIfCancelled } from '../utils/errors';
 
 /**
- * Imports picked files in order, skips the unreadable ones, and deletes all of them.
- * Rejects if none is readable.
+ * Imports picked files in order, skips the unreadable ones, and deletes all of them unless
+ * `keepsSource`. Rejects if none is readable.
  *
  * @returns {Promise<{ photos: { path, width, height }[], unreadableCount: number }>}
  */
 export const importPhotos =
-  (projectId, uris, { maxCount = uris.length, signal, onProgress } = {}) =>
+  (
+    projectId,
+    uris,
+    { maxCount = uris.length, maxSide, keepsSource = false, signal, onProgress } = {},
+  ) =>
   async (dispatch, getState, { assets, device }) => {
     const acceptedUris = uris.slice(0, maxCount);
     const photos = [];
@@ -18,7 +22,7 @@ export const importPhotos =
           onProgress?.(index / acceptedUris.length, `Photo ${index + 1} of ${acceptedUris.length}`);
         }
         try {
-          photos.push(await assets.importPhoto(projectId, uri));
+          photos.push(await assets.importPhoto(projectId, uri, { maxSide, keepsSource }));
         } catch (error) {
           if (error.code !== 'unreadable_photo') throw error;
           decodeErrors.push(error);
@@ -26,7 +30,9 @@ export const importPhotos =
         throwIfCancelled(signal);
       }
     } finally {
-      await Promise.allSettled(uris.map((uri) => device.fileSystem.deleteFile(uri)));
+      if (!keepsSource) {
+        await Promise.allSettled(uris.map((uri) => device.fileSystem.deleteFile(uri)));
+      }
     }
     if (photos.length === 0 && decodeErrors.length > 0) throw decodeErrors[0];
     return { photos, unreadableCount: decodeErrors.length };

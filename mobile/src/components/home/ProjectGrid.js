@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { PROJECT_TYPE_LABELS } from '../../constants/presets';
+import useGridLayout, { GRID_PADDING } from '../../hooks/useGridLayout';
 import { getProjectRoute } from '../../utils/projectRoutes';
 import { matchesQuery } from '../../utils/textSearch';
 import { AppText, ChipRow } from '../common';
@@ -12,23 +12,10 @@ import NoMatchingProjects from './NoMatchingProjects';
 import ProjectCard from './ProjectCard';
 import RecentProjects from './RecentProjects';
 
-const SCREEN_MARGIN = 16;
-const CARD_GAP = 12;
-const MIN_COLUMN_COUNT = 2;
-const PREFERRED_COLUMN_WIDTH = 190;
-const LIST_PADDING = SCREEN_MARGIN - CARD_GAP / 2;
-
 const TYPE_OPTIONS = [
   { value: null, label: 'All' },
   ...Object.entries(PROJECT_TYPE_LABELS).map(([value, label]) => ({ value, label })),
 ];
-
-function useGridLayout() {
-  const insets = useSafeAreaInsets();
-  const width = useWindowDimensions().width - insets.left - insets.right - 2 * LIST_PADDING;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / PREFERRED_COLUMN_WIDTH));
-  return { columnCount, cardWidth: width / columnCount - CARD_GAP };
-}
 
 /** The Recent row, the type filter and every project. `query` is null unless the user is searching. */
 export default function ProjectGrid({ summaries, query, onShowMenu }) {
@@ -51,7 +38,7 @@ export default function ProjectGrid({ summaries, query, onShowMenu }) {
   }
 
   const header = (
-    <View className="py-2" style={{ marginHorizontal: -LIST_PADDING }}>
+    <View className="py-2" style={{ marginHorizontal: -GRID_PADDING }}>
       {!isSearching && <RecentProjects onOpen={openProject} onShowMenu={onShowMenu} />}
       <View className="mb-1 flex-row items-baseline gap-2 px-4">
         <AppText variant="heading" role="heading">
@@ -83,7 +70,7 @@ export default function ProjectGrid({ summaries, query, onShowMenu }) {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: LIST_PADDING }}
+      contentContainerStyle={{ paddingHorizontal: GRID_PADDING }}
     />
   );
 }

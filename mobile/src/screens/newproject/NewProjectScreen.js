@@ -1,4 +1,4 @@
-import { Controller, FormProvider } from 'react-hook-form';
+import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { BottomBar, Button, Screen, TopBar } from '../../components/common';
 import FormInput from '../../components/newproject/FormInput';
 import FormSection from '../../components/newproject/FormSection';
 import SizeSection from '../../components/newproject/SizeSection';
+import TemplateSection from '../../components/newproject/TemplateSection';
 import TypePicker from '../../components/newproject/TypePicker';
 import { createBlankPages } from '../../document/newProject';
 import useNewProjectForm from '../../hooks/useNewProjectForm';
@@ -23,8 +24,9 @@ export default function NewProjectScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const { runWithErrorToast } = useToast();
-  const form = useNewProjectForm(route.params?.type ?? 'poster');
+  const { form, selectType } = useNewProjectForm(route.params?.type ?? 'poster');
   const { errors, isSubmitting } = form.formState;
+  const type = useWatch({ control: form.control, name: 'type' });
 
   async function createBlankProject(project) {
     const pages = createBlankPages(project);
@@ -44,11 +46,9 @@ export default function NewProjectScreen({ navigation, route }) {
         >
           <View className="w-full max-w-2xl gap-5 self-center px-4 pb-6 pt-2">
             <FormSection title="What are you making?">
-              <Controller
-                name="type"
-                render={({ field }) => <TypePicker value={field.value} onChange={field.onChange} />}
-              />
+              <TypePicker value={type} onChange={selectType} />
             </FormSection>
+            <TemplateSection type={type} />
             <SizeSection />
             <Controller
               name="background"

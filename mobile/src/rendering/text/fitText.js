@@ -1,0 +1,26 @@
+import { FONT_SIZE_RANGE } from '../../constants/limits';
+import { getLayerBounds } from '../layers';
+
+const SHRINK_FACTOR = 0.92;
+// Below this fraction of the layer's size, a long word wraps instead of shrinking further.
+const MIN_UNBROKEN_WORD_SCALE = 0.4;
+
+/**
+ * Returns a font size, at most the layer's own, at which its text fits in `boxWidth` by `maxHeight`.
+ * The fonts must be loaded.
+ */
+export function findFittingFontSize(layer, maxHeight, resources) {
+  const { text, boxWidth, size: maxSize } = layer.props;
+  const measureText = (changes) =>
+    getLayerBounds({ ...layer, props: { ...layer.props, ...changes } }, resources);
+
+  function isOverflowing(size) {
+    if (measureText({ size }).height > maxHeight) return true;
+    if (size < MIN_UNBROKEN_WORD_SCALE * maxSize) return false;
+    return measureText({ size, text: text.replace(/\s+/g, '\n'), boxWidth: null }).width > boxWidth;
+  }
+
+  let size = maxSize;
+  while (size > FONT_SIZE_RANGE.min && isOverflowing(size)) size = Math.floor(size * SHRINK_FACTOR);
+  return size;
+}

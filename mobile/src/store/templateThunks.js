@@ -1,0 +1,48 @@
+import { loadFonts } from '../rendering';
+import { findFittingFontSize } from '../rendering/text/fitText';
+import { buildPhotoBook, PHOTO_BOOK_SIZE } from '../templates/buildPhotoBook';
+import { buildLayer, buildTemplate, countFrames } from '../templates/buildTemplate';
+import { importPhotos } from './photoImportThunks';
+import { buildProject } from './projectThunks';
+
+// A page exported at 2× shows no more pixels than this, and a book holds up to 200 photos.
+const MAX_BOOK_PHOTO_SIDE = 2 * PHOTO_BOOK_SIZE.height;
+
+/** Resolves to `{ summary, photos, unreadableCount }`. A failure or a cancel leaves no project. */
+const buildProjectFromPhotos = (uris, importOptions, buildContent) => async (dispatch) => {
+  let importResult;
+  const summary = await dispatch(
+    buildProject(async (projectId) => {
+      importResult = await dispatch(importPhotos(projectId, uris, importOptions));
+      return buildContent(importResult.photos);
+    }),
+  );
+  return { summary, ...importResult };
+};
+
+/** Fills the template's frames with the picked files at `uris`, and deletes the files. */
+export const createFromTemplate = (template, uris, task) =>
+  buildProjectFromPhotos(uris, { ...task, maxCount: countFrames(template.pages) }, (photos) =>
+    buildTemplate(template, photos),
+  );
+
+async function measureTitleSize(renderer, theme, title) {
+  const resources = renderer.getResources(PHOTO_BOOK_SIZE);
+  const layer = buildLayer({ ...theme.title, text: title });
+  const [, , , boxHeight] = theme.title.box;
+  await loadFonts([layer], resources);
+  return findFittingFontSize(layer, boxHeight, resources);
+}
+
+/** Keeps the files at `uris`, so that a cancel or a failure does not lose the selection. */
+export const createPhotoBook =
+  ({ title, theme, uris }, task) =>
+  async (dispatch, getState, { renderer }) => {
+    const titleSize = await measureTitleSize(renderer, theme, title);
+    const importOptions = { ...task, maxSide: MAX_BOOK_PHOTO_SIDE, keepsSource: true };
+    return dispatch(
+      buildProjectFromPhotos(uris, importOptions, (photos) =>
+        buildPhotoBook(theme, photos, { title, titleSize }),
+      ),
+    );
+  };
