@@ -3,7 +3,7 @@ import { createLayer } from './factories';
 import { getDefaultFrameLengths } from './frameFormatting';
 import { updateLayers } from './layerOperations';
 import { FULL_CROP } from './layerSchema';
-import { findFreePoint, getShortSide } from './placement';
+import { getShortSide, listFreePoints } from './placement';
 
 // Fractions of the page's short side.
 const NEW_FRAME_SIDE = 0.5;
@@ -51,7 +51,8 @@ export function createNewFrame(page, project, frameProps) {
   const side = Math.round(getShortSide(project) * NEW_FRAME_SIDE);
   const step = getShortSide(project) * CASCADE_STEP;
   const props = { w: side, h: side, ...getDefaultFrameLengths(side), ...frameProps };
-  return createEmptyFrame(props, findFreePoint(page.layers, project, { x: step, y: step }));
+  const [point] = listFreePoints(page.layers, project, { x: step, y: step });
+  return createEmptyFrame(props, point);
 }
 
 /** Returns `firstLayerId`, then the ids of the other empty frames that the user can tap. */

@@ -23,10 +23,10 @@ const ZOOM_PERCENTAGE_RANGE = { min: 100, max: 500 };
 // A fraction of the crop rectangle.
 const NUDGE_STEP = 0.05;
 const NUDGES = [
-  { label: 'Move left', icon: 'chevron-back', x: -1, y: 0 },
-  { label: 'Move up', icon: 'chevron-up', x: 0, y: -1 },
-  { label: 'Move down', icon: 'chevron-down', x: 0, y: 1 },
-  { label: 'Move right', icon: 'chevron-forward', x: 1, y: 0 },
+  { label: 'Move left', icon: 'arrow-back', x: -1, y: 0 },
+  { label: 'Move up', icon: 'arrow-up', x: 0, y: -1 },
+  { label: 'Move down', icon: 'arrow-down', x: 0, y: 1 },
+  { label: 'Move right', icon: 'arrow-forward', x: 1, y: 0 },
 ];
 
 export default function CropControls({ settings: { cropMode }, onSettingsChange }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { BottomBar, Screen, ToolButton } from '../common';
+import { AppText, BottomBar, Icon, Screen, ToolButton } from '../common';
 import OutlineControls from '../photo/OutlineControls';
 import RemoveBackgroundButton from '../photo/RemoveBackgroundButton';
 import AdjustControls from './AdjustControls';
@@ -25,6 +26,24 @@ const TOOLS = {
 
 const INITIAL_BRUSH_SETTINGS = { brushTool: 'erase', brushSize: 32, isSizingBrush: false };
 
+function BackgroundRow({ isRemoved }) {
+  return (
+    <View className="flex-row items-center gap-2 px-4 pb-1 pt-2">
+      {isRemoved && (
+        <>
+          <Icon name="checkmark-circle" size={20} color="success" />
+          <AppText variant="caption" className="flex-1">
+            Background removed
+          </AppText>
+        </>
+      )}
+      <View className={isRemoved ? 'flex-none' : 'flex-1'}>
+        <RemoveBackgroundButton />
+      </View>
+    </View>
+  );
+}
+
 /** Edits the selected photo `layer`. Each change goes to the store at once, so it is autosaved. */
 export default function ImageEditor({ layer, initialToolId = 'crop', isFrameInitiallyKept }) {
   const [toolId, setToolId] = useState(initialToolId);
@@ -47,47 +66,47 @@ export default function ImageEditor({ layer, initialToolId = 'crop', isFrameInit
   }
 
   return (
-    <Screen className="bg-canvasBackdrop">
-      <ImageEditorTopBar />
-      <View
-        role="group"
-        aria-label="Photo"
-        className="flex-1 overflow-hidden"
-        onLayout={handleStageLayout}
-      >
-        {area && <Stage layer={layer} area={area} settings={settings} />}
-      </View>
-      <BottomBar>
-        <View className="px-4 pb-1 pt-2">
-          <RemoveBackgroundButton />
-        </View>
-        {/* One height for all tools, so that the photo stays in position. */}
-        <View className="h-[152px]">
-          <ScrollView
-            key={toolId}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="px-4"
-          >
-            <Controls settings={settings} onSettingsChange={changeSettings} />
-          </ScrollView>
-        </View>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Screen className="bg-canvasBackdrop">
+        <ImageEditorTopBar />
         <View
-          role="toolbar"
-          aria-label="Photo tools"
-          className="flex-row border-t border-border px-1 py-1"
+          role="group"
+          aria-label="Photo"
+          className="flex-1 overflow-hidden"
+          onLayout={handleStageLayout}
         >
-          {Object.entries(TOOLS).map(([id, { label, icon }]) => (
-            <ToolButton
-              key={id}
-              label={label}
-              icon={icon}
-              isSelected={id === toolId}
-              className="grow"
-              onPress={() => setToolId(id)}
-            />
-          ))}
+          {area && <Stage layer={layer} area={area} settings={settings} />}
         </View>
-      </BottomBar>
-    </Screen>
+        <BottomBar>
+          <BackgroundRow isRemoved={layer.props.bgRemoved} />
+          {/* One height for all tools, so that the photo stays in position. */}
+          <View className="h-[152px]">
+            <ScrollView
+              key={toolId}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="px-4"
+            >
+              <Controls settings={settings} onSettingsChange={changeSettings} />
+            </ScrollView>
+          </View>
+          <View
+            role="toolbar"
+            aria-label="Photo tools"
+            className="flex-row border-t border-border px-1 py-1"
+          >
+            {Object.entries(TOOLS).map(([id, { label, icon }]) => (
+              <ToolButton
+                key={id}
+                label={label}
+                icon={icon}
+                isSelected={id === toolId}
+                className="grow"
+                onPress={() => setToolId(id)}
+              />
+            ))}
+          </View>
+        </BottomBar>
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }

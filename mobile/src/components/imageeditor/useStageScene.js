@@ -6,14 +6,9 @@ import { useSelector } from 'react-redux';
 import { getPageBounds } from '../../document/geometry';
 import useRenderResources from '../../hooks/useRenderResources';
 import { drawLayer, getLayerPaintBounds } from '../../rendering';
-import { recordPicture } from '../../rendering/skiaObjects';
+import { disposeObjects, recordPicture } from '../../rendering/skiaObjects';
 import { selectOpenProject } from '../../store/editorSlice';
 import { createCheckerboardShader } from './checkerboard';
-
-function disposeScene({ checkerboard, pictures }) {
-  'worklet';
-  for (const object of [checkerboard, ...pictures]) object.dispose();
-}
 
 function recordLayer(layer, resources) {
   const bounds = getPageBounds(getLayerPaintBounds(layer, resources), layer);
@@ -30,15 +25,13 @@ export default function useStageScene(layers, fields) {
   const scene = useSharedValue(null);
 
   useLayoutEffect(() => {
-    const objects = {
-      checkerboard: createCheckerboardShader(),
-      pictures: layers.map((layer) => recordLayer(layer, resources)),
-    };
-    scene.set({ ...fields, ...objects });
+    const checkerboard = createCheckerboardShader();
+    const pictures = layers.map((layer) => recordLayer(layer, resources));
+    scene.set({ ...fields, checkerboard, pictures });
     return () => {
       // Both calls join the UI thread's queue, so the objects are out of use when they are disposed.
       scene.set(null);
-      scheduleOnUI(disposeScene, objects);
+      scheduleOnUI(disposeObjects, [checkerboard, ...pictures]);
     };
   }, [fields, layers, resources, scene]);
 

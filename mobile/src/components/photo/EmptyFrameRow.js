@@ -27,7 +27,7 @@ export default function EmptyFrameRow({ onAdded }) {
       <AppText variant="caption" color="textMuted">
         Or add a frame to fill later
       </AppText>
-      <ScrollRow className="gap-3">
+      <ScrollRow className="gap-2">
         {FRAMES.map((frame) => (
           <FrameTile
             key={frame.mask ?? frame.border}

@@ -9,7 +9,7 @@ import { BORDERS, MASKS } from '../../document/layerSchema';
 import { hasPhoto } from '../../document/photoFrames';
 import useLayerEditor from '../../hooks/useLayerEditor';
 import { selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
-import { AppText, Button, ScrollRow } from '../common';
+import { AppText, Button } from '../common';
 import LayerColorPicker from '../editor/LayerColorPicker';
 import PhotoSourceButtons from '../editor/PhotoSourceButtons';
 import SheetTabs from '../editor/SheetTabs';
@@ -27,17 +27,18 @@ function ShapeTab({ initialBox }) {
   const { props } = layer;
   return (
     <>
-      <ScrollRow className="gap-3 py-1">
+      <View className="flex-row flex-wrap gap-y-1 pt-1">
         {MASKS.map((mask) => (
           <FrameTile
             key={mask}
+            className="w-1/4 items-center gap-1"
             photo={props}
             mask={mask}
             isSelected={mask === props.mask}
             onPress={() => editProps(getMaskChanges(props, mask, initialBox))}
           />
         ))}
-      </ScrollRow>
+      </View>
       {props.mask === 'rounded' && <FrameLengthSlider label="Corners" propName="cornerRadius" />}
     </>
   );
@@ -49,17 +50,18 @@ function BorderTab() {
   const { props } = layer;
   return (
     <>
-      <ScrollRow className="gap-3 py-1">
+      <View className="flex-row flex-wrap gap-y-1 pt-1">
         {BORDERS.map((border) => (
           <FrameTile
             key={border}
+            className="w-1/4 items-center gap-1"
             photo={props}
             border={border}
             isSelected={border === props.border}
             onPress={() => editProps(getBorderChanges(props, border, pageColor))}
           />
         ))}
-      </ScrollRow>
+      </View>
       {props.border !== 'none' && (
         <>
           <FrameLengthSlider label="Border width" propName="borderWidth" />
@@ -115,7 +117,7 @@ export default function FrameSheet() {
   return (
     <ToolSheet title="Frame">
       <SheetTabs tabs={TABS} selectedId={tabId} className="-mx-4" onSelect={setTabId} />
-      <View className="min-h-56">
+      <View className="min-h-[228px]">
         <TabContent key={layer.id} tabId={tabId} layer={layer} />
       </View>
     </ToolSheet>

@@ -15,7 +15,7 @@ export default function OutlineControls() {
     <View>
       <SwitchRow label="Shadow" value={shadow} onChange={(value) => editProps({ shadow: value })} />
       <FrameLengthSlider
-        label="Outline width"
+        label="Outline"
         propName="outlineWidth"
         enablingChanges={outlineColor ? undefined : { outlineColor: WHITE }}
       />

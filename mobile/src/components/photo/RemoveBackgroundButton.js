@@ -11,7 +11,7 @@ export default function RemoveBackgroundButton() {
 
   if (isRemoved) {
     return (
-      <Button label="Revert" icon="refresh-outline" variant="secondary" onPress={revertRemoval} />
+      <Button label="Revert" icon="image-outline" variant="secondary" onPress={revertRemoval} />
     );
   }
   return (

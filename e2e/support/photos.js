@@ -1,0 +1,165 @@
+/** Photos that the tests draw, the Image editor's steps, and the pixels of an export. */
+const { expect } = require('@playwright/test');
+const sharp = require('sharp');
+
+const { seedProject } = require('./app');
+const { tapCanvas } = require('./canvas');
+const { openEditor, readLayers, readSettledBox, tapButton, tapLayerAction } = require('./editor');
+const { exportFile, getExportSheet } = require('./export');
+
+const COLOR_TOLERANCE = 14;
+const QUADRANTS = { red: '#E03030', green: '#30A040', blue: '#3050E0', yellow: '#F0D020' };
+const PAGE_CENTER = { x: 500, y: 500 };
+
+// By EXIF orientation: how a camera stores an upright picture. sharp mirrors before it rotates.
+const STORED_TRANSFORMS = {
+  1: { degrees: 0, isMirrored: false },
+  2: { degrees: 0, isMirrored: true },
+  3: { degrees: 180, isMirrored: false },
+  4: { degrees: 180, isMirrored: true },
+  5: { degrees: 270, isMirrored: true },
+  6: { degrees: 270, isMirrored: false },
+  7: { degrees: 90, isMirrored: true },
+  8: { degrees: 90, isMirrored: false },
+};
+
+/** Resolves to a JPEG file that shows `svg` once its EXIF `orientation` is applied. */
+async function createSvgPhoto(svg, { orientation = 1 } = {}) {
+  const { degrees, isMirrored } = STORED_TRANSFORMS[orientation];
+  const buffer = await sharp(Buffer.from(svg))
+    .flop(isMirrored)
+    .rotate(degrees)
+    .withMetadata({ orientation })
+    .jpeg({ quality: 95, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  return { name: `photo-${orientation}.jpg`, mimeType: 'image/jpeg', buffer };
+}
+
+/** 800×600: red and green above blue and yellow. */
+function createQuadrantPhoto(options) {
+  const rects = Object.values(QUADRANTS).map(
+    (color, index) =>
+      `<rect x="${400 * (index % 2)}" y="${index < 2 ? 0 : 300}" width="400" height="300" fill="${color}"/>`,
+  );
+  return createSvgPhoto(`<svg width="800" height="600">${rects.join('')}</svg>`, options);
+}
+
+/** Opens a 1000×1000 poster with `photo` centered at its own size, and selects it. */
+async function openPhoto(page, { photo, props, project } = {}) {
+  await openEditor(page, {
+    project: { width: 1000, height: 1000, ...project },
+    layers: [
+      { kind: 'image', photo: photo ?? (await createQuadrantPhoto()), props, ...PAGE_CENTER },
+    ],
+  });
+  await tapCanvas(page, PAGE_CENTER);
+}
+
+function getStage(page) {
+  return page.getByRole('group', { name: 'Photo', exact: true });
+}
+
+function tapPhotoTool(page, name) {
+  return tapButton(page.getByRole('toolbar', { name: 'Photo tools' }), name);
+}
+
+async function openImageEditor(page, options) {
+  await openPhoto(page, options);
+  await tapLayerAction(page, 'Edit');
+}
+
+async function closeImageEditor(page) {
+  await tapButton(page, 'Done');
+  await page.getByLabel('Photo tools').waitFor({ state: 'detached' });
+}
+
+/** Returns a function from fractions of the content that the stage fits to viewport points. */
+async function measureStage(page, { aspectRatio = 4 / 3, margin }) {
+  const box = await readSettledBox(getStage(page));
+  const height = Math.min(box.height - 2 * margin, (box.width - 2 * margin) / aspectRatio);
+  return (x, y) => ({
+    x: box.x + box.width / 2 + (x - 0.5) * height * aspectRatio,
+    y: box.y + box.height / 2 + (y - 0.5) * height,
+  });
+}
+
+async function readPhotoProps(page) {
+  return (await readLayers(page))[0].props;
+}
+
+/** Resolves to upright 8-bit sRGB pixels with alpha. */
+async function decodePixels(buffer) {
+  const { data, info } = await sharp(buffer)
+    .autoOrient()
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height } = info;
+  function getChannels(x, y) {
+    const offset = 4 * (Math.floor(y) * width + Math.floor(x));
+    return [...data.subarray(offset, offset + 4)];
+  }
+  return { data, width, height, getChannels };
+}
+
+async function exportPixels(page, { isTransparent = false } = {}) {
+  await tapButton(page, 'Export');
+  if (isTransparent) await getExportSheet(page).getByRole('switch').check();
+  return decodePixels((await exportFile(page)).buffer);
+}
+
+async function encodeProjectInPage(projectId) {
+  const { actions, rendering, services, store } = globalThis.snipfold;
+  const { project, pageIds, readPage } = await store.dispatch(actions.readProject(projectId));
+  const resources = services.renderer.getResources(project);
+  const options = { width: project.width, format: 'png', isExport: true, isTransparent: true };
+  return rendering.encodePage(await readPage(pageIds[0]), resources, options);
+}
+
+/**
+ * Imports `photo` onto the center of a new poster of `size`, at one pixel per pixel, and resolves to
+ * the pixels of its transparent PNG export. It skips the screens, so that many photos run quickly.
+ */
+async function importAndExportPhoto(page, photo, { width, height }, props) {
+  const layer = { kind: 'image', photo, props, x: width / 2, y: height / 2 };
+  const { id } = await seedProject(page, {
+    project: { width, height },
+    pages: [{ layers: [layer] }],
+  });
+  return decodePixels(await page.evaluate(encodeProjectInPage, id));
+}
+
+function expectColor(pixels, { x, y }, expectedColor) {
+  const channels = pixels.getChannels(x, y);
+  const differences = [...Buffer.from(expectedColor.slice(1), 'hex')].map((value, index) =>
+    Math.abs(value - channels[index]),
+  );
+  const message = `Expected ${expectedColor} at ${x},${y}, got rgba(${channels})`;
+  expect(Math.max(...differences), message).toBeLessThanOrEqual(COLOR_TOLERANCE);
+}
+
+/** `point` is in the viewport. */
+function expectScreenColor(page, point, expectedColor) {
+  return expect(async () =>
+    expectColor(await decodePixels(await page.screenshot({ scale: 'css' })), point, expectedColor),
+  ).toPass({ timeout: 15_000 });
+}
+
+module.exports = {
+  PAGE_CENTER,
+  QUADRANTS,
+  closeImageEditor,
+  createQuadrantPhoto,
+  createSvgPhoto,
+  decodePixels,
+  expectColor,
+  expectScreenColor,
+  exportPixels,
+  importAndExportPhoto,
+  measureStage,
+  openImageEditor,
+  openPhoto,
+  readPhotoProps,
+  tapPhotoTool,
+};
