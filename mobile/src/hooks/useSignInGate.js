@@ -31,6 +31,6 @@ export default function useSignInGate() {
     }
     await showSignIn(account?.email);
     if (!selectDriveAccount(getState())) throw new CancellationError();
-    return task();
+    return runSignedIn(task);
   };
 }

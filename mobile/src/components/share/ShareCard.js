@@ -27,7 +27,7 @@ export default function ShareCard({ summary, ref }) {
     // Android can capture only a view that is not collapsed into its parent.
     <View ref={ref} collapsable={false} className="w-72 bg-onStage">
       <View className="items-center p-5">
-        <ProjectThumbnail summary={summary} maxWidth={240} maxHeight={170} />
+        <ProjectThumbnail summary={summary} maxWidth={240} maxHeight={154} />
       </View>
       <View className="flex-row items-center gap-3 border-t-4 border-accent bg-brand p-4">
         <View className="flex-1 gap-1">

@@ -16,6 +16,12 @@ const SAMPLE_STEP = { x: 0.7548776662, y: 0.569840291 };
 const hasAnnotation = ({ kind, link, note, props }) =>
   Boolean(kind === 'text' || link || note || props.description);
 
+const areRectsOverlapping = (first, second) =>
+  first.x < second.x + second.width &&
+  second.x < first.x + first.width &&
+  first.y < second.y + second.height &&
+  second.y < first.y + first.height;
+
 function createSurfaceReader(surface, region) {
   return runWithDisposal((track) => createPixelReader(track(surface.makeImageSnapshot()), region));
 }
@@ -46,9 +52,7 @@ function listPaintedPoints(layer, region, resources) {
 }
 
 /** @param {object} upperSurface Holds the layers above `layer`. */
-async function inspectLayer(layer, resources, { upperSurface, pageImage }) {
-  const region = getLayerRegion(layer, resources);
-  if (!region) return null;
+async function inspectLayer({ layer, region }, resources, { upperSurface, pageImage }) {
   const readUpperChannel = createSurfaceReader(upperSurface, region);
   function isPointCovered(point) {
     const alpha = readUpperChannel(point, ALPHA_CHANNEL);
@@ -74,20 +78,25 @@ async function inspectLayer(layer, resources, { upperSurface, pageImage }) {
  * @param {object} pageImage The page as an SkImage at 1×, whose rendering loaded the fonts.
  */
 export async function listShownLayers(page, pageImage, resources) {
-  const layers = page.layers.filter(
-    (layer) => layer.visible && layer.opacity > 0 && !isEmptyFrame(layer),
-  );
-  const lowestIndex = layers.findIndex(hasAnnotation);
-  if (lowestIndex === -1) return [];
+  const entries = page.layers
+    .filter((layer) => layer.visible && layer.opacity > 0 && !isEmptyFrame(layer))
+    .map((layer) => ({ layer, region: getLayerRegion(layer, resources) }))
+    .filter(({ region }) => region !== null);
+  if (!entries.some(({ layer }) => hasAnnotation(layer))) return [];
 
   return runWithSurface(resources.project, async (upperSurface) => {
     const shownLayers = [];
     // The combined alpha of layers does not depend on their order, so one pass from the top works.
-    for (const layer of layers.slice(lowestIndex).reverse()) {
-      if (hasAnnotation(layer)) {
-        shownLayers.unshift(await inspectLayer(layer, resources, { upperSurface, pageImage }));
+    while (entries.length > 0) {
+      const entry = entries.pop();
+      if (hasAnnotation(entry.layer)) {
+        shownLayers.unshift(await inspectLayer(entry, resources, { upperSurface, pageImage }));
       }
-      await drawLoadedLayer(upperSurface.getCanvas(), layer, resources);
+      const canCoverAnnotation = entries.some(
+        ({ layer, region }) => hasAnnotation(layer) && areRectsOverlapping(region, entry.region),
+      );
+      if (canCoverAnnotation)
+        await drawLoadedLayer(upperSurface.getCanvas(), entry.layer, resources);
     }
     return shownLayers.filter(Boolean);
   });

@@ -38,7 +38,8 @@ function DescriptionTab() {
   );
 }
 
-// The ids of the two link tabs are the link's `type`.
+// These are also the ids of the two link tabs.
+const LINK_TYPES = ['url', 'page'];
 const TABS = [
   { id: 'url', label: 'Link', Tab: AddressTab, hint: 'Opens on a tap, in a shared book or a PDF.' },
   {
@@ -68,6 +69,7 @@ function LinkTabs() {
   const [tabId, setTabId] = useState(layer.link?.type ?? (layer.note ? 'note' : 'url'));
   const tabs = listTabs(project, layer);
   const { id, Tab, hint } = tabs.find((tab) => tab.id === tabId) ?? tabs[0];
+  const replacesLink = LINK_TYPES.includes(id) && layer.link && layer.link.type !== id;
 
   function selectTab(newTabId) {
     commitPreview();
@@ -81,7 +83,7 @@ function LinkTabs() {
       )}
       <Tab />
       <AppText variant="caption" color="textMuted">
-        {hint}
+        {replacesLink ? 'A layer has one link, so this replaces its current one.' : hint}
       </AppText>
     </ToolSheet>
   );

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { formatPageName } from '../../../document/bookPages';
 import useLayerEditor from '../../../hooks/useLayerEditor';
+import useThemeColors from '../../../hooks/useThemeColors';
 import { selectOpenProject, selectPageIds } from '../../../store/editorSlice';
 import { fitImageSize } from '../../../utils/imageSize';
 import BookPageThumbnail from '../../book/BookPageThumbnail';
@@ -20,6 +22,7 @@ const getCellLayout = (options, index) => ({
 });
 
 export default function PageTab() {
+  const { canvasBackdrop } = useThemeColors();
   const project = useSelector(selectOpenProject);
   const pageIds = useSelector(selectPageIds);
   const { layer, editLayer } = useLayerEditor();
@@ -28,6 +31,8 @@ export default function PageTab() {
     .filter(({ pageId }) => pageId !== layer.pageId);
   const options = [NO_PAGE, ...otherPages];
   const selectedIndex = 1 + otherPages.findIndex(({ pageId }) => pageId === layer.link?.pageId);
+  // The page before the selected one stays in view.
+  const [initialScrollIndex] = useState(Math.max(0, selectedIndex - 1));
 
   function selectPage(pageId) {
     if (pageId) editLayer({ link: { type: 'page', pageId } });
@@ -38,6 +43,7 @@ export default function PageTab() {
     <View style={{ width: CELL_WIDTH }}>
       <OptionTile
         label={label}
+        backgroundColor={canvasBackdrop}
         isSelected={index === selectedIndex}
         onPress={() => selectPage(pageId)}
       >
@@ -62,8 +68,7 @@ export default function PageTab() {
         showsHorizontalScrollIndicator={false}
         data={options}
         getItemLayout={getCellLayout}
-        // The page before the selected one stays in view.
-        initialScrollIndex={Math.max(0, selectedIndex - 1)}
+        initialScrollIndex={initialScrollIndex}
         keyExtractor={({ label }) => label}
         renderItem={renderOption}
         windowSize={3}
