@@ -17,6 +17,9 @@ export const PORTRAIT_AREA = { x: 0, y: 0, width: 280, height: 600 };
 export const LANDSCAPE_AREA = { x: 0, y: 0, width: 524, height: 300 };
 export const PAGE_CENTER = { x: 143, y: 300 };
 
+// Each test renders real page textures and plays whole animations.
+jest.setTimeout(30_000);
+
 const SETTLE_STEP_MS = 250;
 const SETTLE_STEP_COUNT = 5;
 

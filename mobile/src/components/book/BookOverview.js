@@ -5,6 +5,7 @@ import usePageActions from '../../hooks/usePageActions';
 import { selectOpenProject, selectPageIds } from '../../store/editorSlice';
 import { IconButton, Screen, TopBar } from '../common';
 import ExportSheet from '../export/ExportSheet';
+import ResizeSheet from '../resize/ResizeSheet';
 import BookActions from './BookActions';
 import BookSettingsSheet from './BookSettingsSheet';
 import PageGrid from './PageGrid';
@@ -60,10 +61,12 @@ export default function BookOverview() {
       {sheetName === 'settings' && (
         <BookSettingsSheet
           project={project}
+          onResize={() => setSheetName('resize')}
           onApplyBackground={actions.applyBackground}
           onClose={closeSheet}
         />
       )}
+      {sheetName === 'resize' && <ResizeSheet onClose={closeSheet} />}
       {sheetName === 'export' && <ExportSheet defaultScope="all" onClose={closeSheet} />}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { projectChanged } from '../../store/editorSlice';
 import ColorPicker from '../color/ColorPicker';
 import { AppText, Button, Icon, ListRow, Sheet, SwitchRow } from '../common';
 
-export default function BookSettingsSheet({ project, onApplyBackground, onClose }) {
+export default function BookSettingsSheet({ project, onResize, onApplyBackground, onClose }) {
   const dispatch = useDispatch();
   const { requestRename } = useProjectActions();
   const [color, setColor] = useState(project.background);
@@ -26,6 +26,12 @@ export default function BookSettingsSheet({ project, onApplyBackground, onClose 
         description={project.title}
         trailing={<Icon name="pencil-outline" color="textMuted" />}
         onPress={() => requestRename(project)}
+      />
+      <ListRow
+        label="Resize"
+        description={`${project.width} × ${project.height} px`}
+        trailing={<Icon name="resize-outline" color="textMuted" />}
+        onPress={onResize}
       />
       <SwitchRow
         label="Page numbers"

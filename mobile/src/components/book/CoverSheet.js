@@ -13,7 +13,7 @@ import BookCover from '../projects/BookCover';
 import PageThumbnail from '../thumbnails/PageThumbnail';
 import { COVER_STYLE_LABELS } from './coverLabels';
 
-const SAMPLE_BOX = { width: 112, height: 80 };
+const SAMPLE_BOX = { width: 96, height: 64 };
 
 /** The Editor's sheet for a book's cover style and spine color. */
 export default function CoverSheet() {
@@ -33,7 +33,7 @@ export default function CoverSheet() {
               isSelected={coverStyle === cover.coverStyle}
               onPress={() => dispatch(editPage((page) => applyChanges(page, { coverStyle })))}
             >
-              <View className="pb-2 pt-3">
+              <View className="pb-1.5 pt-2.5">
                 <BookCover
                   coverStyle={coverStyle}
                   spineColor={cover.spineColor}

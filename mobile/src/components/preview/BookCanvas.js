@@ -1,13 +1,13 @@
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 
 import usePictureDisposal from '../../hooks/usePictureDisposal';
 import { getCurlEffect } from '../../rendering/pagecurl/curlShader';
-import { drawFade, drawTurn, drawView } from '../../rendering/pagecurl/drawBook';
+import { drawFade, drawTurn, drawView, prepareTurn } from '../../rendering/pagecurl/drawBook';
 import { isViewRendered } from '../../rendering/pagecurl/textureCache';
-import { recordPicture } from '../../rendering/skiaObjects';
+import { disposeObjects, recordPicture } from '../../rendering/skiaObjects';
 import { getAreaCenter } from './bookZoom';
 
 // In points: larger than any screen.
@@ -24,14 +24,29 @@ function applyZoom(canvas, { scale, x, y }, layout) {
 function BookCanvas({ layout, isMotionReduced, textures, zoom, viewIndex, turn, progress, dragY }) {
   const curlEffect = getCurlEffect();
 
+  const preparedTurn = useDerivedValue(
+    () =>
+      turn.get() && {
+        ...turn.get(),
+        ...prepareTurn({ layout, textures: textures.get() }, turn.get()),
+      },
+  );
+  useAnimatedReaction(
+    () => preparedTurn.get(),
+    (current, previous) => {
+      if (previous && previous !== current) disposeObjects(previous.objects);
+    },
+  );
+
   const picture = useDerivedValue(() =>
     recordPicture(PICTURE_BOUNDS, (canvas) => {
       const scene = { layout, textures: textures.get(), curlEffect };
+      const activeTurn = preparedTurn.get();
       applyZoom(canvas, zoom.get(), layout);
-      if (turn.get()) {
-        const frame = { ...turn.get(), progress: progress.get(), dragY: dragY.get() };
+      if (activeTurn) {
+        const frame = { ...activeTurn, progress: progress.get(), dragY: dragY.get() };
         if (isMotionReduced) drawFade(canvas, scene, frame);
-        else drawTurn(canvas, scene, frame);
+        else drawTurn(canvas, scene, activeTurn, frame);
       } else if (isViewRendered(scene.textures, viewIndex.get(), layout)) {
         drawView(canvas, scene, viewIndex.get());
       }

@@ -20,9 +20,7 @@ export default function useBookZoom(layout) {
 
   function animateZoom(targetZoom) {
     'worklet';
-    // `withTiming` writes each frame into the object that it starts from.
-    zoom.set({ ...zoom.get() });
-    zoom.set(withTiming({ ...targetZoom }, ZOOM_TIMING));
+    zoom.set(withTiming(targetZoom, ZOOM_TIMING));
     scheduleOnRN(setRestingScale, targetZoom.scale);
   }
 

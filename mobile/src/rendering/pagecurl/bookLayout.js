@@ -19,16 +19,18 @@ const MARGIN = 12;
 export function createBookLayout(book, area, pixelRatio) {
   const binding = BINDINGS[book.coverStyle];
   const isSpread = area.width > area.height;
-  const pageHeight = book.height / book.width;
+  const heightRatio = book.height / book.width;
   const boardScale = 1 + binding.overhang;
   const bookWidth = isSpread ? 2 * boardScale : boardScale + binding.spineWidth;
-  const bookHeight = pageHeight * boardScale;
   const maxPageWidth = Math.min(
     (area.width - 2 * MARGIN) / bookWidth,
-    (area.height - 2 * MARGIN) / bookHeight,
+    (area.height - 2 * MARGIN) / (heightRatio * boardScale),
   );
   // On whole device pixels, a page at rest is copied instead of resampled.
-  const pageWidth = Math.max(1, Math.floor(maxPageWidth * pixelRatio)) / pixelRatio;
+  const pixelWidth = Math.max(1, Math.floor(maxPageWidth * pixelRatio));
+  const pageWidth = pixelWidth / pixelRatio;
+  const pageHeight = Math.max(1, Math.round(heightRatio * pixelWidth)) / pixelWidth;
+  const bookHeight = pageHeight * boardScale;
 
   return {
     ...binding,

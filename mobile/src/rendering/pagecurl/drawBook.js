@@ -2,7 +2,8 @@ import { BlendMode } from '@shopify/react-native-skia';
 
 import { getView } from '../../document/bookViews';
 import { clampToRange } from '../../utils/math';
-import { drawRect, drawWithPaint, runWithDisposal } from '../skiaObjects';
+import { expandRect } from '../outlines';
+import { drawRect, drawWithPaint, recordPicture, runWithDisposal } from '../skiaObjects';
 import { drawBoard, drawCoverFace, drawPageStack, drawSpine } from './binding';
 import { getBookOrigin } from './bookLayout';
 import { createLeafFaces, createPageFace, RECTO, VERSO } from './faces';
@@ -10,6 +11,8 @@ import { drawRigidLeaf, drawSoftLeaf } from './leaves';
 
 // With one page on screen the turned leaf has nowhere to lie, so it fades over this much progress.
 const LEAF_FADE_PROGRESS = 0.14;
+// In page widths around the unread side: enough to hold the read side too.
+const FLAT_PAGES_MARGIN = 2;
 
 /**
  * @typedef {object} Scene
@@ -25,14 +28,13 @@ function drawComposited(canvas, style, draw) {
   canvas.restore();
 }
 
-/** Calls `draw(track)` with the canvas in book space. */
 function drawInBookSpace(canvas, layout, openness, draw) {
   'worklet';
   const origin = getBookOrigin(layout, openness);
   canvas.save();
   canvas.translate(origin.x, origin.y);
   canvas.scale(layout.direction * layout.pageWidth, layout.pageWidth);
-  runWithDisposal(draw);
+  draw();
   canvas.restore();
 }
 
@@ -61,33 +63,55 @@ function drawFlatPages(canvas, track, scene, { verso, recto }) {
 /** Draws a `Scene` at rest, in points. */
 export function drawView(canvas, scene, viewIndex) {
   'worklet';
-  drawInBookSpace(canvas, scene.layout, viewIndex === 0 ? 0 : 1, (track) =>
-    drawFlatPages(canvas, track, scene, getView(viewIndex, scene.layout)),
+  const view = getView(viewIndex, scene.layout);
+  drawInBookSpace(canvas, scene.layout, viewIndex === 0 ? 0 : 1, () =>
+    runWithDisposal((track) => drawFlatPages(canvas, track, scene, view)),
   );
 }
 
 /**
- * Draws one leaf turning between two views, which need not be neighbors.
- *
- * @param {Scene} scene
- * @param {{ fromIndex, toIndex, progress, grabY, dragY }} turn `progress` is 0 at `fromIndex` and 1
- *   at `toIndex`. See `Pose` in curlGeometry.js for the others.
+ * Returns what all frames of a turn share. The two views need not be neighbors. The caller disposes
+ * the result's `objects`.
  */
-export function drawTurn(canvas, scene, { fromIndex, toIndex, progress, grabY, dragY }) {
+export function prepareTurn(scene, { fromIndex, toIndex }) {
   'worklet';
   const { layout } = scene;
   const earlierView = getView(Math.min(fromIndex, toIndex), layout);
   const laterView = getView(Math.max(fromIndex, toIndex), layout);
-  const pose = { progress: toIndex > fromIndex ? progress : 1 - progress, grabY, dragY };
-  const isCover = earlierView.recto === 0;
+  const objects = [];
+  const track = (object) => {
+    objects.push(object);
+    return object;
+  };
+  const flatPages = recordPicture(expandRect(layout.boardRect, FLAT_PAGES_MARGIN), (canvas) =>
+    drawFlatPages(canvas, track, scene, { verso: earlierView.verso, recto: laterView.recto }),
+  );
+
+  return {
+    isForward: toIndex > fromIndex,
+    isCover: earlierView.recto === 0,
+    flatPages: track(flatPages),
+    faces: createLeafFaces(track, scene, { earlierView, laterView }),
+    objects,
+  };
+}
+
+/**
+ * Draws one frame of a result of `prepareTurn`. `progress` runs from 0 to 1 in either direction.
+ * See `Pose` in curlGeometry.js for `grabY` and `dragY`.
+ */
+export function drawTurn(canvas, scene, preparedTurn, { progress, grabY, dragY }) {
+  'worklet';
+  const { layout } = scene;
+  const { isForward, isCover, flatPages, faces } = preparedTurn;
+  const pose = { progress: isForward ? progress : 1 - progress, grabY, dragY };
   const drawLeaf = isCover && layout.isHardCover ? drawRigidLeaf : drawSoftLeaf;
   const opacity = layout.isSpread
     ? 1
     : clampToRange((1 - pose.progress) / LEAF_FADE_PROGRESS, { min: 0, max: 1 });
 
-  drawInBookSpace(canvas, layout, isCover ? pose.progress : 1, (track) => {
-    drawFlatPages(canvas, track, scene, { verso: earlierView.verso, recto: laterView.recto });
-    const faces = createLeafFaces(track, scene, { earlierView, laterView });
+  drawInBookSpace(canvas, layout, isCover ? pose.progress : 1, () => {
+    canvas.drawPicture(flatPages);
     if (opacity === 1) drawLeaf(canvas, scene, faces, pose);
     else drawComposited(canvas, { opacity }, () => drawLeaf(canvas, scene, faces, pose));
   });

@@ -2,7 +2,7 @@ import { createPhotoBytes, readPixels } from '../../../test/support/rendering';
 import { decodeImage, renderImage } from '../images';
 import { createBookLayout, getBookOrigin } from './bookLayout';
 import { getCurlEffect } from './curlShader';
-import { drawFade, drawTurn, drawView } from './drawBook';
+import { drawFade, drawTurn, drawView, prepareTurn } from './drawBook';
 
 const [RED, GREEN, BLUE, YELLOW, CYAN] = ['#FF0000', '#00FF00', '#0000FF', '#FFFF00', '#00FFFF'];
 const [MAGENTA, WHITE, TRANSPARENT] = ['#FF00FF', '#FFFFFF', '#00000000'];
@@ -36,13 +36,18 @@ function renderFrame(draw, position, { area = SPREAD_AREA, openness = 1, ...book
 }
 
 function renderTurn(turn, options) {
-  return renderFrame(drawTurn, { fromIndex: 1, toIndex: 2, grabY: 0, dragY: 0, ...turn }, options);
+  const draw = (canvas, scene, frame) => drawTurn(canvas, scene, prepareTurn(scene, frame), frame);
+  return renderFrame(draw, { fromIndex: 1, toIndex: 2, grabY: 0, dragY: 0, ...turn }, options);
 }
 
-function getMeanDifference(first, second) {
-  const { data } = first.pixels;
-  const sum = data.reduce((total, value, i) => total + Math.abs(value - second.pixels.data[i]), 0);
-  return sum / data.length;
+function getPremultipliedChannels({ pixels: { data } }) {
+  return Array.from(data, (value, index) => (value * data[index - (index % 4) + 3]) / 255);
+}
+
+function getMeanDifference(firstFrame, secondFrame) {
+  const [first, second] = [firstFrame, secondFrame].map(getPremultipliedChannels);
+  const sum = first.reduce((total, value, index) => total + Math.abs(value - second[index]), 0);
+  return sum / first.length;
 }
 
 describe('at rest', () => {
