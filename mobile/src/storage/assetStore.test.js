@@ -1,5 +1,6 @@
 import { createMemoryDevice, writeTestPhoto } from '../../test/support/memoryDevice';
 import { decodeImage } from '../rendering';
+import { yieldToEventLoop } from '../utils/scheduling';
 import { createAssetStore } from './assetStore';
 import { clearImageCache } from './storageUsage';
 
@@ -69,6 +70,23 @@ test('readProxy regenerates the proxy after the image cache is cleared', async (
   await clearImageCache(device.fileSystem);
 
   expect(decodeImage(await assets.readProxy(PROJECT_ID, path)).width()).toBe(1600);
+});
+
+test('readProxy waits for a proxy that another call is still writing', async () => {
+  const { path } = await importTestPhoto({ width: 3200, height: 20 });
+  await clearImageCache(device.fileSystem);
+  const { moveFile, writeFile } = device.fileSystem;
+  let concurrentRead;
+  jest.spyOn(device.fileSystem, 'moveFile').mockImplementationOnce(async (uri, targetUri) => {
+    await writeFile(targetUri, '');
+    concurrentRead = assets.readProxy(PROJECT_ID, path);
+    await yieldToEventLoop();
+    await moveFile(uri, targetUri);
+  });
+
+  const bytes = await assets.readProxy(PROJECT_ID, path);
+
+  expect(await concurrentRead).toEqual(bytes);
 });
 
 test('readProxy returns the original when there is no space for a proxy', async () => {
