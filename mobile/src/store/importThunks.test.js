@@ -114,6 +114,17 @@ test('a link to a page that the file lacks is dropped', async () => {
   expect(pages[0].layers[0].link).toBeNull();
 });
 
+test("a collage's photo keeps its index after the id of a deleted layer", async () => {
+  const layer = createFilePhoto();
+  const collage = { layerIds: ['deleted', layer.id], layoutIndex: 0, gap: 0, cornerRadius: 0 };
+
+  const { pages } = await importBook({
+    pages: [{ id: 'cover', index: 0, collage, layers: [layer] }],
+  });
+
+  expect(pages[0].collage.layerIds[1]).toBe(pages[0].layers[0].id);
+});
+
 test("the file's share status is ignored", async () => {
   const files = createBookFiles({ project: { share: { status: 'shared' } } });
 

@@ -41,9 +41,10 @@ function remapPageLink(layer, newPageIds) {
   return { ...layer, link: pageId ? { type: 'page', pageId } : null };
 }
 
+/** The id of a deleted layer stays, because `layerIds` and `cells` correspond by index. */
 function remapCollage(collage, newLayerIds) {
   if (!collage) return null;
-  return { ...collage, layerIds: collage.layerIds.flatMap((id) => newLayerIds.get(id) ?? []) };
+  return { ...collage, layerIds: collage.layerIds.map((id) => newLayerIds.get(id) ?? id) };
 }
 
 function convertPage(page, newPageIds, photosByPath) {
