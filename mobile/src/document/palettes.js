@@ -13,6 +13,8 @@ export const TEXT_CONTRAST = 4.5;
 const NEUTRAL_COLORS = [WHITE, CHARCOAL, '#000000'];
 const LIGHTNESS_STEPS = [-0.08, 0.08, -0.16, 0.16];
 const GRADIENT_MIX = 0.3;
+const NOTE_WHITE_MIX = 0.75;
+const MIN_PAPER_BRIGHTNESS = 0.92;
 // Exceeds any difference in `getLogContrast`, so every color is used before one is used again.
 const REUSE_COST = 4;
 
@@ -35,8 +37,9 @@ function mapLayerColors(layer, mapColor) {
       if (isQrCode(layer)) return props;
       return props.strokeWidth > 0 ? mapProps('fill', 'stroke') : mapProps('fill');
     case 'image':
-      // A white border stands for photo paper.
-      return props.border === 'none' || normalizeColor(props.borderColor) === WHITE
+      // A white or cream border stands for photo paper.
+      return props.border === 'none' ||
+        colord(props.borderColor).brightness() >= MIN_PAPER_BRIGHTNESS
         ? props
         : mapProps('borderColor');
     case 'drawing': {
@@ -47,7 +50,10 @@ function mapLayerColors(layer, mapColor) {
     default: {
       const { categoryId, color } = DECORATIONS[props.stickerId] ?? {};
       if (!categoryId || categoryId === 'nature') return props;
-      return applyChanges(props, { color: mapColor(props.color ?? color) });
+      const newColor = mapColor(props.color ?? color);
+      // A note stays pale enough to write on.
+      const noteColor = normalizeColor(colord(newColor).mix(WHITE, NOTE_WHITE_MIX));
+      return applyChanges(props, { color: categoryId === 'notes' ? noteColor : newColor });
     }
   }
 }
@@ -113,12 +119,14 @@ export function recolorPage(page, project, palette) {
   );
 }
 
+function isReadable(color, backdropColors) {
+  return backdropColors.every((backdrop) => getContrastRatio(color, backdrop) >= TEXT_CONTRAST);
+}
+
 function getReadableTextColors(props, backdropColors, palette) {
   const shades = LIGHTNESS_STEPS.map((step) => colord(props.color).lighten(step));
   const candidates = [props.color, ...shades, ...palette, ...NEUTRAL_COLORS].map(normalizeColor);
-  const color = candidates.find((candidate) =>
-    backdropColors.every((backdrop) => getContrastRatio(candidate, backdrop) >= TEXT_CONTRAST),
-  );
+  const color = candidates.find((candidate) => isReadable(candidate, backdropColors));
   // No one color is readable on a backdrop with both dark and light parts.
   return color
     ? { color }
@@ -127,11 +135,14 @@ function getReadableTextColors(props, backdropColors, palette) {
 
 /**
  * Gives each text a color that reaches `TEXT_CONTRAST` on all of its backdrop, or else a highlight.
+ * Text whose outline reaches it, such as hollow lettering, is left as it is.
  *
  * @param {Map<string, string[]>} backdrops The colors behind each text layer, by layer id.
  */
 export function ensureReadableText(page, backdrops, palette) {
   return updateLayers(page, [...backdrops.keys()], ({ id, props }) => {
+    const hasOutline = props.outlineColor && props.outlineWidth > 0;
+    if (hasOutline && isReadable(props.outlineColor, backdrops.get(id))) return {};
     const changes = getReadableTextColors(props, backdrops.get(id), palette);
     const outlineColor =
       props.outlineColor && getReadableColor(changes.color, [props.outlineColor, ...palette]);

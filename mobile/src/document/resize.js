@@ -35,18 +35,30 @@ function stretchRect({ x, y, width, height }, { stretchX, stretchY }) {
   return { x: x * stretchX, y: y * stretchY, width: width * stretchX, height: height * stretchY };
 }
 
-/** A panel is an upright photo or rectangle that runs from edge to edge, or borders the page. */
+function countBleedingEdges({ x, y, width, height }, pageSize) {
+  const reaches = [
+    1 - x / pageSize.width,
+    1 - y / pageSize.height,
+    (x + width) / pageSize.width,
+    (y + height) / pageSize.height,
+  ];
+  return reaches.filter((reach) => reach >= BLEED_SPAN).length;
+}
+
+/**
+ * A panel is upright. It is a plain photo that reaches two edges of the page, or a rectangle that
+ * runs across the page or borders it.
+ */
 function isPanel({ layer: { kind, props, rotation }, rect }, pageSize) {
   const spans = [rect.width / pageSize.width, rect.height / pageSize.height];
   if (rotation % 180 !== 0 || spans.includes(0)) return false;
-  const isFullBleed = Math.max(...spans) >= BLEED_SPAN;
   if (kind === 'image') {
-    return (
-      isFullBleed && PANEL_MASKS.includes(props.mask) && props.border === 'none' && !props.bgRemoved
-    );
+    const isPlain = PANEL_MASKS.includes(props.mask) && props.border === 'none' && !props.bgRemoved;
+    return isPlain && countBleedingEdges(rect, pageSize) >= 2;
   }
   return (
-    PANEL_SHAPES.includes(props.shape) && (isFullBleed || Math.min(...spans) >= PAGE_BORDER_SPAN)
+    PANEL_SHAPES.includes(props.shape) &&
+    (Math.max(...spans) >= BLEED_SPAN || Math.min(...spans) >= PAGE_BORDER_SPAN)
   );
 }
 

@@ -63,6 +63,14 @@ test('a full-bleed photo fills the new page', () => {
   expect(resizeLayers([photo], WIDE).map(getRect)).toEqual([{ x: 0, y: 0, ...WIDE }]);
 });
 
+test('a photo that fills a corner still fills it', () => {
+  const photo = createImageLayer({ w: 500, h: 800 }, { x: 750, y: 400 });
+
+  expect(resizeLayers([photo], WIDE).map(getRect)).toEqual([
+    { x: 1000, y: 0, width: 1000, height: 400 },
+  ]);
+});
+
 test('a band across the bottom still runs across the bottom', () => {
   const band = createShapeLayer({ w: 1000, h: 200 }, { x: 500, y: 900 });
 

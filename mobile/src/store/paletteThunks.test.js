@@ -89,6 +89,17 @@ test('text is readable on its own highlight', async () => {
   expect(getContrastRatio(color, highlightColor)).toBeGreaterThanOrEqual(TEXT_CONTRAST);
 });
 
+test('hollow lettering stays hollow', async () => {
+  const { layers } = await recolorLayers([
+    createCaption({ color: '#FFFFFF', outlineColor: '#000000' }),
+  ]);
+
+  expect(layers[0].props).toMatchObject({
+    color: defaultPalette[0],
+    outlineColor: defaultPalette[1],
+  });
+});
+
 test('text on a dark photo turns light, although the page is light', async () => {
   const { layers } = await recolorLayers([await createPhoto(['#101010']), createCaption()]);
 

@@ -2,19 +2,18 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { listSwapTargets, swapCollagePhotos } from '../../document/collage';
 import useLayerEditor from '../../hooks/useLayerEditor';
-import { selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
+import { selectCurrentPage } from '../../store/editorSlice';
 import { editPage } from '../../store/editThunks';
 import { ScrollRow } from '../common';
 import OptionTile from '../editor/OptionTile';
 import ToolSheet from '../editor/ToolSheet';
-import LayerThumbnail from '../thumbnails/LayerThumbnail';
+import PhotoSquare from './PhotoSquare';
 
 const THUMBNAIL_SIZE = 60;
 
 /** Swaps the selected collage photo with another, without a drag. */
 export default function SwapSheet({ onClose }) {
   const dispatch = useDispatch();
-  const project = useSelector(selectOpenProject);
   const { layer: selectedLayer } = useLayerEditor();
   const otherLayers = listSwapTargets(useSelector(selectCurrentPage), selectedLayer);
 
@@ -33,7 +32,7 @@ export default function SwapSheet({ onClose }) {
             isLabelHidden
             onPress={() => swapPhotos(layer.id)}
           >
-            <LayerThumbnail project={project} layer={layer} size={THUMBNAIL_SIZE} />
+            <PhotoSquare layer={layer} size={THUMBNAIL_SIZE} />
           </OptionTile>
         ))}
       </ScrollRow>

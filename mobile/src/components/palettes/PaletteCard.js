@@ -1,15 +1,12 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { selectOpenProject } from '../../store/editorSlice';
+import PhotoSquare from '../collage/PhotoSquare';
 import { AppText, Icon, Touchable } from '../common';
-import LayerThumbnail from '../thumbnails/LayerThumbnail';
 
 const THUMBNAIL_SIZE = 40;
 
 /** @param {{ palette: { name: string, colors: string[], layer?: object } }} props */
 export default function PaletteCard({ palette: { name, colors, layer }, isSelected, onPress }) {
-  const project = useSelector(selectOpenProject);
   return (
     <Touchable
       label={name}
@@ -21,7 +18,7 @@ export default function PaletteCard({ palette: { name, colors, layer }, isSelect
       <View
         className={`h-11 flex-row items-center overflow-hidden rounded-control ${isSelected ? 'border-2 border-primary' : 'border border-border'}`}
       >
-        {layer && <LayerThumbnail project={project} layer={layer} size={THUMBNAIL_SIZE} />}
+        {layer && <PhotoSquare layer={layer} size={THUMBNAIL_SIZE} />}
         {colors.map((color, index) => (
           <View key={index} className="h-full flex-1" style={{ backgroundColor: color }} />
         ))}

@@ -17,7 +17,7 @@ import LayerThumbnail from '../thumbnails/LayerThumbnail';
 const MIN_CELL_WIDTH = 88;
 const CELL_INSET = 16;
 // The artwork is drawn for paper, in the dark theme too.
-const TILE_STYLE = { backgroundColor: PAPERS.linen.color };
+const TILE_STYLE = { backgroundColor: PAPERS.recycled.color };
 const CATEGORY_OPTIONS = DECORATION_CATEGORIES.map(({ id, label }) => ({ value: id, label }));
 const SAMPLE_LAYERS = Object.entries(DECORATIONS).map(([stickerId, { width, height }]) =>
   createLayer('sticker', { stickerId, w: width, h: height }),

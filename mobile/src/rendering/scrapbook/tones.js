@@ -6,6 +6,8 @@ extend([mixPlugin]);
 
 export const HIGHLIGHT = '#FFFFFF';
 export const SHADE = '#1E140C';
+export const RULE_BLUE = '#7FA8CC';
+export const RULE_RED = '#E08A8A';
 
 export const mixColors = (color, otherColor, amount) =>
   colord(color).mix(otherColor, amount).toHex();

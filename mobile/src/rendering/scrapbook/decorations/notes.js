@@ -10,11 +10,17 @@ import {
   listTearPoints,
   strokePath,
 } from '../painting';
-import { darkenColor, lightenColor, selectInk, setAlpha, SHADE } from '../tones';
+import {
+  darkenColor,
+  lightenColor,
+  RULE_BLUE,
+  RULE_RED,
+  selectInk,
+  setAlpha,
+  SHADE,
+} from '../tones';
 import { drawPaperPiece, drawPaperSurface } from './paperPiece';
 
-const RULE_BLUE = '#8FB4D4';
-const RULE_RED = '#E08A8A';
 const GRAPH_GREEN = '#7FB5A5';
 const [TOP, RIGHT, BOTTOM, LEFT] = [0, 1, 2, 3];
 const TEAR_DEPTH = 7;
