@@ -10,6 +10,7 @@ const {
   readCurrentPage,
   readState,
   restartApp,
+  seedProject,
 } = require('./support/app');
 const { dragOnCanvas, expectCanvasColor, tapCanvas } = require('./support/canvas');
 const {
@@ -171,4 +172,17 @@ test('Resize opens a copy and keeps the original', async ({ page }) => {
   await tapButton(page, 'Back');
   await expect(getButton(page, 'Seeded (Story)').first()).toBeVisible();
   await expect(getButton(page, 'Seeded').first()).toBeVisible();
+});
+
+test('Resize copies every page of a book', async ({ page }) => {
+  await openApp(page);
+  await seedProject(page, { project: { type: 'book' }, pages: [{}, {}, {}] });
+  await openProject(page, 'Seeded');
+
+  await tapButton(page, 'Book settings');
+  await tapButton(page, 'Resize');
+  await tapButton(page, 'Create copy');
+
+  await expect(page.getByRole('heading', { name: 'Seeded (Square)' })).toBeVisible();
+  await expect(getButton(page, 'Page 2').last()).toBeVisible();
 });
