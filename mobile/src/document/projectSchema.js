@@ -30,8 +30,8 @@ const backgroundSchema = z.discriminatedUnion('type', [
 const rectSchema = z.object({
   x: coordinateSchema,
   y: coordinateSchema,
-  width: lengthSchema,
-  height: lengthSchema,
+  width: lengthSchema.positive(),
+  height: lengthSchema.positive(),
 });
 
 const collageSchema = z.object({
