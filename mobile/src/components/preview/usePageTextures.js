@@ -40,7 +40,7 @@ export default function usePageTextures() {
       }),
     [dispatch, textures],
   );
-  useEffect(() => () => textureCache.setRequests([]), [textureCache]);
+  useEffect(() => textureCache.releaseTextures, [textureCache]);
 
   return { textures, textureCache };
 }

@@ -56,6 +56,7 @@ export function createTextureCache({ renderTexture, onChange, onError }) {
   const entries = new Map();
   let requests = [];
   let isPaused = false;
+  let isReleased = false;
   let activeRender = null;
 
   const isRequested = (pageIndex) => requests.some((request) => request.pageIndex === pageIndex);
@@ -97,16 +98,25 @@ export function createTextureCache({ renderTexture, onChange, onError }) {
     renderNextTexture();
   }
 
+  /** Takes a result of `listTextureRequests`, and ends a pause. */
+  function setRequests(nextRequests) {
+    if (isReleased) return;
+    requests = nextRequests;
+    isPaused = false;
+    if (activeRender && !isRequested(activeRender.pageIndex)) activeRender.controller.abort();
+    const removedEntries = [...entries.values()].filter((entry) => !isRequested(entry.pageIndex));
+    for (const { pageIndex } of removedEntries) entries.delete(pageIndex);
+    if (removedEntries.length > 0) publishTextures(removedEntries);
+    renderNextTexture();
+  }
+
   return {
-    /** Also ends a pause. See `listTextureRequests`; an empty list frees every texture. */
-    setRequests(nextRequests) {
-      requests = nextRequests;
-      isPaused = false;
-      if (activeRender && !isRequested(activeRender.pageIndex)) activeRender.controller.abort();
-      const removedEntries = [...entries.values()].filter((entry) => !isRequested(entry.pageIndex));
-      for (const { pageIndex } of removedEntries) entries.delete(pageIndex);
-      if (removedEntries.length > 0) publishTextures(removedEntries);
-      renderNextTexture();
+    setRequests,
+
+    /** Later requests are ignored: one from the UI thread can still be on its way. */
+    releaseTextures() {
+      setRequests([]);
+      isReleased = true;
     },
 
     pauseRendering() {

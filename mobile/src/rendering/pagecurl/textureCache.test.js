@@ -96,3 +96,13 @@ test('a page that fails to render is reported once and gets a null texture', asy
   expect(output.textures[1]).toBeNull();
   expect(output.onError).toHaveBeenCalledTimes(1);
 });
+
+test('a released cache stays empty after a late request', async () => {
+  const { cache, output, renderPosition } = createTestCache();
+  await renderPosition({ viewIndex: 0 });
+  cache.releaseTextures();
+
+  await renderPosition({ viewIndex: 1 });
+
+  expect(output.textures).toEqual({});
+});
