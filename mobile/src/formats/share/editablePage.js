@@ -65,11 +65,6 @@ export async function createEditablePage(page, context) {
   for (const layer of drawnLayers) {
     layers.push(await trimLayer({ ...removeDanglingLink(layer, pageIds), name: '' }, context));
   }
-  const isKept = (layerId) => layers.some(({ id }) => id === layerId);
-  const collage = page.collage && {
-    ...page.collage,
-    layerIds: page.collage.layerIds.filter(isKept),
-  };
   const background = await trimBackground(page, context);
-  return replaceLayers({ ...page, background, collage }, layers);
+  return replaceLayers({ ...page, background }, layers);
 }
