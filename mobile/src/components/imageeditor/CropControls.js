@@ -57,7 +57,7 @@ export default function CropControls({ settings: { cropMode }, onSettingsChange 
 
   return (
     <View>
-      <ScrollRow className="grow justify-center gap-2">
+      <ScrollRow className="grow justify-center gap-1">
         {CROP_MODES.map((mode) => (
           <Chip
             key={mode.label}

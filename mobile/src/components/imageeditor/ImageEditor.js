@@ -37,7 +37,7 @@ function BackgroundRow({ isRemoved }) {
           </AppText>
         </>
       )}
-      <View className={isRemoved ? 'flex-none' : 'flex-1'}>
+      <View className={isRemoved ? 'grow-0' : 'flex-1'}>
         <RemoveBackgroundButton />
       </View>
     </View>

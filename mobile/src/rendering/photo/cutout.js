@@ -61,6 +61,20 @@ function createSourceLayer({ originalPath, currentPath, sourceWidth, sourceHeigh
   return createLayer('image', { originalPath, currentPath, maskStrokes, ...sizes });
 }
 
+function drawSource(canvas, props, getPhoto) {
+  const photo = getPhoto(props.currentPath);
+  canvas.save();
+  if (props.maskStrokes.length > 0) {
+    canvas.translate(props.w / 2, props.h / 2);
+    drawPhotoPixels(canvas, props, getPhoto);
+  } else {
+    // At a scale of 1 this copies rows, where a shader would sample every pixel.
+    canvas.scale(props.w / photo.width(), props.h / photo.height());
+    canvas.drawImage(photo, 0, 0);
+  }
+  canvas.restore();
+}
+
 /** The photo's own edge pixels are mixed with its background, so they take the server's colors. */
 function applyEdges(canvas, edges, { width, height }) {
   runWithDisposal((track) => {
@@ -105,10 +119,7 @@ export function encodeCutout(props, edges, { photos, project }, { signal } = {})
   const lease = photos.leasePhotos(project.id, requests, { isCacheable: false });
 
   function drawCutout(canvas) {
-    canvas.save();
-    canvas.translate(size.width / 2, size.height / 2);
-    drawPhotoPixels(canvas, sourceLayer.props, lease.getPhoto);
-    canvas.restore();
+    drawSource(canvas, sourceLayer.props, lease.getPhoto);
     applyEdges(canvas, edges, size);
   }
 
