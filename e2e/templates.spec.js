@@ -76,6 +76,15 @@ test('a book of 30 photos plays in Preview in at most 6 taps', async ({ page }) 
   expect(await readTapCount(page)).toBeLessThanOrEqual(6);
 });
 
+test('the empty Home scrolls to the last poster template', async ({ page }) => {
+  await getButton(page, 'Jazz night template').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(getButton(page, 'Photo quote template')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+});
+
 test('a template from New project opens with empty frames', async ({ page }) => {
   await tapButton(page, 'New project');
   await page.getByRole('radio', { name: 'Scrapbook' }).click();

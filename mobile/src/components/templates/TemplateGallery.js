@@ -9,6 +9,9 @@ import TemplateButton from './TemplateButton';
 import { formatTemplateCaption } from './templateLabels';
 import TemplateThumbnail from './TemplateThumbnail';
 
+// Each card loads fonts and renders a page, so rows are added only as they scroll into reach.
+const ROW_BATCH_SIZE = 2;
+
 const TYPE_OPTIONS = [
   { value: 'poster', label: 'Posters' },
   { value: 'scrapbook', label: 'Scrapbooks' },
@@ -19,9 +22,18 @@ const TYPE_OPTIONS = [
 export default function TemplateGallery({ initialType = 'poster', bottomInset = 0, children }) {
   const { columnCount, cardWidth } = useGridLayout();
   const [type, setType] = useState(initialType);
+  const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
   // Null in the first render, so that the screen shows before the templates load.
   const listedType = useDeferredValue(type, null);
-  const templates = useMemo(() => (listedType ? listTemplates(listedType) : []), [listedType]);
+  const cardCount = rowCount * columnCount;
+  const templates = useMemo(
+    () => (listedType ? listTemplates(listedType).slice(0, cardCount) : []),
+    [listedType, cardCount],
+  );
+
+  function addRows() {
+    if (templates.length === cardCount) setRowCount(rowCount + ROW_BATCH_SIZE);
+  }
 
   const header = (
     <View className="pb-3" style={{ marginHorizontal: -GRID_PADDING }}>
@@ -52,6 +64,8 @@ export default function TemplateGallery({ initialType = 'poster', bottomInset = 
       keyExtractor={(template) => template.id}
       renderItem={renderCard}
       ListHeaderComponent={header}
+      onEndReached={addRows}
+      onEndReachedThreshold={0.1}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom: bottomInset }}
     />
