@@ -2,8 +2,9 @@ import { useDispatch } from 'react-redux';
 
 import { useDialog } from '../context/DialogContext';
 import { useDevice } from '../context/ServicesContext';
-import { exportFile, findUnavailableFonts, saveToPhotoLibrary } from '../store/exportThunks';
+import { exportFile, saveToPhotoLibrary } from '../store/exportThunks';
 import { CancellationError } from '../utils/errors';
+import useFontConfirmation from './useFontConfirmation';
 import usePermissionDialog from './usePermissionDialog';
 import useToast from './useToast';
 
@@ -15,6 +16,7 @@ export default function useExport(projectId) {
   const dispatch = useDispatch();
   const { photoLibrary, printer, shareSheet } = useDevice();
   const { confirmAction, runWithProgress } = useDialog();
+  const confirmFonts = useFontConfirmation('Export anyway');
   const showPermissionDialog = usePermissionDialog();
   const { showToast } = useToast();
 
@@ -22,19 +24,9 @@ export default function useExport(projectId) {
     if (!(await confirmAction(question))) throw new CancellationError();
   }
 
-  async function confirmFonts(settings, taskOptions) {
-    const families = await dispatch(findUnavailableFonts(projectId, settings, taskOptions));
-    if (families.length === 0) return;
-    await requireConfirmation({
-      title: 'Font unavailable',
-      message: `${families.join(', ')} couldn’t be downloaded, so that text will be in the default font.`,
-      confirmLabel: 'Export anyway',
-    });
-  }
-
   const runExport = (title, createThunk, settings) =>
     runWithProgress(title, async (taskOptions) => {
-      if (settings.format !== 'lambook') await confirmFonts(settings, taskOptions);
+      if (settings.format !== 'lambook') await confirmFonts(projectId, settings, taskOptions);
       return dispatch(createThunk(projectId, settings, taskOptions));
     });
 

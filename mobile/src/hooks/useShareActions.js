@@ -1,10 +1,9 @@
 import { useDispatch } from 'react-redux';
 
 import { useDialog } from '../context/DialogContext';
-import { findUnavailableFonts } from '../store/exportThunks';
 import { changeShareAccess, stopSharing } from '../store/shareThunks';
 import { shareProject } from '../store/shareUploadThunks';
-import { CancellationError } from '../utils/errors';
+import useFontConfirmation from './useFontConfirmation';
 import useSignInGate from './useSignInGate';
 import useToast from './useToast';
 
@@ -16,6 +15,7 @@ export default function useShareActions() {
   const { confirmAction, promptText, runWithProgress } = useDialog();
   const { runWithErrorToast, showToast } = useToast();
   const runSignedIn = useSignInGate();
+  const confirmFonts = useFontConfirmation('Share anyway');
 
   const runCommand = (thunk, successTitle) =>
     runWithErrorToast(async () => {
@@ -23,20 +23,9 @@ export default function useShareActions() {
       showToast({ tone: 'success', title: successTitle });
     });
 
-  async function confirmFonts(projectId, taskOptions) {
-    const families = await dispatch(findUnavailableFonts(projectId, {}, taskOptions));
-    if (families.length === 0) return;
-    const isConfirmed = await confirmAction({
-      title: 'Font unavailable',
-      message: `${families.join(', ')} couldn’t be downloaded, so that text will be in the default font.`,
-      confirmLabel: 'Share anyway',
-    });
-    if (!isConfirmed) throw new CancellationError();
-  }
-
   function shareBook(projectId, { includesLayers }) {
     async function uploadBook(taskOptions) {
-      await confirmFonts(projectId, taskOptions);
+      await confirmFonts(projectId, {}, taskOptions);
       await dispatch(shareProject(projectId, { includesLayers, ...taskOptions }));
     }
     return runWithErrorToast(() => runSignedIn(() => runWithProgress('Sharing', uploadBook)));
