@@ -4,7 +4,8 @@ import { MAX_PHOTO_SIDE } from '../constants/limits';
 import { UserFacingError } from '../utils/errors';
 import { createSerialQueue } from '../utils/serialQueue';
 import { runStorageWrite } from './errors';
-import { getImageCacheUri, getParentUri, getProjectsUri } from './uris';
+import { createFile } from './files';
+import { getImageCacheUri, getProjectsUri } from './uris';
 
 const MAX_PROXY_SIDE = 1600;
 const SIGNATURE_LENGTH = 12;
@@ -27,12 +28,7 @@ export function createAssetStore({ fileSystem, imageManipulator }) {
   const getProxyUri = (projectId, path) =>
     getImageCacheUri(fileSystem, projectId, 'proxies', getAssetName(path));
 
-  function storeFile(targetUri, writeTarget) {
-    return runStorageWrite(fileSystem, async () => {
-      await fileSystem.createDirectory(getParentUri(targetUri));
-      await writeTarget(targetUri);
-    });
-  }
+  const storeFile = (targetUri, writeTarget) => createFile(fileSystem, targetUri, writeTarget);
 
   const moveFile = (uri, targetUri) =>
     storeFile(targetUri, () => fileSystem.moveFile(uri, targetUri));

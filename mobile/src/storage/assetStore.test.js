@@ -96,3 +96,12 @@ test('readProxy returns the original when there is no space for a proxy', async 
 
   expect(decodeImage(await assets.readProxy(PROJECT_ID, path)).width()).toBe(3200);
 });
+
+test('addBytes on a full disk leaves no truncated file', async () => {
+  device.disk.capacityBytes = 10;
+
+  const result = assets.addBytes(PROJECT_ID, new Uint8Array(100), 'png');
+
+  await expect(result).rejects.toMatchObject({ code: 'not_enough_space' });
+  expect(device.disk.listFiles()).toEqual([]);
+});

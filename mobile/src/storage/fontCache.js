@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import BUNDLED_FONTS from '../generated/bundledFonts';
 import FONT_CATALOG from '../generated/fonts.json';
+import { createFile } from './files';
 import { readJsonFile, writeJsonFile } from './json';
 import { joinUri } from './uris';
 
@@ -43,8 +44,9 @@ export function createFontCache({ fileSystem, fonts }, fetchFont) {
     if (!TRUETYPE_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
       throw new Error(`The response for ${font.family} ${font.variant} is not a TrueType file`);
     }
-    await fileSystem.createDirectory(directoryUri);
-    await fileSystem.writeFile(getUri(font, 'partial'), bytes);
+    await createFile(fileSystem, getUri(font, 'partial'), (uri) =>
+      fileSystem.writeFile(uri, bytes),
+    );
     await fileSystem.moveFile(getUri(font, 'partial'), getUri(font, 'ttf'));
     await writeEntry(font, { size: bytes.length, etag });
   }
@@ -64,7 +66,10 @@ export function createFontCache({ fileSystem, fonts }, fetchFont) {
       const entry = await readEntry(font);
       if (!entry) {
         const download = await fetchFont(font);
-        await storeFont(font, download);
+        await storeFont(font, download).catch((error) => {
+          // On a full disk the font works until the app closes, and is downloaded again later.
+          if (error.code !== 'not_enough_space') throw error;
+        });
         return download.bytes;
       }
 

@@ -118,3 +118,9 @@ test('listOfflineFonts has only bundled and downloaded variants', async () => {
   expect(variantsByFamily.Montserrat).toHaveLength(4);
   expect(variantsByFamily.Roboto).toBeUndefined();
 });
+
+test('a downloaded font is usable on a full disk', async () => {
+  device.disk.capacityBytes = 2;
+
+  expect(await readLato()).toEqual(FONT_BYTES);
+});
