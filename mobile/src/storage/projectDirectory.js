@@ -107,7 +107,8 @@ export function createProjectDirectory(fileSystem, projectId) {
       for (const revision of (await listRevisions()).reverse()) {
         await fileSystem.deleteFile(getManifestUri(revision));
       }
-      await fileSystem.deleteDirectory(getUri());
+      // The project no longer exists. The next launch deletes whatever cannot be deleted now.
+      await fileSystem.deleteDirectory(getUri()).catch(() => {});
     },
   };
 }

@@ -90,9 +90,12 @@ export const duplicateProject =
 
 export const deleteProject =
   (projectId) =>
-  (dispatch, getState, { projects, projectSession }) =>
+  (dispatch, getState, { projectIndex, projects, projectSession }) =>
     projectSession.enqueueTask(async () => {
       if (selectIsProjectOpen(getState(), projectId)) dispatch(projectClosed());
+      // Without its index entry, a project that an interruption leaves on disk is listed again at
+      // the next launch if it is whole, and deleted if it is not.
+      await projectIndex.deleteSummary(projectId);
       await projects.deleteProject(projectId);
       await dispatch(removeSummary(projectId));
     });

@@ -122,3 +122,20 @@ test('a concurrent save keeps the share info', async () => {
 
   expect(await listSummariesAfterRestart()).toMatchObject([{ share: SHARE }]);
 });
+
+test('a crash during a deletion leaves no listed project that cannot open', async () => {
+  const { id } = await addTestProject(app);
+  await new Promise((reportCrash) => {
+    app.device.disk.beforeOperation = async (operationName, uri) => {
+      if (operationName !== 'deleteDirectory' || !uri.endsWith(`/projects/${id}`)) return;
+      reportCrash();
+      await new Promise(() => {});
+    };
+    dispatch(deleteProject(id));
+  });
+  app.device.disk.beforeOperation = () => {};
+
+  const { store } = await app.restart();
+
+  expect(selectProjectSummaries(store.getState())).toEqual([]);
+});
