@@ -23,6 +23,20 @@ export async function runStorageWrite(fileSystem, task) {
   }
 }
 
+/** Names the project, because the message also shows on Home and in place of another project. */
+export function createSaveError(project, cause) {
+  const isDiskFull = cause.code === 'not_enough_space';
+  const advice = isDiskFull
+    ? 'Free up some space or delete another project, and they’ll be saved.'
+    : 'Snipfold keeps trying while it’s open.';
+  return new UserFacingError(`Saving project ${project.id} failed: ${cause.message}`, {
+    title: isDiskFull ? cause.title : 'Couldn’t save',
+    description: `Your latest changes to “${project.title}” aren’t saved yet. ${advice}`,
+    code: isDiskFull ? cause.code : 'save_failed',
+    cause,
+  });
+}
+
 export function createProjectNotFoundError(projectId) {
   return new UserFacingError(`Project ${projectId} has no manifest`, {
     title: 'Project not found',

@@ -2,8 +2,10 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import clipboardSlice from './clipboardSlice';
 import editorSlice from './editorSlice';
+import { editValidationMiddleware } from './editValidationMiddleware';
 import librarySlice from './librarySlice';
 import { createPersistenceMiddleware } from './persistenceMiddleware';
+import saveFailureSlice from './saveFailureSlice';
 import { createServices } from './services';
 import settingsSlice, { selectSettings } from './settingsSlice';
 import toastSlice from './toastSlice';
@@ -14,14 +16,21 @@ export function createAppStore({ device, serverConfig }) {
     selectSettings(store.getState()).customServerUrl ?? serverConfig.defaultUrl;
   const services = createServices({ device, serverConfig, getServerUrl });
   const store = configureStore({
-    reducer: combineSlices(clipboardSlice, editorSlice, librarySlice, settingsSlice, toastSlice),
+    reducer: combineSlices(
+      clipboardSlice,
+      editorSlice,
+      librarySlice,
+      saveFailureSlice,
+      settingsSlice,
+      toastSlice,
+    ),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // Both checks walk the whole state, with every stroke point, on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createPersistenceMiddleware(services)),
+      }).concat(editValidationMiddleware, createPersistenceMiddleware(services)),
   });
   return { store, services };
 }

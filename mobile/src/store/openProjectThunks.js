@@ -1,3 +1,6 @@
+import { createSaveError } from '../storage/errors';
+import { clearImageCache } from '../storage/storageUsage';
+import { describeError } from '../utils/errors';
 import {
   pageSelected,
   pagesLoaded,
@@ -7,17 +10,36 @@ import {
   selectPage,
 } from './editorSlice';
 import { storeSummary } from './libraryThunks';
+import { saveFailed, saveSucceeded, selectSaveFailure } from './saveFailureSlice';
 
 export const selectIsProjectOpen = (state, projectId) => selectOpenProject(state)?.id === projectId;
+
+const writeOpenProject =
+  () =>
+  async (dispatch, getState, { projects }) => {
+    const { editor } = getState();
+    const manifest = editor.project && (await projects.saveProject(editor));
+    if (selectSaveFailure(getState())) dispatch(saveSucceeded());
+    if (manifest) await dispatch(storeSummary(manifest));
+  };
 
 /** Writes the open project's changes, if it has any. */
 export const saveOpenProject =
   () =>
-  async (dispatch, getState, { projects }) => {
-    const { editor } = getState();
-    if (!editor.project) return;
-    const manifest = await projects.saveProject(editor);
-    if (manifest) await dispatch(storeSummary(manifest));
+  async (dispatch, getState, { device }) => {
+    const project = selectOpenProject(getState());
+    try {
+      await dispatch(writeOpenProject()).catch(async (error) => {
+        if (error.code !== 'not_enough_space') throw error;
+        // The image cache can be regenerated, and the changes cannot.
+        await clearImageCache(device.fileSystem);
+        await dispatch(writeOpenProject());
+      });
+    } catch (cause) {
+      const error = createSaveError(project, cause);
+      if (selectIsProjectOpen(getState(), project.id)) dispatch(saveFailed(describeError(error)));
+      throw error;
+    }
   };
 
 /** If the save fails, the project stays open, so its edits are still there to save later. */

@@ -2,6 +2,7 @@ import { createImageLayer, createShapeLayer } from '../../test/support/builders'
 import { writeTestPhoto } from '../../test/support/memoryDevice';
 import { addTestProject, createTestApp, openTestProject } from '../../test/support/testApp';
 import { createPage } from '../document/factories';
+import { getImageCacheUri } from '../storage/uris';
 import {
   editUndone,
   pageOrderChanged,
@@ -161,4 +162,18 @@ test('a page that is restored after its file was deleted is written again', asyn
 
   const { services } = await app.restart();
   expect(await services.projects.readPage(projectId, pageIds[1])).toEqual(pages[1]);
+});
+
+test('a save on a full disk takes the space of the image cache', async () => {
+  const { disk, fileSystem } = app.device;
+  const page = createPage();
+  const projectId = await showProject({ pages: [page] });
+  await fileSystem.createDirectory(getImageCacheUri(fileSystem));
+  await fileSystem.writeFile(getImageCacheUri(fileSystem, 'proxy.jpg'), new Uint8Array(10_000));
+  dispatch(insertLayers([createShapeLayer()]));
+  disk.capacityBytes = disk.getUsedBytes();
+
+  await dispatch(saveOpenProject());
+
+  expect((await app.services.projects.readPage(projectId, page.id)).layers).toHaveLength(1);
 });

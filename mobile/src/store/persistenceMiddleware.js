@@ -2,10 +2,12 @@ import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
 import { pagesLoaded, projectClosed, projectOpened } from './editorSlice';
 import { saveOpenProject } from './openProjectThunks';
+import { saveFailed } from './saveFailureSlice';
 import { selectSettings } from './settingsSlice';
 import { reportError } from './toastSlice';
 
 const AUTOSAVE_DELAY_MS = 2000;
+const RETRY_DELAY_MS = 10_000;
 
 const isStorageAction = isAnyOf(projectOpened, projectClosed, pagesLoaded);
 
@@ -16,7 +18,7 @@ function isProjectEdit(action, { editor }, { editor: previousEditor }) {
   );
 }
 
-/** Autosaves the open project after its last edit, and writes the settings when they change. */
+/** Autosaves the open project, retries a failed save, and writes the settings when they change. */
 export function createPersistenceMiddleware({ settingsStorage }) {
   const { middleware, startListening } = createListenerMiddleware();
 
@@ -26,6 +28,16 @@ export function createPersistenceMiddleware({ settingsStorage }) {
       cancelActiveListeners();
       await delay(AUTOSAVE_DELAY_MS);
       await dispatch(saveOpenProject()).catch((error) => dispatch(reportError(error)));
+    },
+  });
+
+  startListening({
+    actionCreator: saveFailed,
+    async effect(action, { cancelActiveListeners, delay, dispatch }) {
+      cancelActiveListeners();
+      await delay(RETRY_DELAY_MS);
+      // The user has seen the error. Another failure dispatches `saveFailed` for the next retry.
+      await dispatch(saveOpenProject()).catch(() => {});
     },
   });
 

@@ -49,6 +49,17 @@ describe('autosave', () => {
 
     expect(selectToast(app.store.getState()).title).toBe('Not enough space');
   });
+
+  test('keeps retrying until there is space, without another edit', async () => {
+    app.device.disk.capacityBytes = app.device.disk.getUsedBytes();
+    addShape();
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    app.device.disk.capacityBytes = Infinity;
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await countSaves()).toBe(1);
+  });
 });
 
 test('a changed setting survives a restart', async () => {

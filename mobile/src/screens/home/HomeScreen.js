@@ -9,6 +9,7 @@ import HomeHeader from '../../components/home/HomeHeader';
 import HomeSkeleton from '../../components/home/HomeSkeleton';
 import ProjectGrid from '../../components/home/ProjectGrid';
 import ProjectMenu from '../../components/home/ProjectMenu';
+import SaveFailureNotice from '../../components/home/SaveFailureNotice';
 import { useDevice } from '../../context/ServicesContext';
 import useFocusedSelector from '../../hooks/useFocusedSelector';
 import { selectIsLibraryLoaded, selectProjectSummaries } from '../../store/librarySlice';
@@ -35,6 +36,7 @@ export default function HomeScreen() {
       <View className="flex-1" aria-hidden={menuSummary !== null} collapsable={false}>
         <HomeHeader canSearch={hasProjects} query={query} onQueryChange={setQuery} />
         <OfflineBar />
+        <SaveFailureNotice />
         <View className="flex-1">
           {!isLoaded && <HomeSkeleton />}
           {isLoaded && !hasProjects && <EmptyHome />}
