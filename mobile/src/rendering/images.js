@@ -1,6 +1,7 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
 
 import { UserFacingError } from '../utils/errors';
+import { drawImageInSrgb, needsSrgbConversion } from './colorProfile';
 import { runWithDisposal } from './skiaObjects';
 
 const IMAGE_FORMATS = { png: ImageFormat.PNG, jpeg: ImageFormat.JPEG };
@@ -29,12 +30,17 @@ export function renderImage(size, draw) {
   });
 }
 
-/** Returns an SkImage that holds the decoded pixels, or null when `bytes` is not an image. */
+/** Returns an SkImage that holds the pixels in sRGB, or null when `bytes` is not an image. */
 export function decodeImage(bytes) {
   return runWithDisposal((track) => {
     const lazyImage = Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes)));
     // A lazy image is decoded again whenever Skia's own cache drops it, and fails silently.
-    return lazyImage && track(lazyImage).makeNonTextureImage();
+    const image = lazyImage && track(lazyImage).makeNonTextureImage();
+    if (!image || !needsSrgbConversion(bytes)) return image;
+
+    track(image);
+    const size = { width: image.width(), height: image.height() };
+    return renderImage(size, (canvas) => drawImageInSrgb(canvas, image));
   });
 }
 
