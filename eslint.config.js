@@ -41,8 +41,17 @@ const PHONE_GLOBALS = [
   'structuredClone',
 ];
 
+/** Browsers and Node have these members. Hermes, or React Native's AbortSignal, may not. */
+const NON_PORTABLE_MEMBERS = [
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'signal', property: 'reason' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+].map((member) => ({ ...member, message: 'A phone may not have it.' }));
+
 const MOBILE_TEST_FILES = ['mobile/**/*.test.js', 'mobile/test/**'];
-const CONFIG_FILES = ['**/*.config.js'];
+const CONFIG_FILES = ['**/*.config.js', 'mobile/plugins/*.js'];
 
 const PHONE_SYNTAX_RESTRICTIONS = [
   {
@@ -114,7 +123,11 @@ module.exports = defineConfig([
     rules: {
       'import/no-nodejs-modules': 'error',
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
-      'no-restricted-properties': ['error', { object: 'process', allowProperties: ['env'] }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'process', allowProperties: ['env'] },
+        ...NON_PORTABLE_MEMBERS,
+      ],
       'no-restricted-syntax': ['error', ...PHONE_SYNTAX_RESTRICTIONS],
     },
   },

@@ -20,6 +20,8 @@ const VIOLATIONS = [
   ['hooks', 'export const width = window.innerWidth;', 'no-undef'],
   ['formats', "export const bytes = Buffer.from('a');", 'no-undef'],
   ['formats', "import 'node:fs';", 'import/no-nodejs-modules'],
+  ['utils', 'export const sorted = [2, 1].toSorted();', 'no-restricted-properties'],
+  ['utils', 'export const segmenter = new Intl.Segmenter();', 'no-restricted-properties'],
   ['document', "import 'react';", 'no-restricted-imports'],
   ['store', "import '../../../dev/paths';", 'import/no-restricted-paths'],
 ];
