@@ -1,8 +1,10 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
 import { fontFamilies } from '../styles';
 
 const FONT_SOURCES = {
+  ...Ionicons.font,
   [fontFamilies.regular]: require('@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf'),
   [fontFamilies.medium]: require('@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf'),
   [fontFamilies.semibold]: require('@expo-google-fonts/montserrat/600SemiBold/Montserrat_600SemiBold.ttf'),

@@ -8,7 +8,8 @@ export default function ZoomButton({ isZoomed, onPress }) {
   return (
     <Touchable
       label={isZoomed ? 'Fit to screen' : 'Zoom in'}
-      className="absolute right-2 top-1 h-11 w-11 items-center justify-center"
+      // The radius gives the Android view a background, which keeps its touches from the canvas.
+      className="absolute right-2 top-1 h-11 w-11 items-center justify-center rounded-full"
       onPress={onPress}
     >
       <View

@@ -77,7 +77,8 @@ export default function Sheet({
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
       onClose={onClose}
     >
-      <BottomSheetView>
+      {/* On Android, a touch on a view with no background also reaches the gestures behind it. */}
+      <BottomSheetView style={{ backgroundColor: colors.surface }}>
         <View
           role="dialog"
           aria-label={title}

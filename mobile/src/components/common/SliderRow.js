@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import useThemeColors from '../../hooks/useThemeColors';
 import AppText from './AppText';
 
+/** iOS computes a step in single precision, and reports 1.2 as 1.2000000476837158. */
+const roundSliderValue = (value) => Number(value.toFixed(4)) || 0;
+
 /** `onChange` runs at every step of a drag, and `onCommit` once when the drag ends. */
 export default function SliderRow({
   label,
@@ -24,7 +27,8 @@ export default function SliderRow({
       <Slider
         accessibilityLabel={label}
         style={{ flex: 1, height: 44 }}
-        value={value}
+        // The library drops a value of 0 as if it were absent.
+        value={value || Number.EPSILON}
         minimumValue={min}
         maximumValue={max}
         step={step}
@@ -32,7 +36,7 @@ export default function SliderRow({
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
-        onValueChange={onChange}
+        onValueChange={(newValue) => onChange(roundSliderValue(newValue))}
         onSlidingComplete={onCommit}
       />
       <AppText variant="caption" className="min-w-10 text-right">
