@@ -54,18 +54,18 @@ export default {
         { decoration: 'ticket', box: [60, 850, 490, 220], color: YELLOW, rotation: -6 },
         {
           text: 'THE PAPER MOONS',
-          box: [88, 916, 324, 56],
+          box: [97, 922, 324, 56],
           ...BEBAS_NEUE,
           ...CUTOUT,
-          size: 54,
+          size: 51,
           rotation: -6,
         },
         {
           text: '9 JULY · FRONT ROW',
-          box: [94, 978, 324, 28],
+          box: [102, 980, 324, 28],
           ...DM_MONO,
           ...CUTOUT,
-          size: 26,
+          size: 25,
           rotation: -6,
         },
         {
