@@ -9,13 +9,14 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from app.errors import ApiError
+from app.schemas.errors import ErrorCode
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 # The method and path prefix of the routes that call `limit_body` with a limit of their own.
 UPLOAD_ROUTE_PREFIXES = ("PUT /shares/", "POST /media/")
 
 
-def limit_body(scope: Scope, receive: Receive, max_bytes: int, code: str) -> Receive:
+def limit_body(scope: Scope, receive: Receive, max_bytes: int, code: ErrorCode) -> Receive:
     """Wrap `receive`, so that it raises a 413 error with `code` for a body over `max_bytes`."""
     declared_bytes = int(Headers(scope=scope).get("content-length", 0))
     received_bytes = 0

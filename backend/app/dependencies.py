@@ -52,16 +52,23 @@ async def open_session(engine: EngineDependency) -> AsyncIterator[AsyncSession]:
 SessionDependency = Annotated[AsyncSession, Depends(open_session, scope="function")]
 
 
-async def authenticate_request(
+async def get_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-    engine: EngineDependency,
-    settings: SettingsDependency,
-) -> AccountSession:
-    """Check the bearer token in its own transaction, so that an upload holds no connection."""
+) -> str:
     if credentials is None:
         raise UnauthorizedError
+    return credentials.credentials
+
+
+BearerTokenDependency = Annotated[str, Depends(get_bearer_token)]
+
+
+async def authenticate_request(
+    token: BearerTokenDependency, engine: EngineDependency, settings: SettingsDependency
+) -> AccountSession:
+    """Check the bearer token in its own transaction, so that an upload holds no connection."""
     async with begin_session(engine) as session:
-        return await authenticate_token(session, settings, credentials.credentials)
+        return await authenticate_token(session, settings, token)
 
 
 AccountSessionDependency = Annotated[AccountSession, Depends(authenticate_request)]

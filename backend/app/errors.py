@@ -14,9 +14,13 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from app.schemas.base import ErrorResponse
+from app.schemas.errors import ErrorCode, ErrorResponse
 
 MAX_REPORTED_ISSUES = 5
+ROUTING_ERROR_CODES: dict[HTTPStatus, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: "not_found",
+    HTTPStatus.METHOD_NOT_ALLOWED: "method_not_allowed",
+}
 
 logger = logging.getLogger(__name__)
 
@@ -25,7 +29,11 @@ class ApiError(HTTPException):
     """An error with an HTTP status, a stable `code` for clients, and a technical `detail`."""
 
     def __init__(
-        self, status: HTTPStatus, code: str, detail: str, headers: Mapping[str, str] | None = None
+        self,
+        status: HTTPStatus,
+        code: ErrorCode,
+        detail: str,
+        headers: Mapping[str, str] | None = None,
     ) -> None:
         super().__init__(status, detail, headers)
         self.status = status
@@ -55,7 +63,8 @@ def convert_to_api_error(error: Exception) -> ApiError:
             return ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", detail)
         case HTTPException():
             status = HTTPStatus(error.status_code)
-            return ApiError(status, status.name.lower(), error.detail, error.headers)
+            code = ROUTING_ERROR_CODES.get(status, "invalid_request")
+            return ApiError(status, code, error.detail, error.headers)
         case OperationalError() | PoolTimeoutError():
             logger.warning("Database is unavailable: %s", error)
             return ApiError(

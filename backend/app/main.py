@@ -22,7 +22,7 @@ from app.routers import (
     shares,
     viewer,
 )
-from app.schemas.base import ErrorResponse
+from app.schemas.errors import ErrorResponse
 from app.services.event_hub import EventHub
 from app.services.maintenance import run_maintenance_periodically
 

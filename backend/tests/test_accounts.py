@@ -5,13 +5,26 @@ import pytest
 
 from app.models import Account
 from app.services import account_sessions
-from tests.support.accounts import get_session_token, sign_in
+from tests.support.accounts import (
+    OWNER_EMAIL,
+    get_session_token,
+    request_code,
+    sign_in,
+    verify_code,
+)
 from tests.support.database import select_rows
 from tests.support.responses import get_error
 from tests.support.shares import PROJECT_ID, upload_share
 from tests.support.uploads import list_stored_versions
 
 UNAUTHORIZED = (401, "unauthorized")
+
+
+@pytest.fixture
+def headers_by_token_name(client, mailbox):
+    request_code(client)
+    tokens = verify_code(client, mailbox.get_latest_code(OWNER_EMAIL)).json()
+    return {name: {"Authorization": f"Bearer {token}"} for name, token in tokens.items()}
 
 
 @pytest.mark.parametrize(
@@ -48,6 +61,18 @@ def test_revoked_token_is_401(client, owner_headers):
     client.delete("/auth/session", headers=owner_headers)
 
     assert get_error(client.get("/shares", headers=owner_headers)) == UNAUTHORIZED
+
+
+def test_revocation_token_ends_its_session(client, headers_by_token_name):
+    client.delete("/auth/session", headers=headers_by_token_name["revocationToken"])
+
+    assert get_error(client.get("/shares", headers=headers_by_token_name["token"])) == UNAUTHORIZED
+
+
+def test_revocation_token_does_not_authenticate(client, headers_by_token_name):
+    response = client.get("/shares", headers=headers_by_token_name["revocationToken"])
+
+    assert get_error(response) == UNAUTHORIZED
 
 
 def test_revocation_keeps_the_sessions_of_other_devices(client, mailbox, owner_headers):

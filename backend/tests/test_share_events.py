@@ -72,10 +72,22 @@ def test_connection_over_a_limit_is_told_to_retry(
 ):
     setattr(settings, limit_name, 1)
 
-    with connect_events(network_client, share_token) as websocket:
+    with connect_events(network_client, share_token, presenterKey="incorrect") as websocket:
         refusal = (receive_event(websocket)["code"], receive_close_code(websocket))
 
     assert refusal == ("too_many_connections", 1013)
+
+
+@pytest.mark.usefixtures("reader")
+@pytest.mark.parametrize("limit_name", ["max_websockets", "max_websockets_per_share"])
+def test_presenter_connects_when_viewers_have_reached_a_limit(
+    network_client, settings, owner_headers, share_token, limit_name
+):
+    setattr(settings, limit_name, 1)
+    key = network_client.get("/shares", headers=owner_headers).json()["shares"][0]["presenterKey"]
+
+    with connect_events(network_client, share_token, presenterKey=key) as websocket:
+        assert receive_event(websocket)["type"] == "state"
 
 
 def test_closed_connection_frees_capacity(network_client, settings, share_token, reader):

@@ -1,7 +1,7 @@
 const { randomInt } = require('node:crypto');
 
 const { ApiError } = require('./errors');
-const { authenticateRequest, generateToken, listOwnedShares } = require('./store');
+const { authenticateRequest, generateToken, getBearerToken, listOwnedShares } = require('./store');
 
 function parseEmail(input) {
   const email = String(input).trim().toLowerCase();
@@ -27,12 +27,17 @@ function addAuthRoutes(router, { store, events, onSignInCode }) {
     }
     store.codesByEmail.delete(email);
     const token = generateToken();
+    const revocationToken = generateToken();
     store.emailsBySessionToken.set(token, email);
-    response.json({ token });
+    store.sessionTokensByRevocationToken.set(revocationToken, token);
+    response.json({ token, revocationToken });
   });
 
   router.delete('/auth/session', (request, response) => {
-    store.emailsBySessionToken.delete(authenticateRequest(store, request).sessionToken);
+    const sessionToken =
+      store.sessionTokensByRevocationToken.get(getBearerToken(request)) ??
+      authenticateRequest(store, request).sessionToken;
+    store.emailsBySessionToken.delete(sessionToken);
     response.sendStatus(204);
   });
 

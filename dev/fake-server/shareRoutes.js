@@ -49,6 +49,8 @@ function addShareRoutes(router, { store, events, publicUrl }) {
       updatedAt,
       hasPasscode: share.passcode !== null,
       accessKey,
+      // This server has no connection limit, so it never checks the key.
+      presenterKey: 'unused',
     };
   }
 

@@ -3,16 +3,25 @@ const { randomBytes } = require('node:crypto');
 const { ApiError } = require('./errors');
 
 function createStore() {
-  return { codesByEmail: new Map(), emailsBySessionToken: new Map(), shares: new Set() };
+  return {
+    codesByEmail: new Map(),
+    emailsBySessionToken: new Map(),
+    sessionTokensByRevocationToken: new Map(),
+    shares: new Set(),
+  };
 }
 
 function generateToken() {
   return randomBytes(16).toString('base64url');
 }
 
+function getBearerToken(request) {
+  return request.get('Authorization')?.match(/^Bearer (.+)$/)?.[1];
+}
+
 /** Returns `{ email, sessionToken }` for the request's bearer token. */
 function authenticateRequest(store, request) {
-  const sessionToken = request.get('Authorization')?.match(/^Bearer (.+)$/)?.[1];
+  const sessionToken = getBearerToken(request);
   const email = store.emailsBySessionToken.get(sessionToken);
   if (!email) throw new ApiError(401, 'unauthorized', 'The bearer token is missing or invalid');
   return { email, sessionToken };
@@ -40,6 +49,7 @@ module.exports = {
   authenticateRequest,
   createStore,
   generateToken,
+  getBearerToken,
   getReadableShare,
   getShareByToken,
   listOwnedShares,

@@ -4,6 +4,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from app.dependencies import (
     AccountSessionDependency,
+    BearerTokenDependency,
     ClientAddressDependency,
     EngineDependency,
     SessionDependency,
@@ -37,16 +38,15 @@ async def verify_sign_in_code(
     client_address: ClientAddressDependency,
 ) -> SessionResponse:
     """Return a session token. Errors: `invalid_email`, `invalid_code`, `rate_limited`."""
-    token = await verify_code(engine, settings, body.email, body.code, client_address)
-    return SessionResponse(token=token)
+    return await verify_code(engine, settings, body.email, body.code, client_address)
 
 
 @router.delete("/auth/session", status_code=HTTPStatus.NO_CONTENT)
 async def delete_session(
-    account_session: AccountSessionDependency, session: SessionDependency
+    token: BearerTokenDependency, session: SessionDependency, settings: SettingsDependency
 ) -> None:
-    """Revoke the request's session token."""
-    await revoke_session(session, account_session.id)
+    """End the session of the bearer token, which is its `token` or its `revocationToken`."""
+    await revoke_session(session, settings, token)
 
 
 @router.delete("/account", status_code=HTTPStatus.NO_CONTENT)

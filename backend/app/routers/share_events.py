@@ -1,7 +1,8 @@
 from contextlib import suppress
 from http import HTTPStatus
+from typing import Annotated
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
 from fastapi.websockets import WebSocketState
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -11,7 +12,13 @@ from app.dependencies import EngineDependency, EventHubDependency, SettingsDepen
 from app.errors import ApiError, convert_to_api_error
 from app.schemas.events import ErrorEvent, LockedEvent, RemovedEvent
 from app.services.event_connection import EventConnection, send_event
-from app.services.share_access import PasscodeRequiredError, ShareNotFoundError, resolve_share
+from app.services.share_access import (
+    PasscodeRequiredError,
+    ShareNotFoundError,
+    compute_presenter_key,
+    is_key_equal,
+    resolve_share,
+)
 
 router = APIRouter()
 
@@ -24,13 +31,15 @@ async def stream_events(
     settings: SettingsDependency,
     event_hub: EventHubDependency,
     key: str | None = None,
+    presenter_key: Annotated[str | None, Query(alias="presenterKey")] = None,
 ) -> None:
     # A browser cannot read the status of a refused handshake, so refusals are sent as events.
     await websocket.accept()
     try:
         async with begin_session(engine) as session:
             share = await resolve_share(session, settings, token, key)
-        async with event_hub.open_subscription(share.id) as subscription:
+        is_presenter = is_key_equal(presenter_key, compute_presenter_key(settings, share))
+        async with event_hub.open_subscription(share.id, is_presenter=is_presenter) as subscription:
             connection = EventConnection(websocket, engine, settings, subscription, token, key)
             await connection.serve_client()
     except* WebSocketDisconnect:

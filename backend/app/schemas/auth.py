@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from app.schemas.base import ApiModel
 
 
@@ -12,3 +14,4 @@ class CodeVerification(ApiModel):
 
 class SessionResponse(ApiModel):
     token: str
+    revocation_token: str = Field(description="Authorizes only `DELETE /auth/session`")

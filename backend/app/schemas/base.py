@@ -6,8 +6,3 @@ class ApiModel(BaseModel):
     """Base class of request and response bodies, whose JSON keys are camelCase."""
 
     model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True)
-
-
-class ErrorResponse(ApiModel):
-    code: str
-    detail: str

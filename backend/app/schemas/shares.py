@@ -21,6 +21,7 @@ class ShareSummary(ShareLink):
     updated_at: datetime
     has_passcode: bool
     access_key: str | None
+    presenter_key: str = Field(description="Admits a WebSocket when viewers have reached a limit")
 
 
 class ShareList(ApiModel):

@@ -15,6 +15,7 @@ from app.errors import ApiError
 from app.jobs.broker import create_celery_app, publish_removal_task
 from app.jobs.settings import RemovalSettings
 from app.jobs.spool import Job, Spool
+from app.schemas.errors import ErrorCode
 from app.schemas.media import CutoutOutput
 from app.segmentation.validation import validate_image
 from app.services.rate_limits import enforce_rate_limit
@@ -26,7 +27,7 @@ SWEEP_INTERVAL_SECONDS = 60
 logger = logging.getLogger(__name__)
 
 
-def create_retryable_error(code: str, detail: str) -> ApiError:
+def create_retryable_error(code: ErrorCode, detail: str) -> ApiError:
     headers = {"Retry-After": str(RETRY_AFTER_SECONDS)}
     return ApiError(HTTPStatus.SERVICE_UNAVAILABLE, code, detail, headers)
 

@@ -21,6 +21,8 @@ from app.schemas.events import AudienceChangedEvent, BroadcastEvent
 
 CHANNEL = "share_events"
 MAX_QUEUED_EVENTS = 1000
+# Connections above each limit, so that viewers cannot lock a presenter out.
+RESERVED_PRESENTER_CONNECTIONS = 50
 RECONNECT_DELAY_SECONDS = 1
 LISTEN_TIMEOUT_SECONDS = 5
 
@@ -74,9 +76,11 @@ class EventHub:
         return [subscription for group in self._subscriptions.values() for subscription in group]
 
     @asynccontextmanager
-    async def open_subscription(self, share_id: UUID) -> AsyncIterator[Subscription]:
+    async def open_subscription(
+        self, share_id: UUID, *, is_presenter: bool
+    ) -> AsyncIterator[Subscription]:
         await self._wait_until_listening()
-        self._check_capacity(share_id)
+        self._check_capacity(share_id, RESERVED_PRESENTER_CONNECTIONS if is_presenter else 0)
         subscription = Subscription(share_id)
         self._subscriptions.setdefault(share_id, set()).add(subscription)
         try:
@@ -120,9 +124,9 @@ class EventHub:
                 "The event listener has no database connection",
             ) from error
 
-    def _check_capacity(self, share_id: UUID) -> None:
-        share_limit = self._settings.max_websockets_per_share
-        process_limit = self._settings.max_websockets
+    def _check_capacity(self, share_id: UUID, reserved_count: int) -> None:
+        share_limit = self._settings.max_websockets_per_share + reserved_count
+        process_limit = self._settings.max_websockets + reserved_count
         share_count = len(self._subscriptions.get(share_id, ()))
         process_count = sum(map(len, self._subscriptions.values()))
         if share_count >= share_limit or process_count >= process_limit:

@@ -74,11 +74,16 @@ def compute_access_key(settings: Settings, share: Share) -> str:
     return compute_keyed_hash(settings, "access-key", share.token, share.passcode_hash or "")
 
 
-def has_access(settings: Settings, share: Share, key: str | None) -> bool:
-    if share.passcode_hash is None:
-        return True
-    expected_key = compute_access_key(settings, share)
+def compute_presenter_key(settings: Settings, share: Share) -> str:
+    return compute_keyed_hash(settings, "presenter-key", share.token)
+
+
+def is_key_equal(key: str | None, expected_key: str) -> bool:
     return key is not None and hmac.compare_digest(key.encode(), expected_key.encode())
+
+
+def has_access(settings: Settings, share: Share, key: str | None) -> bool:
+    return share.passcode_hash is None or is_key_equal(key, compute_access_key(settings, share))
 
 
 async def find_share(session: AsyncSession, token: str) -> Share:

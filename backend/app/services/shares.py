@@ -14,6 +14,7 @@ from app.services.event_hub import publish_event
 from app.services.share_access import (
     ShareNotFoundError,
     compute_access_key,
+    compute_presenter_key,
     generate_share_token,
     hash_passcode,
 )
@@ -36,6 +37,7 @@ def summarize_share(settings: Settings, share: Share) -> ShareSummary:
         updated_at=share.updated_at,
         has_passcode=has_passcode,
         access_key=compute_access_key(settings, share) if has_passcode else None,
+        presenter_key=compute_presenter_key(settings, share),
     )
 
 

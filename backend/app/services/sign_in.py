@@ -16,7 +16,8 @@ from app.errors import ApiError
 from app.mail.sign_in_code import send_sign_in_code
 from app.mail.smtp import InvalidEmailError
 from app.models import SignInCode
-from app.services.account_sessions import create_session_token
+from app.schemas.auth import SessionResponse
+from app.services.account_sessions import create_session_tokens
 from app.services.accounts import find_or_create_account
 from app.services.keyed_hashes import compute_keyed_hash
 from app.services.rate_limits import enforce_rate_limit, refund_rate_limit
@@ -90,15 +91,15 @@ async def store_code(engine: AsyncEngine, email: str, code_hash: str) -> None:
 
 async def verify_code(
     engine: AsyncEngine, settings: Settings, email: str, code: str, client_address: str
-) -> str:
-    """Exchange a code for a session token, creating the account at the first sign-in."""
+) -> SessionResponse:
+    """Exchange a code for a session, creating the account at the first sign-in."""
     email = normalize_email(email)
     address_key = f"code-attempt-address:{client_address}"
     await enforce_rate_limit(engine, address_key, MAX_ATTEMPTS_PER_ADDRESS, RATE_LIMIT_WINDOW)
     async with begin_session(engine) as session:
         if await consume_code(session, email, hash_code(settings, email, code)):
             account_id = await find_or_create_account(session, email)
-            return await create_session_token(session, settings, account_id)
+            return await create_session_tokens(session, settings, account_id)
     # Raised after the commit, so that the failed attempt is counted.
     raise ApiError(HTTPStatus.BAD_REQUEST, "invalid_code", "code is incorrect, expired or used")
 

@@ -1,3 +1,16 @@
+const SERVER_FAILURE = { title: 'The server had a problem', description: 'Try again in a moment.' };
+const SERVER_BUSY = { title: 'The server is busy', description: 'Try again in a moment.' };
+const CONNECTION_LOST = {
+  title: 'The connection was lost',
+  description: 'Check your connection and try again.',
+};
+// The app sends no such request to a server of its own version, so a retry cannot help.
+const VERSION_MISMATCH = {
+  title: 'The app and the server don’t match',
+  description: 'Update Snipfold. If that doesn’t help, tell the person who runs the server.',
+};
+const BOOK_REFUSED = { ...VERSION_MISMATCH, title: 'The server couldn’t read this book' };
+
 /** The user's words for each error `code`, from the server or from the client itself. */
 export const ERROR_MESSAGES = {
   server_not_set: {
@@ -24,7 +37,25 @@ export const ERROR_MESSAGES = {
     title: 'The server took too long',
     description: 'Check your connection and try again.',
   },
-  server_error: { title: 'The server had a problem', description: 'Try again in a moment.' },
+  server_error: SERVER_FAILURE,
+  internal_error: SERVER_FAILURE,
+  database_unavailable: SERVER_FAILURE,
+  too_many_connections: SERVER_BUSY,
+  client_disconnected: CONNECTION_LOST,
+  events_interrupted: CONNECTION_LOST,
+  not_found: VERSION_MISMATCH,
+  method_not_allowed: VERSION_MISMATCH,
+  invalid_request: VERSION_MISMATCH,
+  request_too_large: VERSION_MISMATCH,
+  invalid_message: VERSION_MISMATCH,
+  message_too_large: VERSION_MISMATCH,
+  invalid_book: BOOK_REFUSED,
+  invalid_page: BOOK_REFUSED,
+  invalid_annotations: BOOK_REFUSED,
+  font_not_found: {
+    title: 'The server doesn’t have this font',
+    description: 'Choose another one.',
+  },
   rate_limited: { title: 'Too many tries', description: 'Wait a few minutes and try again.' },
   unauthorized: { title: 'You’ve been signed out', description: 'Sign in again to continue.' },
   invalid_email: { title: 'That email doesn’t look right', description: 'Check it and try again.' },
@@ -95,5 +126,5 @@ export const ERROR_MESSAGES = {
     title: 'Background removal took too long',
     description: 'Try again in a moment.',
   },
-  queue_full: { title: 'The server is busy', description: 'Try again in a moment.' },
+  queue_full: SERVER_BUSY,
 };

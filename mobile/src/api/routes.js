@@ -1,3 +1,5 @@
+import axios from 'axios';
+
 const encode = encodeURIComponent;
 
 export const ROUTES = {
@@ -14,3 +16,8 @@ export const ROUTES = {
   unlockShare: (token) => `/shares/${encode(token)}/unlock`,
   shareEvents: (token) => `/shares/${encode(token)}/events`,
 };
+
+/** Returns the URL for a request that axios does not send. Null `params` values are left out. */
+export function buildUrl(serverUrl, path, params) {
+  return axios.getUri({ url: serverUrl + path, params });
+}

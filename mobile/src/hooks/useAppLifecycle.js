@@ -1,6 +1,8 @@
+import NetInfo from '@react-native-community/netinfo';
 import { useEffect, useState } from 'react';
 
 import { saveOpenProject } from '../store/openProjectThunks';
+import { sendQueuedRevocations } from '../store/revocationThunks';
 import { restoreLibrary, restoreSettings } from '../store/startupThunks';
 import { reportError } from '../store/toastSlice';
 
@@ -17,6 +19,16 @@ export default function useAppLifecycle({ dispatch }, { appState }) {
     runThunk(restoreLibrary());
     return appState.subscribeToBackground(() => runThunk(saveOpenProject()));
   }, [appState, dispatch]);
+
+  useEffect(
+    () =>
+      // The listener is also called with the state at launch.
+      NetInfo.addEventListener(({ isConnected }) => {
+        if (!isConnected) return;
+        dispatch(sendQueuedRevocations()).catch((error) => dispatch(reportError(error)));
+      }),
+    [dispatch],
+  );
 
   return areSettingsRestored;
 }

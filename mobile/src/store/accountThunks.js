@@ -1,14 +1,10 @@
 import { createApiError } from '../api/client';
-import {
-  checkServer,
-  createSession,
-  deleteSession,
-  requestSignInCode,
-} from '../api/services/accountService';
+import { checkServer, createSession, requestSignInCode } from '../api/services/accountService';
 import { parseServerUrl } from '../document/links';
+import { queueRevocation, sendQueuedRevocations } from './revocationThunks';
 import { selectSettings, settingsChanged } from './settingsSlice';
 
-// The value is `{ serverUrl, token, email }` as JSON.
+// The value is `{ serverUrl, token, revocationToken, email }` as JSON.
 const SESSION_KEY = 'driveSession';
 
 export const selectDriveAccount = (state) => selectSettings(state).driveAccount;
@@ -61,14 +57,14 @@ export const connectAccount =
     dispatch(settingsChanged({ driveAccount: { email, connectedAt: new Date().toISOString() } }));
   };
 
-export const disconnectAccount =
-  () =>
-  async (dispatch, getState, { apiClient }) => {
-    const session = await dispatch(readSession());
-    await dispatch(clearSession());
-    // Disconnecting works offline too. The token's only copy is gone, and it expires unrevoked.
-    if (session) await deleteSession(apiClient, session).catch(() => {});
-  };
+/** Deletes the session token at once. Offline, its revocation waits for a connection. */
+export const disconnectAccount = () => async (dispatch) => {
+  const session = await dispatch(readSession());
+  await dispatch(clearSession());
+  if (!session) return;
+  await dispatch(queueRevocation(session));
+  await dispatch(sendQueuedRevocations());
+};
 
 /** Disconnects and switches to the server at `address`, or with null to the build's default. */
 export const changeServer =

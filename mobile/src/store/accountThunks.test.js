@@ -6,9 +6,11 @@ import {
   disconnectAccount,
   selectDriveAccount,
 } from './accountThunks';
+import { sendQueuedRevocations } from './revocationThunks';
 import { refreshShares } from './shareThunks';
 
 const HEALTH = { data: { service: 'snipfold', status: 'ok' } };
+const TOKENS = { token: 'secret-token', revocationToken: 'revocation-token' };
 
 let app;
 
@@ -19,7 +21,7 @@ const readAllValues = async (store) =>
 
 beforeEach(async () => {
   app = await createTestApp();
-  mockServer({ 'POST /auth/verify': { data: { token: 'secret-token' } } });
+  mockServer({ 'POST /auth/verify': { data: TOKENS } });
   await app.store.dispatch(connectAccount(' Name@Example.com ', '123456'));
 });
 
@@ -49,6 +51,19 @@ test('disconnecting offline deletes the token', async () => {
   await app.store.dispatch(disconnectAccount());
 
   expect(await app.device.secureStore.getAllKeys()).toEqual([]);
+  expect(await readAllValues(app.device.keyValueStore)).not.toContain('secret-token');
+});
+
+test('a session that was disconnected offline is revoked once, after a restart', async () => {
+  mockServer({});
+  await app.store.dispatch(disconnectAccount());
+  app = await app.restart();
+  const requests = mockServer({ 'DELETE /auth/session': {} });
+
+  await app.store.dispatch(sendQueuedRevocations());
+  await app.store.dispatch(sendQueuedRevocations());
+
+  expect(requests.map(({ headers }) => headers.Authorization)).toEqual(['Bearer revocation-token']);
 });
 
 test('changing the server revokes the token at the old one, and sends none to the new one', async () => {
@@ -58,7 +73,7 @@ test('changing the server revokes the token at the old one, and sends none to th
 
   expect(requests.map(({ baseURL, headers }) => [baseURL, headers.Authorization])).toEqual([
     ['https://school.test', undefined],
-    ['https://snipfold.test', 'Bearer secret-token'],
+    ['https://snipfold.test', 'Bearer revocation-token'],
   ]);
   expect(getAccount()).toBeNull();
 });

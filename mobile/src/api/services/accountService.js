@@ -25,11 +25,12 @@ export async function requestSignInCode(apiClient, body) {
  */
 export async function createSession(apiClient, body) {
   const { data, config } = await apiClient.post(ROUTES.verifyCode, body);
-  return { serverUrl: config.baseURL, token: data.token };
+  return { serverUrl: config.baseURL, token: data.token, revocationToken: data.revocationToken };
 }
 
-export async function deleteSession(apiClient, session) {
-  await apiClient.delete(ROUTES.session, createSessionConfig(session));
+export async function deleteSession(apiClient, { serverUrl, revocationToken }) {
+  const config = createSessionConfig({ serverUrl, token: revocationToken });
+  await apiClient.delete(ROUTES.session, config);
 }
 
 export async function deleteAccount(apiClient, session) {

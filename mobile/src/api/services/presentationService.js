@@ -1,8 +1,7 @@
 // OpenAPI does not describe WebSocket messages; see backend/app/schemas/events.py.
 import { parseWebLink } from '../../document/links';
 import { createApiError } from '../client';
-import { ROUTES } from '../routes';
-import { buildReaderUrl } from './shareService';
+import { buildUrl, ROUTES } from '../routes';
 
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 8000;
@@ -32,7 +31,8 @@ function getFatalErrorCode({ type, code }) {
  */
 export function openPresentation(session, share, { pageIndex, onAudienceChange, onError }) {
   const path = ROUTES.shareEvents(parseWebLink(share.webLink).token);
-  const url = buildReaderUrl(session.serverUrl.replace(/^http/, 'ws'), path, share.accessKey);
+  const keys = { key: share.accessKey, presenterKey: share.presenterKey };
+  const url = buildUrl(session.serverUrl.replace(/^http/, 'ws'), path, keys);
   let currentPageIndex = pageIndex;
   let retryDelay = INITIAL_RETRY_DELAY_MS;
   let socket;

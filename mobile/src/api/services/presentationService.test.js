@@ -1,7 +1,7 @@
 import { openPresentation } from './presentationService';
 
 const SESSION = { serverUrl: 'https://snipfold.test', token: 'session' };
-const SHARE = { webLink: 'https://links.test/v/abc', accessKey: 'key' };
+const SHARE = { webLink: 'https://links.test/v/abc', accessKey: 'a', presenterKey: 'p' };
 
 let sockets;
 let listeners;
@@ -44,7 +44,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('it connects to the session’s server, not the link’s host', () => {
-  expect(sockets[0].url).toBe('wss://snipfold.test/shares/abc/events?key=key');
+  expect(sockets[0].url).toBe('wss://snipfold.test/shares/abc/events?key=a&presenterKey=p');
 });
 
 test('it reports the audience, and null while disconnected', () => {

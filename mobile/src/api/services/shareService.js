@@ -1,7 +1,7 @@
 import { runStorageWrite } from '../../storage/errors';
 import { CancellationError, UserFacingError } from '../../utils/errors';
 import { createApiError, createSessionConfig } from '../client';
-import { ROUTES } from '../routes';
+import { buildUrl, ROUTES } from '../routes';
 import { runWithStallTimeout } from '../stallTimeout';
 
 /** @typedef {import('../schema').components['schemas']} Schemas */
@@ -74,14 +74,9 @@ export async function unlockShare(apiClient, token, body, { signal } = {}) {
   return data;
 }
 
-/** Returns the URL of a route that takes a share token. `accessKey` is null without a passcode. */
-export function buildReaderUrl(serverUrl, path, accessKey) {
-  return serverUrl + path + (accessKey ? `?key=${encodeURIComponent(accessKey)}` : '');
-}
-
 /** Streams a shared `.lambook` to the file at `uri`; axios would hold all of it in memory. */
 export async function downloadBook(fileSystem, { serverUrl, token, accessKey }, uri, taskOptions) {
-  const url = buildReaderUrl(serverUrl, ROUTES.sharedBook(token), accessKey);
+  const url = buildUrl(serverUrl, ROUTES.sharedBook(token), { key: accessKey });
   try {
     await runStorageWrite(fileSystem, () =>
       runWithStallTimeout((options) => fileSystem.downloadFile(url, uri, options), taskOptions),
