@@ -12,12 +12,12 @@ const API_PORT = 8000;
 const EXPO_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
-const APP_COMMANDS = [
+const buildAppCommands = (lanAddress) => [
   {
     name: 'preview',
     command: `expo start --web --port ${PREVIEW_PORT}`,
     cwd: PREVIEW_DIRECTORY,
-    env: { BROWSER: 'none' },
+    env: { BROWSER: 'none', EXPO_PUBLIC_LAN_ADDRESS: lanAddress },
   },
   {
     name: 'expo',
@@ -82,7 +82,7 @@ async function runDevelopment({ isFake }) {
 
   Sign-in codes are printed here. Ctrl-C stops everything.
 `);
-  const exitCode = await runCommands([...server.commands, ...APP_COMMANDS]);
+  const exitCode = await runCommands([...server.commands, ...buildAppCommands(lanAddress)]);
   await server.stop();
   return exitCode;
 }

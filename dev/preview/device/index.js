@@ -23,8 +23,15 @@ const clipboard = {
   },
 };
 
+/** Share links name this machine by its LAN address, and the preview by the page's host name. */
+function getLaunchLink() {
+  const link = new URLSearchParams(location.search).get('link');
+  const lanAddress = process.env.EXPO_PUBLIC_LAN_ADDRESS;
+  return link && lanAddress ? link.replace(lanAddress, location.hostname) : link;
+}
+
 const links = {
-  ...createIncomingLinks(new URLSearchParams(location.search).get('link')),
+  ...createIncomingLinks(getLaunchLink()),
   async openUrl(url) {
     window.open(url, '_blank', 'noopener');
   },
@@ -76,6 +83,7 @@ export async function createBrowserDevice() {
     fonts,
     haptics: { triggerLightImpact() {} },
     imageManipulator: createBrowserImageManipulator(disk, writeCacheFile),
+    keepAwake: { preventScreenLock: () => () => {} },
     keyValueStore: AsyncStorage,
     links,
     photoLibrary: {

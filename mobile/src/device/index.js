@@ -10,6 +10,7 @@ import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { fonts } from './fonts';
 import { imageManipulator } from './imageManipulator';
+import { keepAwake } from './keepAwake';
 import { links } from './links';
 import { photoLibrary } from './photoLibrary';
 import { photoPicker } from './photoPicker';
@@ -49,6 +50,7 @@ export const device = {
   fonts,
   haptics,
   imageManipulator,
+  keepAwake,
   keyValueStore: AsyncStorage,
   links,
   photoLibrary,

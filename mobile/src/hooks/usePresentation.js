@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { openPresentation } from '../api/services/presentationService';
+import { useDevice } from '../context/ServicesContext';
 import { authorizePresentation } from '../store/shareThunks';
 import useSignInGate from './useSignInGate';
 
@@ -11,6 +12,7 @@ import useSignInGate from './useSignInGate';
  */
 export default function usePresentation({ projectId, pageIndex, onError }) {
   const dispatch = useDispatch();
+  const { keepAwake } = useDevice();
   const runSignedIn = useSignInGate();
   const presentationRef = useRef(null);
   const [viewerCount, setViewerCount] = useState(null);
@@ -43,6 +45,9 @@ export default function usePresentation({ projectId, pageIndex, onError }) {
   useEffect(() => {
     presentationRef.current?.turnToPage(pageIndex);
   }, [pageIndex]);
+
+  // A locked phone suspends the app, which would end the presentation.
+  useEffect(() => keepAwake.preventScreenLock(), [keepAwake]);
 
   return viewerCount;
 }

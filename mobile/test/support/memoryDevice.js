@@ -74,6 +74,7 @@ export function createMemoryDevice({ disk = createVirtualDisk(), rootUri, initia
     fonts: { readBundledFont },
     haptics: { triggerLightImpact: jest.fn() },
     imageManipulator: createImageManipulator(fileSystem, createCacheWriter(disk, fileSystem)),
+    keepAwake: { preventScreenLock: jest.fn(() => jest.fn()) },
     keyValueStore: createMemoryKeyValueStore(),
     links: {
       ...createIncomingLinks(initialUrl),
