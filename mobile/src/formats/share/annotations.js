@@ -1,20 +1,33 @@
 import { convertToPageSpace } from '../../document/geometry';
 import { parseLinkUrl } from '../../document/links';
 import { listInteractiveAreas } from '../../rendering/interactiveAreas';
-import { listShownLayers } from './shownLayers';
+import { inspectLayers } from './layerVisibility';
 
-const TERM_PATTERN = /[\p{L}\p{N}]+/gu;
+// Chinese and Japanese have no spaces, so each of their ideographs and kana is a term.
+const TERM_PATTERN = /[\u3041-\u9FFF]|(?:(?![\u3041-\u9FFF])[\p{L}\p{N}])+/gu;
 // Terms such as `a` and `to` occur in almost any link or note.
 const SHORT_TERM_PATTERN = /^\w{1,2}$/;
 
 const listTerms = (text) => text.toLowerCase().match(TERM_PATTERN) ?? [];
 
+/** Returns the terms that are concealed in some of `inspectedLayers`, and readable in none. */
+function listConcealedTerms(inspectedLayers) {
+  const readableTerms = inspectedLayers.flatMap(({ text }) => listTerms(text));
+  return inspectedLayers
+    .flatMap(({ concealedWords }) => listTerms(concealedWords.join(' ')))
+    .filter((term) => !readableTerms.includes(term) && !SHORT_TERM_PATTERN.test(term));
+}
+
 /** A covered name is often repeated in its layer's link, as in `mailto:anna@example.com`. */
-function revealsConcealedWord(value, { text, concealedWords }) {
-  const readableTerms = listTerms(text);
-  return listTerms(concealedWords.join(' '))
-    .filter((term) => !readableTerms.includes(term) && !SHORT_TERM_PATTERN.test(term))
-    .some((term) => value.toLowerCase().includes(term));
+function revealsConcealedWord(value, shownLayer) {
+  return listConcealedTerms([shownLayer]).some((term) => value.toLowerCase().includes(term));
+}
+
+/** A name that is covered in a caption is often repeated in its photo's description. */
+function redactDescription({ props: { description = '' } }, concealedTerms) {
+  return description
+    .replace(TERM_PATTERN, (term) => (concealedTerms.includes(term.toLowerCase()) ? '…' : term))
+    .trim();
 }
 
 /** Returns `{ url }` or `{ pageIndex }`, or null when the layer has no link that can be shared. */
@@ -28,7 +41,7 @@ function findLinkTarget(shownLayer, pageIds) {
 }
 
 function createArea(shownLayer, { x, y, width, height }, pageIds) {
-  const { layer, text } = shownLayer;
+  const { layer, text, description } = shownLayer;
   const target = findLinkTarget(shownLayer, pageIds);
   const note = revealsConcealedWord(layer.note, shownLayer) ? '' : layer.note.trim();
   if (!target && !note) return null;
@@ -38,7 +51,7 @@ function createArea(shownLayer, { x, y, width, height }, pageIds) {
     height: height * layer.scale,
     rotation: layer.rotation,
     // The layer's name is never a label, because the page does not show it.
-    label: text || layer.props.description || '',
+    label: text || description,
     ...target,
     ...(note && { note }),
   };
@@ -51,14 +64,18 @@ function createArea(shownLayer, { x, y, width, height }, pageIds) {
  * @returns {Promise<import('../../api/schema').components['schemas']['PageAnnotations']>}
  */
 export async function createPageAnnotations(page, resources, { pageImage, pageIds }) {
-  const shownLayers = await listShownLayers(page, pageImage, resources);
+  const inspectedLayers = await inspectLayers(page, pageImage, resources);
+  const concealedTerms = listConcealedTerms(inspectedLayers);
+  const shownLayers = inspectedLayers
+    .filter(({ isShown }) => isShown)
+    .map((entry) => ({ ...entry, description: redactDescription(entry.layer, concealedTerms) }));
   const direction = resources.project.readingDirection === 'rtl' ? -1 : 1;
   const readingOrder = [...shownLayers].sort(
     ({ layer: first }, { layer: second }) => first.y - second.y || direction * (first.x - second.x),
   );
   return {
     text: readingOrder.flatMap(({ text }) => text || []).join('\n'),
-    descriptions: readingOrder.flatMap(({ layer }) => layer.props.description?.trim() || []),
+    descriptions: readingOrder.flatMap(({ description }) => description || []),
     areas: listInteractiveAreas(page, resources).flatMap(({ layer, bounds }) => {
       const shownLayer = shownLayers.find((candidate) => candidate.layer === layer);
       return (shownLayer && createArea(shownLayer, bounds, pageIds)) ?? [];

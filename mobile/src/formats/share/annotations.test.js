@@ -183,6 +183,27 @@ describe('areas and descriptions', () => {
     });
   });
 
+  test('a description leaves out a name that is covered elsewhere on the page', async () => {
+    const photo = createImageLayer({ description: 'Anna’s dog' }, { x: 60, y: 60, note: 'Hi' });
+    const name = createSentence({ text: 'ANNA', size: 24 });
+
+    const annotations = await annotateLayers([photo, name, createNameCover()]);
+
+    expect(annotations).toMatchObject({ descriptions: ['…’s dog'], areas: [{ label: '…’s dog' }] });
+  });
+
+  test.each([
+    ['an uncovered QR code keeps', [], 1],
+    ['a partly covered QR code loses', [createNameCover()], 0],
+  ])('%s its link', async (name, upperLayers, expectedCount) => {
+    const props = { shape: 'qr-code', qrText: WEB_LINK.url, w: 150, h: 150 };
+    const qrCode = createShapeLayer(props, { ...CENTER, link: WEB_LINK });
+
+    const { areas } = await annotateLayers([qrCode, ...upperLayers]);
+
+    expect(areas).toHaveLength(expectedCount);
+  });
+
   test('an outlined button under its label keeps its link', async () => {
     const button = createNameCover({ w: 320, fill: null, strokeWidth: 2 }, { link: WEB_LINK });
 

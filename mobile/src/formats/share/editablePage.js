@@ -4,6 +4,7 @@ import { replaceLayers } from '../../document/layerOperations';
 import { drawLayer, renderImage, renderPageImage } from '../../rendering';
 import { throwIfCancelled } from '../../utils/errors';
 import { yieldToEventLoop } from '../../utils/scheduling';
+import { measureOffPageFraction } from './offPageContent';
 import { getLayerRegion } from './pixelReader';
 import { renderTrimmedPhoto } from './trimmedPhoto';
 
@@ -21,7 +22,7 @@ async function trimPhotoLayer(layer, { resources, storeImage, signal }) {
   return { ...layer, props: { ...props, ...getSourceProps(asset), crop } };
 }
 
-async function rasterizeDrawing(layer, { resources, storeImage }) {
+async function rasterizeLayer(layer, { resources, storeImage }) {
   const { x, y, width, height } = getLayerRegion(layer, resources);
   const image = renderImage({ width, height }, (canvas) => {
     canvas.translate(-x, -y);
@@ -35,9 +36,12 @@ async function rasterizeDrawing(layer, { resources, storeImage }) {
 
 function trimLayer(layer, context) {
   if (layer.kind === 'image') return trimPhotoLayer(layer, context);
+  const offPageFraction = measureOffPageFraction(layer, context.resources);
+  // Only an edge or a shadow can reach the page.
+  if (offPageFraction === 1) return rasterizeLayer({ ...layer, link: null, note: '' }, context);
   // Erased ink is still in the strokes, under the eraser's own stroke.
   const hasErasedInk = layer.props.strokes?.some((stroke) => stroke.tool === 'eraser');
-  return hasErasedInk ? rasterizeDrawing(layer, context) : layer;
+  return hasErasedInk || offPageFraction > 0 ? rasterizeLayer(layer, context) : layer;
 }
 
 async function trimBackground({ background }, { resources, storeImage, signal }) {

@@ -159,6 +159,18 @@ describe('an editable share', () => {
       'an erased drawing',
       createDrawingLayer(erasedDrawing, { ...CENTER, rotation: 20, opacity: 0.7 }),
     ],
+    [
+      'a drawing with a stroke off the page',
+      createDrawingLayer({ strokes: erasedDrawing.strokes.slice(0, 2) }, { x: 200, y: 400 }),
+    ],
+    [
+      'a text with a line off the page',
+      createTextLayer({ text: `Shown\n${SECRET}`, size: 40 }, { x: 200, y: 400 }),
+    ],
+    [
+      'a text with a note, just off the page',
+      createTextLayer({ text: SECRET, size: 40 }, { x: 200, y: 430, note: SECRET }),
+    ],
   ])('of %s', (name, layer) => {
     test('has none of the unseen pixels or ink', async () => {
       const result = await packageEditable({ layers: [layer], photos });

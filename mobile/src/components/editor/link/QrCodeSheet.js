@@ -1,13 +1,14 @@
+import { getQrCodeChanges } from '../../../document/qrCodeLayer';
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import ToolSheet from '../ToolSheet';
 import QrCodeForm from './QrCodeForm';
 
 /** Changes the address of the selected QR code. */
 export default function QrCodeSheet({ onClose }) {
-  const { layer, editProps } = useLayerEditor();
+  const { layer, editLayer } = useLayerEditor();
 
   function saveUrl(qrText) {
-    editProps({ qrText });
+    editLayer(getQrCodeChanges(layer, qrText));
     onClose();
   }
 

@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
+import { isQrCode } from '../../document/qrCodeLayer';
 import { createSurface } from '../../rendering/images';
 import { drawLoadedLayer, isEmptyFrame } from '../../rendering/offscreen';
 import { runWithDisposal } from '../../rendering/skiaObjects';
@@ -9,6 +10,8 @@ import { findReadableText } from './readableText';
 // Text stays readable under a highlighter or translucent tape, whose alpha is lower.
 const MIN_COVERING_ALPHA = 200;
 const MIN_SHOWN_FRACTION = 0.25;
+// The link of a QR code that no longer scans would reveal its address.
+const MIN_SHOWN_QR_CODE_FRACTION = 0.95;
 const SAMPLE_COUNT = 2048;
 // The steps of the R2 low-discrepancy sequence. A grid would miss thin lines and outlines.
 const SAMPLE_STEP = { x: 0.7548776662, y: 0.569840291 };
@@ -63,21 +66,21 @@ async function inspectLayer({ layer, region }, resources, { upperSurface, pageIm
   if (layer.kind === 'text') {
     const readPageChannel = createPixelReader(pageImage, region);
     const result = findReadableText(layer, resources, { isPointCovered, readPageChannel });
-    return result.text ? { layer, ...result } : null;
+    return { layer, isShown: result.text !== '', ...result };
   }
   const points = await listPaintedPoints(layer, region, resources);
   const shownCount = points.filter((point) => !isPointCovered(point)).length;
-  const isShown = shownCount > MIN_SHOWN_FRACTION * points.length;
-  return isShown ? { layer, text: '', concealedWords: [] } : null;
+  const minFraction = isQrCode(layer) ? MIN_SHOWN_QR_CODE_FRACTION : MIN_SHOWN_FRACTION;
+  return { layer, isShown: shownCount > minFraction * points.length, text: '', concealedWords: [] };
 }
 
 /**
- * Resolves to `{ layer, text, concealedWords }`, bottom first, for each layer with text, a link, a
- * note or a description that a reader of the page can see.
+ * Resolves to `{ layer, isShown, text, concealedWords }`, bottom first, for each drawn layer with
+ * text, a link, a note or a description.
  *
  * @param {object} pageImage The page as an SkImage at 1×, whose rendering loaded the fonts.
  */
-export async function listShownLayers(page, pageImage, resources) {
+export async function inspectLayers(page, pageImage, resources) {
   const entries = page.layers
     .filter((layer) => layer.visible && layer.opacity > 0 && !isEmptyFrame(layer))
     .map((layer) => ({ layer, region: getLayerRegion(layer, resources) }))
@@ -85,12 +88,12 @@ export async function listShownLayers(page, pageImage, resources) {
   if (!entries.some(({ layer }) => hasAnnotation(layer))) return [];
 
   return runWithSurface(resources.project, async (upperSurface) => {
-    const shownLayers = [];
+    const results = [];
     // The combined alpha of layers does not depend on their order, so one pass from the top works.
     while (entries.length > 0) {
       const entry = entries.pop();
       if (hasAnnotation(entry.layer)) {
-        shownLayers.unshift(await inspectLayer(entry, resources, { upperSurface, pageImage }));
+        results.unshift(await inspectLayer(entry, resources, { upperSurface, pageImage }));
       }
       const canCoverAnnotation = entries.some(
         ({ layer, region }) => hasAnnotation(layer) && areRectsOverlapping(region, entry.region),
@@ -98,6 +101,6 @@ export async function listShownLayers(page, pageImage, resources) {
       if (canCoverAnnotation)
         await drawLoadedLayer(upperSurface.getCanvas(), entry.layer, resources);
     }
-    return shownLayers.filter(Boolean);
+    return results;
   });
 }
