@@ -89,9 +89,10 @@ test.describe('an open viewer', () => {
 test.describe('during a presentation', () => {
   let presenter;
   let proxy;
+  let share;
 
   test.beforeEach(async ({ page, shareBook, startPresentation }) => {
-    const share = await shareBook();
+    share = await shareBook();
     presenter = await startPresentation(share, 2);
     proxy = await createSocketProxy(page);
     await page.goto(share.webLink);
@@ -112,6 +113,20 @@ test.describe('during a presentation', () => {
     await getButton(page, 'Leave').tap();
 
     presenter.turnToPage(4);
+
+    await expect(page.getByText('Presenter is on page 4')).toBeVisible();
+    await expectPosition(page, '2 of 5');
+  });
+
+  test('a reader who left is not moved when the presenter reconnects', async ({
+    page,
+    startPresentation,
+  }) => {
+    await getButton(page, 'Leave').tap();
+    presenter.stopPresentation();
+    await page.getByText('The presentation has ended').waitFor();
+
+    await startPresentation(share, 4);
 
     await expect(page.getByText('Presenter is on page 4')).toBeVisible();
     await expectPosition(page, '2 of 5');

@@ -1,6 +1,9 @@
 import { getElement } from './dom.js';
 import { showToast } from './toast.js';
 
+// A presenter who returns within this time, as after a dropped connection, resumes the presentation.
+const RESUME_TIMEOUT_MS = 60_000;
+
 /** Follows a live presenter. Returns the function that reopens the presenter's page. */
 export function bindPresentation({ turner, shareEvents }) {
   const banner = getElement('live-banner');
@@ -9,6 +12,7 @@ export function bindPresentation({ turner, shareEvents }) {
   let presenterPageIndex = null;
   let isFollowing = true;
   let isConnected = true;
+  let endTimeMs = -Infinity;
 
   function formatStatus() {
     if (!isConnected) return 'Reconnecting…';
@@ -30,8 +34,11 @@ export function bindPresentation({ turner, shareEvents }) {
 
   function setPresenterPage(pageIndex) {
     const wasPresenting = presenterPageIndex !== null;
-    if (wasPresenting && pageIndex === null) showToast('The presentation has ended');
-    if (!wasPresenting) isFollowing = true;
+    if (wasPresenting && pageIndex === null) {
+      endTimeMs = Date.now();
+      showToast('The presentation has ended');
+    }
+    if (!wasPresenting && Date.now() - endTimeMs > RESUME_TIMEOUT_MS) isFollowing = true;
     presenterPageIndex = pageIndex;
     syncWithPresenter({ isAnimated: wasPresenting });
   }
