@@ -1,3 +1,5 @@
+import { formatServerUrl } from './links';
+
 /**
  * A project's share status. The link's fields are absent until an upload has succeeded, and stay
  * when a later upload fails, because the link then still serves the earlier version.
@@ -21,4 +23,12 @@ export function hasChangedSinceShared({ share, updatedAt }) {
 
 export function isShareOwner(share, { serverUrl, email }) {
   return share?.serverUrl === serverUrl && share.ownerEmail === email;
+}
+
+export function isForeignShare(share, session) {
+  return Boolean(share?.webLink) && !isShareOwner(share, session);
+}
+
+export function formatShareOwner({ ownerEmail, serverUrl }) {
+  return `${ownerEmail} on ${formatServerUrl(serverUrl)}`;
 }

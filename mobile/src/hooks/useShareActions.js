@@ -1,8 +1,10 @@
 import { useDispatch } from 'react-redux';
 
 import { useDialog } from '../context/DialogContext';
-import { changeShareAccess, stopSharing } from '../store/shareThunks';
+import { formatShareOwner } from '../document/shareInfo';
+import { changeShareAccess, findForeignShare, stopSharing } from '../store/shareThunks';
 import { shareProject } from '../store/shareUploadThunks';
+import { CancellationError } from '../utils/errors';
 import useFontConfirmation from './useFontConfirmation';
 import useSignInGate from './useSignInGate';
 import useToast from './useToast';
@@ -23,8 +25,20 @@ export default function useShareActions() {
       showToast({ tone: 'success', title: successTitle });
     });
 
+  async function confirmNewLink(projectId) {
+    const share = await dispatch(findForeignShare(projectId));
+    if (!share) return;
+    const isConfirmed = await confirmAction({
+      title: 'Another account shared this book',
+      message: `Its link will keep showing the earlier version. To update or close that link, sign in as ${formatShareOwner(share)}.`,
+      confirmLabel: 'Create a new link',
+    });
+    if (!isConfirmed) throw new CancellationError();
+  }
+
   function shareBook(projectId, { includesLayers }) {
     async function uploadBook(taskOptions) {
+      await confirmNewLink(projectId);
       await confirmFonts(projectId, {}, taskOptions);
       await dispatch(shareProject(projectId, { includesLayers, ...taskOptions }));
     }

@@ -3,8 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { createApiError } from '../api/client';
 import { deleteAccount } from '../api/services/accountService';
 import { deleteShare, fetchShares, updateShare } from '../api/services/shareService';
-import { formatServerUrl } from '../document/links';
-import { isShareOwner } from '../document/shareInfo';
+import { formatShareOwner, isForeignShare, isShareOwner } from '../document/shareInfo';
 import { UserFacingError } from '../utils/errors';
 import { clearSession, runWithSession } from './accountThunks';
 import { selectProjectSummaries, selectProjectSummary } from './librarySlice';
@@ -51,15 +50,24 @@ export const refreshShares =
       }),
     );
 
+/** Resolves to the project's `ShareInfo` if its link belongs to another account, or to null. */
+export const findForeignShare = (projectId) => (dispatch, getState) =>
+  dispatch(
+    runWithSession((session) => {
+      const share = selectShareInfo(getState(), projectId);
+      return isForeignShare(share, session) ? share : null;
+    }),
+  );
+
 /** The server would treat another account's share as absent, and its link would stay open. */
 const runAsOwner = (projectId, task) => (dispatch, getState) =>
   dispatch(
     runWithSession((session) => {
       const share = selectShareInfo(getState(), projectId);
-      if (share?.webLink && !isShareOwner(share, session)) {
+      if (isForeignShare(share, session)) {
         throw new UserFacingError(`Another account owns the share of projectId=${projectId}`, {
           title: 'Another account shared this book',
-          description: `Sign in as ${share.ownerEmail} on ${formatServerUrl(share.serverUrl)} first.`,
+          description: `Sign in as ${formatShareOwner(share)} first.`,
           code: 'not_owner',
         });
       }
