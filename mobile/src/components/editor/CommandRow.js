@@ -6,8 +6,6 @@ import { Icon, ToolButton, Touchable } from '../common';
 
 // Less than 1, so that a button that was cut off comes into view whole.
 const SCROLL_FRACTION = 0.75;
-// Widens the 28 pt arrow to a 44 pt target.
-const ARROW_HIT_SLOP = { left: 16 };
 
 /** Command buttons that share the width. When they do not fit, they scroll and an arrow says so. */
 export default function CommandRow({ label, commands, target, onRun }) {
@@ -58,8 +56,7 @@ export default function CommandRow({ label, commands, target, onRun }) {
       {contentWidth > rowWidth + 1 && (
         <Touchable
           label={isAtEnd ? 'Scroll to start' : 'Show more'}
-          hitSlop={ARROW_HIT_SLOP}
-          className="my-1 w-7 items-center justify-center border-l border-border"
+          className="my-1 w-11 items-center justify-center border-l border-border"
           onPress={scrollRow}
         >
           <Icon name={isAtEnd ? 'chevron-back' : 'chevron-forward'} size={18} color="textMuted" />

@@ -104,6 +104,15 @@ describe('text', () => {
     expect(getLayers()[0].props.text).toBe('Hello');
   });
 
+  test('a typed size is applied exactly', async () => {
+    await renderEditor([createTextLayer()]);
+    await pressButtons('Edit', 'Format');
+
+    typeText('Exact size', '123');
+
+    expect(getLayers()[0].props.size).toBe(123);
+  });
+
   test('Bold is disabled for a font with no bold variant', async () => {
     await renderEditor([createTextLayer({ fontFamily: 'Pacifico' })]);
 
@@ -181,6 +190,19 @@ test('the 101st layer is refused with a message', async () => {
 
   expect(screen.getByText('This page is full')).toBeOnTheScreen();
   expect(getLayers()).toHaveLength(100);
+});
+
+test.each([
+  ['text', createTextLayer()],
+  ['shape', createShapeLayer()],
+  ['photo', createImageLayer()],
+])("a %s's first actions are Edit, Duplicate and Delete", async (description, layer) => {
+  await renderEditor([layer]);
+
+  const buttons = within(screen.getByLabelText('Layer actions')).getAllByRole('button');
+
+  const labels = buttons.slice(0, 3).map((button) => button.props.accessibilityLabel);
+  expect(labels).toEqual(['Edit', 'Duplicate', 'Delete']);
 });
 
 test('a locked layer has no context bar', async () => {

@@ -16,7 +16,7 @@ export default function EditorTopBar({ eyedropper }) {
     return (
       <ModeBar
         title="Pick a color"
-        hint="Touch the page, then lift your finger."
+        hint="Touch it on the page."
         exitLabel="Cancel"
         onExit={eyedropper.cancel}
       />
@@ -27,7 +27,7 @@ export default function EditorTopBar({ eyedropper }) {
     return (
       <ModeBar
         title={`${selectedCount} selected`}
-        hint="Tap to add more."
+        hint="Tap others."
         exitLabel="Stop selecting"
         onExit={stopMultiSelect}
       >

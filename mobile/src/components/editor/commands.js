@@ -21,7 +21,7 @@ import { TOOL_ORDER, TOOLS } from './tools';
  * @property {(editor: object) => void | Promise} [run] `useEditorController` builds its argument.
  * @property {(target: object) => boolean} [isAvailable] Whether the button is shown.
  * @property {(target: object) => boolean} [isDisabled]
- * @property {boolean} [isDefault] Whether a double tap on the layer runs it.
+ * @property {boolean} [isDefault] It comes first in the bar, and a double tap on the layer runs it.
  */
 
 export const selectCommandTarget = createSelector(
@@ -45,7 +45,12 @@ export function listTools(target) {
 }
 
 export function listLayerActions(target) {
-  return target.layers.length > 0 ? filterAvailable(LAYER_ACTIONS, target) : [];
+  if (target.layers.length === 0) return [];
+  const actions = filterAvailable(LAYER_ACTIONS, target);
+  return [
+    ...actions.filter((action) => action.isDefault),
+    ...actions.filter((action) => !action.isDefault),
+  ];
 }
 
 /** The panel of a layer action can show only while the selection has that action. */

@@ -52,8 +52,18 @@ export const PASTE_ACTION = {
   run: ({ dispatch }) => dispatch(pasteLayers()),
 };
 
-/** The context bar's commands, in order. See `Command` in commands.js. */
+/** The context bar's commands, in order after the default one. See `Command` in commands.js. */
 export const LAYER_ACTIONS = [
+  {
+    label: 'Duplicate',
+    icon: 'duplicate-outline',
+    run: ({ dispatch }) => dispatch(duplicateSelection()),
+  },
+  {
+    label: 'Delete',
+    icon: 'trash-outline',
+    run: ({ dispatch, layers }) => dispatch(deleteLayers(layers)),
+  },
   { label: 'Edit', icon: 'create-outline', isAvailable: isText, isDefault: true, Panel: TextSheet },
   {
     label: 'Font',
@@ -103,16 +113,6 @@ export const LAYER_ACTIONS = [
       layers.length === 1 && listSwapTargets(page, layers[0]).length > 0,
     Panel: SwapSheet,
   },
-  {
-    label: 'Duplicate',
-    icon: 'duplicate-outline',
-    run: ({ dispatch }) => dispatch(duplicateSelection()),
-  },
-  {
-    label: 'Delete',
-    icon: 'trash-outline',
-    run: ({ dispatch, layers }) => dispatch(deleteLayers(layers)),
-  },
   { label: 'Opacity', icon: 'water-outline', Panel: OpacitySheet },
   { label: 'Position', icon: 'move-outline', Panel: PositionSheet },
   {
@@ -128,6 +128,12 @@ export const LAYER_ACTIONS = [
     run: ({ dispatch }) => dispatch(editSelection(sendLayersBackward)),
   },
   {
+    label: 'Select several',
+    icon: 'checkmark-done-outline',
+    isAvailable: ({ page }) => page.layers.length > 1,
+    run: ({ startMultiSelect }) => startMultiSelect(),
+  },
+  {
     label: 'Link',
     icon: 'link-outline',
     isAvailable: ({ layers }) => layers.length === 1,
@@ -135,11 +141,5 @@ export const LAYER_ACTIONS = [
   },
   { label: 'Copy', icon: 'copy-outline', run: copyLayers },
   PASTE_ACTION,
-  {
-    label: 'Select several',
-    icon: 'checkmark-done-outline',
-    isAvailable: ({ page }) => page.layers.length > 1,
-    run: ({ startMultiSelect }) => startMultiSelect(),
-  },
   { label: 'Lock', icon: 'lock-closed-outline', run: lockLayers },
 ];

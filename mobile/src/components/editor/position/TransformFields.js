@@ -2,7 +2,7 @@ import { Platform, View } from 'react-native';
 
 import { LAYER_SCALE_RANGE } from '../../../constants/limits';
 import useLayerEditor from '../../../hooks/useLayerEditor';
-import NumberField from './NumberField';
+import NumberField from '../NumberField';
 
 // The numeric keypad of iOS has no minus sign.
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

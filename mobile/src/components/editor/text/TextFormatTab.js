@@ -8,6 +8,7 @@ import useLayerEditor from '../../../hooks/useLayerEditor';
 import { formatPercentage } from '../../../utils/numberText';
 import { SliderRow } from '../../common';
 import GlyphButton from '../GlyphButton';
+import NumberField from '../NumberField';
 
 const TRAITS = [
   { trait: 'bold', label: 'Bold' },
@@ -18,6 +19,7 @@ export default function TextFormatTab() {
   const { layer, editProps, previewProps, commitPreview } = useLayerEditor();
   const { fontFamily, fontVariant, align, size, letterSpacing, lineHeight } = layer.props;
   const variants = useAvailableFonts().find((font) => font.family === fontFamily)?.variants ?? [];
+  const previewSize = (newSize) => previewProps(getTextSizeProps(layer.props, newSize));
 
   return (
     <View>
@@ -50,7 +52,7 @@ export default function TextFormatTab() {
         label="Size"
         value={size}
         {...FONT_SIZE_RANGE}
-        onChange={(newSize) => previewProps(getTextSizeProps(layer.props, newSize))}
+        onChange={previewSize}
         onCommit={commitPreview}
       />
       <SliderRow
@@ -73,6 +75,16 @@ export default function TextFormatTab() {
         onChange={(multiple) => previewProps({ lineHeight: multiple })}
         onCommit={commitPreview}
       />
+      <View className="flex-row">
+        <NumberField
+          label="Exact size"
+          keyboardType="decimal-pad"
+          value={size}
+          {...FONT_SIZE_RANGE}
+          onChange={previewSize}
+          onCommit={commitPreview}
+        />
+      </View>
     </View>
   );
 }

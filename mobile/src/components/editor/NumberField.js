@@ -1,6 +1,6 @@
-import useDraftText from '../../../hooks/useDraftText';
-import { parseNumberText } from '../../../utils/numberText';
-import { Input } from '../../common';
+import useDraftText from '../../hooks/useDraftText';
+import { parseNumberText } from '../../utils/numberText';
+import { Input } from '../common';
 
 /** Calls `onChange` while a number is typed, and `onCommit` when the field loses focus. */
 export default function NumberField({ label, keyboardType, value, min, max, onChange, onCommit }) {
