@@ -65,6 +65,13 @@ export function isPointInRect(point, rect) {
   );
 }
 
+export function getOverlapArea(first, second) {
+  const getOverlap = (start, length) =>
+    Math.min(first[start] + first[length], second[start] + second[length]) -
+    Math.max(first[start], second[start]);
+  return Math.max(0, getOverlap('x', 'width')) * Math.max(0, getOverlap('y', 'height'));
+}
+
 /** Returns the largest scale at which `size` fits inside `container`. */
 export function getContainScale(size, container) {
   'worklet';

@@ -1,4 +1,12 @@
+import { useEffect } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+function replacePicture(sharedValue, picture) {
+  'worklet';
+  sharedValue.get()?.dispose();
+  sharedValue.set(picture);
+}
 
 /**
  * Disposes each SkPicture that the shared value `picture` replaces, since a picture keeps its images
@@ -9,9 +17,9 @@ export default function usePictureDisposal(picture) {
   useAnimatedReaction(
     () => picture.get(),
     (current, previous) => {
-      if (current === previous) return;
-      replacedPicture.get()?.dispose();
-      replacedPicture.set(previous);
+      if (current !== previous) replacePicture(replacedPicture, previous);
     },
   );
+  // The last picture is left to the garbage collector, because <Canvas> unmounts asynchronously.
+  useEffect(() => () => scheduleOnUI(replacePicture, replacedPicture, null), [replacedPicture]);
 }

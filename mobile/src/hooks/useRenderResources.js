@@ -1,7 +1,12 @@
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { listPageNumberLayers, listScreenRequests, loadFonts } from '../rendering';
+import {
+  listFullSizeRequests,
+  listPageNumberLayers,
+  listScreenRequests,
+  loadFonts,
+} from '../rendering';
 import useIsOnline from './useIsOnline';
 
 // The width of a whole page on a phone, in device pixels.
@@ -56,13 +61,19 @@ function usePhotoVersion(projectId, requests) {
 /**
  * Returns the resources for drawing `page` on screen, and a new object whenever a font or a photo
  * arrives. `page` is undefined while it loads; `pixelScale` is device pixels per page pixel.
+ * Magnified photos inside `visibleRect`, in page pixels, also load at full size.
  */
-export default function useRenderResources(project, page, { pixelScale } = {}) {
+export default function useRenderResources(project, page, { pixelScale, visibleRect } = {}) {
   const { renderer } = useServices();
   const scale = pixelScale ?? DEFAULT_PAGE_PIXEL_WIDTH / project.width;
   const requests = page ? listScreenRequests(page, project, scale) : [];
+  const fullSizeRequests = visibleRect
+    ? listFullSizeRequests(page, project, { pixelScale: scale, visibleRect })
+    : [];
   const fontVersion = useFontVersion(project, page?.layers);
-  const photoVersion = usePhotoVersion(project.id, requests);
+  // Two leases, so that the proxies show without waiting for the full-size photos.
+  const photoVersion =
+    usePhotoVersion(project.id, requests) + usePhotoVersion(project.id, fullSizeRequests);
 
   return useMemo(
     () => ({ ...renderer.getResources(project), fontVersion, photoVersion }),

@@ -13,7 +13,7 @@ export { encodePage, renderLayerImage, renderPageImage } from './offscreen';
 export { drawPage } from './page';
 export { drawPageNumber, listPageNumberLayers } from './pageNumber';
 export { getColorMatrix } from './photo/colorMatrix';
-export { listScreenRequests } from './photo/photoRequests';
+export { listFullSizeRequests, listScreenRequests } from './photo/photoRequests';
 export { getSourceMatrix } from './photo/sourceMatrix';
 export { createRenderer } from './renderer';
 export { applyTransform } from './skiaObjects';

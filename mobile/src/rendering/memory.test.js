@@ -2,9 +2,11 @@ import { Skia } from '@shopify/react-native-skia';
 import * as fc from 'fast-check';
 
 import { createImageLayer, createTestProject, createTextLayer } from '../../test/support/builders';
+import { trackLiveImages, trackLiveObjects } from '../../test/support/liveObjects';
 import { createPhotoBytes, createTestRenderer, renderLayers } from '../../test/support/rendering';
-import { getLayerBounds, listScreenRequests, loadFonts, renderImage } from '.';
+import { getLayerBounds, listFullSizeRequests, listScreenRequests, loadFonts } from '.';
 import { createPage } from '../document/factories';
+import { FULL_SIDE } from './photo/photoRequests';
 
 const project = createTestProject({ width: 1080, height: 1350 });
 
@@ -14,22 +16,6 @@ function createPhotoPage(photoCount, { prefix = 'photo', ...props } = {}) {
     createImageLayer({ path: `assets/${prefix}-${index}.jpg`, ...size, ...props }),
   );
   return createPage({ layers });
-}
-
-/** Returns a function that counts the undisposed results of a method of `sample`'s class. */
-function trackLiveObjects(sample, methodName) {
-  const spy = jest.spyOn(Object.getPrototypeOf(sample), methodName);
-  return () => spy.mock.results.filter(({ value }) => !value.ref.isDeleted()).length;
-}
-
-function trackLiveImages() {
-  const image = renderImage({ width: 1, height: 1 }, () => {});
-  const counters = [
-    trackLiveObjects(Skia.Image, 'MakeImageFromEncoded'),
-    trackLiveObjects(image, 'makeNonTextureImage'),
-    trackLiveObjects(Skia.Surface.Make(1, 1), 'makeImageSnapshot'),
-  ];
-  return () => counters.reduce((sum, countObjects) => sum + countObjects(), 0);
 }
 
 function createRendererWithPhoto(size) {
@@ -64,19 +50,35 @@ test('any page requests every photo within 80 MB', () => {
   );
 });
 
-test('live images level off over 50 openings of ten-photo pages', async () => {
-  const { photos } = createRendererWithPhoto({ width: 400, height: 300 });
-  const countLiveImages = trackLiveImages();
-  const liveCounts = [];
+test('any zoomed-in page requests its proxies and full-size photos within 112 MB', () => {
+  const view = { pixelScale: 4, visibleRect: { x: 0, y: 0, width: 1080, height: 1350 } };
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 100 }), (photoCount) => {
+      const page = createPhotoPage(photoCount);
+      const proxySides = listScreenRequests(page, project, 4).map(({ side }) => side);
+      const fullSides = listFullSizeRequests(page, project, view).map(() => 4000);
+      const byteCount = [...proxySides, ...fullSides].reduce((sum, side) => sum + 3 * side ** 2, 0);
+      expect(byteCount).toBeLessThanOrEqual(112_000_000);
+    }),
+  );
+});
 
-  for (let index = 0; index < 50; index += 1) {
-    const requests = listScreenRequests(createPhotoPage(10, { prefix: index }), project, 1);
-    await photos.leasePhotos(project.id, requests).release();
-    liveCounts.push(countLiveImages());
-  }
+test('a magnified photo outside the view is not requested at full size', () => {
+  const view = { pixelScale: 4, visibleRect: { x: 0, y: 1000, width: 270, height: 350 } };
 
-  expect(liveCounts[49]).toBe(liveCounts[9]);
-}, 30_000);
+  expect(listFullSizeRequests(createPhotoPage(1), project, view)).toEqual([]);
+});
+
+test('a released photo that exceeds the idle budget is disposed', async () => {
+  const { photos } = createRendererWithPhoto({ width: 3000, height: 2100 });
+  const lease = photos.leasePhotos(project.id, [{ path: 'assets/large.jpg', side: FULL_SIDE }]);
+  await lease.loading;
+  const image = lease.getPhoto('assets/large.jpg');
+
+  await lease.release();
+
+  expect(image.ref.isDeleted()).toBe(true);
+});
 
 test('a leased photo outlives the eviction of others', async () => {
   const { photos } = createRendererWithPhoto({ width: 1600, height: 1200 });

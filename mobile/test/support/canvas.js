@@ -120,8 +120,14 @@ export function readFrameColor(point) {
 }
 
 /** Opens a 400×400 page of `layers` in an `EditorCanvas`, which takes the remaining `props`. */
-export async function renderCanvas({ layers = [], selectedLayerIds = [], collage, ...props } = {}) {
-  const app = await createTestApp();
+export async function renderCanvas({
+  app,
+  layers = [],
+  selectedLayerIds = [],
+  collage,
+  ...props
+} = {}) {
+  app ??= await createTestApp();
   const { store } = app;
   await openTestProject(app, { pages: [createPage({ layers, collage })] });
   store.dispatch(layersSelected(selectedLayerIds));

@@ -13,7 +13,7 @@ import { clampToRange } from '../../utils/math';
 import useCanvasGesture from './gestures/useCanvasGesture';
 import MissingFontBadge from './MissingFontBadge';
 import PageShadow from './PageShadow';
-import { listRegions } from './scene/regions';
+import { getRegionPageRect, listRegions } from './scene/regions';
 import SceneView from './SceneView';
 import TransformLabel from './TransformLabel';
 import useSceneController from './useSceneController';
@@ -49,7 +49,11 @@ export default function CanvasStage({
     () => listRegions({ pageSize, canvasArea, zoomedViewport, pixelRatio: PixelRatio.get() }),
     [pageSize, canvasArea, zoomedViewport],
   );
-  const resources = useRenderResources(project, page, { pixelScale: regions.at(-1).scale });
+  const visibleRegion = regions.at(-1);
+  const resources = useRenderResources(project, page, {
+    pixelScale: visibleRegion.scale,
+    visibleRect: getRegionPageRect(visibleRegion),
+  });
   const sceneOptions = { mode, tool: brush?.tool, resources, regions };
   const controller = useSceneController(scene, sceneOptions, callbacks);
 

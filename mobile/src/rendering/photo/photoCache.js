@@ -69,8 +69,10 @@ export function createPhotoCache({ readPhoto, readPhotoProxy }) {
     entry.leaseCount -= 1;
     if (entry.leaseCount > 0) return;
     leasedEntries.delete(entry.key);
-    if (entry.image && isCacheable) idleImages.set(entry.key, entry.image);
-    else entry.image?.dispose();
+    const { key, image } = entry;
+    // The LRU cache ignores an image that exceeds its budget, without disposing it.
+    if (image && isCacheable && getByteCount(image) <= MAX_IDLE_BYTES) idleImages.set(key, image);
+    else image?.dispose();
   }
 
   /**
@@ -93,9 +95,10 @@ export function createPhotoCache({ readPhoto, readPhotoProxy }) {
     };
   }
 
-  /** Returns the sharpest screen-size image in memory, if any. Use it at once; do not keep it. */
+  /** Returns the sharpest image in memory, if any. Use it at once; do not keep it. */
   function findPhoto(projectId, path) {
-    return PROXY_SIDES.map((side) => getKey(projectId, { path, side }))
+    return [...PROXY_SIDES, FULL_SIDE]
+      .map((side) => getKey(projectId, { path, side }))
       .map((key) => leasedEntries.get(key)?.image ?? idleImages.peek(key))
       .findLast(Boolean);
   }

@@ -1,12 +1,19 @@
 // A request is `{ path, side }`: an asset and the long side, in pixels, to decode it at.
+import { createCenteredRect, getOverlapArea, getPageBounds } from '../../document/geometry';
 import { getSourceScale } from './sourceMatrix';
 
 /** The sizes that are decoded from a photo's proxy, ascending. */
 export const PROXY_SIDES = [200, 400, 800, 1600];
-export const FULL_SIDE = Infinity;
+/** Not Infinity, because requests pass through JSON. */
+export const FULL_SIDE = Number.MAX_SAFE_INTEGER;
 
 const MAX_PROXY_SIDE = PROXY_SIDES[PROXY_SIDES.length - 1];
-const MAX_PAGE_BYTES = 80_000_000;
+const MAX_PROXY_BYTES = 80_000_000;
+// One 4000×4000 photo.
+const MAX_FULL_SIZE_BYTES = 64_000_000;
+const MAX_PAGE_BYTES = 112_000_000;
+// Up to this magnification, a proxy looks as sharp as its source on a phone's screen.
+const MAX_PROXY_MAGNIFICATION = 1.25;
 // A background's proportions are unknown before decoding; this covers a page with a 16:9 photo.
 const BACKGROUND_ASPECT_RATIO = 16 / 9;
 
@@ -19,11 +26,20 @@ function getExportSide(requiredSide, sourceSide) {
   return 2 * side <= Math.min(sourceSide, MAX_PROXY_SIDE) ? side : FULL_SIDE;
 }
 
+const showsPhoto = ({ kind, props, visible }) =>
+  kind === 'image' && visible && Boolean(props.currentPath);
+
+const getSourceSide = ({ props }) => Math.max(props.sourceWidth, props.sourceHeight);
+
+const getRequiredSide = (layer, pixelScale) =>
+  getSourceSide(layer) * getSourceScale(layer.props) * layer.scale * pixelScale;
+
 /** @param {{ pixelScale: number, isExport?: boolean }} output Output pixels per page pixel. */
-export function listLayerRequests({ kind, props, scale, visible }, { pixelScale, isExport }) {
-  if (kind !== 'image' || !visible || !props.currentPath) return [];
-  const sourceSide = Math.max(props.sourceWidth, props.sourceHeight);
-  const requiredSide = sourceSide * getSourceScale(props) * scale * pixelScale;
+export function listLayerRequests(layer, { pixelScale, isExport }) {
+  if (!showsPhoto(layer)) return [];
+  const { props } = layer;
+  const sourceSide = getSourceSide(layer);
+  const requiredSide = getRequiredSide(layer, pixelScale);
   const side = isExport ? getExportSide(requiredSide, sourceSide) : getProxySide(requiredSide);
   const aspectRatio = sourceSide / Math.min(props.sourceWidth, props.sourceHeight);
   const usesOriginal = props.maskStrokes.some((stroke) => stroke.tool === 'restore');
@@ -52,9 +68,44 @@ export function listScreenRequests(page, project, pixelScale) {
     if (request.side > knownSide) requestsByPath.set(request.path, request);
   }
   const requests = [...requestsByPath.values()];
-  while (sumBytes(requests) > MAX_PAGE_BYTES) {
+  while (sumBytes(requests) > MAX_PROXY_BYTES) {
     const largestSide = Math.max(...requests.map(({ side }) => side));
     requests.find(({ side }) => side === largestSide).side /= 2;
   }
   return requests;
+}
+
+function isProxyTooSmall(layer, pixelScale) {
+  const usefulSide = Math.min(getSourceSide(layer), getRequiredSide(layer, pixelScale));
+  return usefulSide > MAX_PROXY_SIDE * MAX_PROXY_MAGNIFICATION;
+}
+
+/**
+ * Returns the full-size requests that add to `listScreenRequests`: the photos that a crop or a zoom
+ * magnifies past their proxies, as many as fit the budget, those that fill most of the view first.
+ *
+ * @param {{ pixelScale: number, visibleRect: object }} view `visibleRect` is in page pixels.
+ */
+export function listFullSizeRequests(page, project, { pixelScale, visibleRect }) {
+  const getVisibleArea = (layer) =>
+    getOverlapArea(
+      getPageBounds(createCenteredRect(layer.props.w, layer.props.h), layer),
+      visibleRect,
+    );
+  const layers = page.layers
+    .filter(showsPhoto)
+    .filter((layer) => isProxyTooSmall(layer, pixelScale) && getVisibleArea(layer) > 0)
+    .reverse()
+    .sort((first, second) => getVisibleArea(second) - getVisibleArea(first));
+
+  const proxyBytes = sumBytes(listScreenRequests(page, project, pixelScale));
+  let remainingBytes = Math.min(MAX_FULL_SIZE_BYTES, MAX_PAGE_BYTES - proxyBytes);
+  const paths = new Set();
+  for (const { props } of layers) {
+    const byteCount = 4 * props.sourceWidth * props.sourceHeight;
+    if (paths.has(props.currentPath) || byteCount > remainingBytes) continue;
+    paths.add(props.currentPath);
+    remainingBytes -= byteCount;
+  }
+  return [...paths].map((path) => ({ path, side: FULL_SIDE }));
 }

@@ -14,6 +14,10 @@ export function createRegion(pageRect, scale) {
   };
 }
 
+export function getRegionPageRect({ x, y, width, height, scale }) {
+  return { x: x / scale, y: y / scale, width: width / scale, height: height / scale };
+}
+
 /**
  * Returns the whole page at its fitted resolution and, while zoomed in, the visible part at the
  * screen's resolution. Neither has more pixels than the canvas, at any zoom.
