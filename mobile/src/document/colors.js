@@ -3,6 +3,7 @@ import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
 
 import { CHARCOAL, WHITE } from '../constants/swatches';
+import { getGradientFraction } from './gradient';
 
 extend([a11yPlugin, mixPlugin]);
 
@@ -37,10 +38,11 @@ export function getReadableColor(
   return candidates[ratios.indexOf(Math.max(...ratios))];
 }
 
-/** Returns one color for the page's background; for a gradient, its midpoint. */
-export function getBackgroundColor({ background }, project) {
+/** Returns one color for the page's background; for a gradient, that at `point` or the center. */
+export function getBackgroundColor({ background }, project, point) {
   if (background?.type === 'gradient') {
-    return normalizeColor(colord(background.color).mix(background.endColor));
+    const fraction = point ? getGradientFraction(background, project, point) : 0.5;
+    return normalizeColor(colord(background.color).mix(background.endColor, fraction));
   }
   return normalizeColor(background?.color ?? project.background);
 }

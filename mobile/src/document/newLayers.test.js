@@ -42,6 +42,15 @@ test('a headline goes above a photo that leaves room for it', () => {
   expect(createNewText(page, project)).toMatchObject({ y: 110, props: { color: '#1B1F24' } });
 });
 
+test('new text is white on the dark end of a gradient', () => {
+  const page = createPage({
+    background: { type: 'gradient', color: '#14213D', endColor: '#FFFFFF', angle: 90 },
+    layers: [createImageLayer({ w: 800, h: 500 }, CENTER)],
+  });
+
+  expect(createNewText(page, project)).toMatchObject({ y: 110, props: { color: '#FFFFFF' } });
+});
+
 test('a second text is smaller than the first', () => {
   const firstText = createNewText(createPage(), project);
 

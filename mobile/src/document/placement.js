@@ -51,5 +51,5 @@ export function isBackgroundVisibleAt(page, point) {
 export function getColorAtPoint(page, project, point) {
   const topLayer = page.layers.findLast((layer) => isCoveringPoint(layer, point));
   if (topLayer) return topLayer.props.fill ?? null;
-  return page.background?.type === 'photo' ? null : getBackgroundColor(page, project);
+  return page.background?.type === 'photo' ? null : getBackgroundColor(page, project, point);
 }

@@ -1,25 +1,17 @@
 import { Skia, TileMode } from '@shopify/react-native-skia';
 
 import { getCoverScale } from '../document/geometry';
-import { convertToRadians } from '../utils/math';
+import { getGradientLine } from '../document/gradient';
 import { createImageShader } from './images';
 import { drawPaper } from './scrapbook/paper';
 import { drawRect } from './skiaObjects';
 
 export const getPageRect = ({ width, height }) => ({ x: 0, y: 0, width, height });
 
-/** As in CSS, the gradient's line is long enough for opposite corners to get the two colors. */
-function createGradientShader({ color, endColor, angle }, { width, height }) {
-  const cosine = Math.cos(convertToRadians(angle));
-  const sine = Math.sin(convertToRadians(angle));
-  const halfLength = (Math.abs(width * cosine) + Math.abs(height * sine)) / 2;
-  return Skia.Shader.MakeLinearGradient(
-    { x: width / 2 - halfLength * cosine, y: height / 2 - halfLength * sine },
-    { x: width / 2 + halfLength * cosine, y: height / 2 + halfLength * sine },
-    [Skia.Color(color), Skia.Color(endColor)],
-    null,
-    TileMode.Clamp,
-  );
+function createGradientShader(gradient, pageSize) {
+  const { start, end } = getGradientLine(gradient, pageSize);
+  const colors = [Skia.Color(gradient.color), Skia.Color(gradient.endColor)];
+  return Skia.Shader.MakeLinearGradient(start, end, colors, null, TileMode.Clamp);
 }
 
 function createCoverShader(image, pageRect) {

@@ -13,6 +13,12 @@ const TOP_LEFT = { x: -1, y: -1 };
 const BOTTOM_RIGHT = { x: 1, y: 1 };
 const CORNERS = [TOP_LEFT, { x: 1, y: -1 }, BOTTOM_RIGHT, { x: -1, y: 1 }];
 
+/** Returns the box that carries the selection's outline and handles. */
+export function getFrameBox(screenBox, { framePadding }) {
+  'worklet';
+  return { ...screenBox, width: screenBox.width + 2 * framePadding };
+}
+
 function getHandleDirections(screenBox, sides) {
   'worklet';
   if (Math.min(screenBox.width, screenBox.height) >= COMPACT_SIDE) {

@@ -11,8 +11,10 @@ const MIN_UNBROKEN_WORD_SCALE = 0.4;
  */
 export function findFittingFontSize(layer, maxHeight, resources) {
   const { text, boxWidth, size: maxSize } = layer.props;
+  // On a page twice as wide as the box, a word that overflows the box measures wider than it.
+  const wideResources = { ...resources, project: { ...resources.project, width: 2 * boxWidth } };
   const measureText = (changes) =>
-    getLayerBounds({ ...layer, props: { ...layer.props, ...changes } }, resources);
+    getLayerBounds({ ...layer, props: { ...layer.props, ...changes } }, wideResources);
 
   function isOverflowing(size) {
     if (measureText({ size }).height > maxHeight) return true;

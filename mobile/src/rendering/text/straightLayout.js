@@ -5,6 +5,8 @@ import { placeClusters } from './clusters';
 import { getHighlightMetrics } from './highlight';
 import { getTrailingSpacing } from './paragraph';
 
+// Text without a `boxWidth` wraps at this fraction of the page's width, which leaves a margin.
+const PAGE_WRAP_FRACTION = 0.92;
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 // Multiples of the letter spacing. Skia indents a left-aligned line by half of it.
 const SPACING_CORRECTIONS = { left: -0.5, center: 0.5, right: 1 };
@@ -14,11 +16,11 @@ const SPACING_CORRECTIONS = { left: -0.5, center: 0.5, right: 1 };
  *
  * @param {object} props Text props.
  * @param {(props: object, wrapWidth: number, style: object) => object} createParagraph
- * @param {number} pageWidth The wrap width when `props.boxWidth` is null.
+ * @param {number} pageWidth Sets the wrap width when `props.boxWidth` is null.
  * @returns {{ bounds: object, drawGlyphs: Function, drawHighlight: Function, listClusters: Function }}
  */
 export function layOutStraightText(props, createParagraph, pageWidth) {
-  const wrapWidth = props.boxWidth ?? pageWidth;
+  const wrapWidth = props.boxWidth ?? pageWidth * PAGE_WRAP_FRACTION;
   const paragraph = createParagraph(props, wrapWidth, {});
   const spacing = getTrailingSpacing(props);
   const width = props.boxWidth ?? Math.max(paragraph.getLongestLine() - spacing, props.size / 4);

@@ -3,7 +3,7 @@ import { CANVAS_COLORS } from '../../../constants/canvasColors';
 import { createCenteredRect } from '../../../document/geometry';
 import { IDENTITY_DELTA, transformBox } from '../../../document/transform';
 import { applyTransform, drawWithPaint } from '../../../rendering/skiaObjects';
-import { listHandles } from '../handles';
+import { getFrameBox, listHandles } from '../handles';
 import { findSwapTarget } from '../scene/selection';
 import { convertToScreenBox, convertToScreenPoint } from '../viewport';
 
@@ -91,8 +91,9 @@ export function drawSelection(canvas, { scene, viewport, visibleArea }, transfor
   else if (transform?.guides) drawGuides(canvas, transform.guides, pageSize, viewport);
 
   for (const box of selection.memberBoxes) drawBox(canvas, getScreenBox(box), MEMBER_STYLES);
-  drawBox(canvas, getScreenBox(selection.box), OUTLINE_STYLES);
+  const frameBox = getFrameBox(getScreenBox(selection.box), selection);
+  drawBox(canvas, frameBox, OUTLINE_STYLES);
   if (selection.isMovable && !transform) {
-    drawHandles(canvas, getScreenBox(selection.box), selection.resizableSides, visibleArea);
+    drawHandles(canvas, frameBox, selection.resizableSides, visibleArea);
   }
 }

@@ -12,7 +12,7 @@
 // `context` is `{ mode, brush, selection, viewport, pageSize, canvasArea, visibleArea }`.
 import { applyDelta, createDelta, IDENTITY_DELTA, isPointInBox } from '../../../document/transform';
 import { clampToRange, getDistance } from '../../../utils/math';
-import { findHandle, listHandles } from '../handles';
+import { findHandle, getFrameBox, listHandles } from '../handles';
 import {
   clampViewport,
   convertToPagePoint,
@@ -43,7 +43,8 @@ function getDragTarget(touch, context) {
   const { selection, viewport, visibleArea } = context;
   if (!selection?.isMovable) return { kind: 'grab' };
   const screenBox = convertToScreenBox(selection.box, viewport);
-  const handles = listHandles(screenBox, selection.resizableSides, visibleArea);
+  const frameBox = getFrameBox(screenBox, selection);
+  const handles = listHandles(frameBox, selection.resizableSides, visibleArea);
   const handle = findHandle(touch, handles, screenBox);
   return handle ?? { kind: isOnSelection(touch, context) ? 'move' : 'grab' };
 }

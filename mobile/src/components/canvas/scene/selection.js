@@ -4,6 +4,9 @@ import { getEnclosingBox, getScaleFactorRange, isPointInBox } from '../../../doc
 import { listResizableSides } from '../../../document/transformSides';
 import { getLayerBounds } from '../../../rendering';
 
+// In screen points. Without it, the handles of a text would cover its first and last letters.
+const TEXT_FRAME_PADDING = 7;
+
 /** Returns the selected layers that can move, or else the locked ones, which only get an outline. */
 export function listOutlinedLayers(page, selectedLayerIds) {
   const layers = page.layers.filter(
@@ -26,6 +29,7 @@ export function describeSelection(layers, { page, project, resources }) {
     layerIds: layers.map((layer) => layer.id),
     isMovable: !layers[0].locked,
     box: getEnclosingBox(layers, getBounds),
+    framePadding: singleLayer?.kind === 'text' ? TEXT_FRAME_PADDING : 0,
     memberBoxes: singleLayer ? [] : layers.map(getBox),
     scale: singleLayer?.scale ?? 1,
     scaleFactorRange: getScaleFactorRange(layers),
