@@ -53,6 +53,7 @@ function buildLicenses(fontFamilies) {
       license: 'MIT',
       text: fs.readFileSync(path.join(__dirname, 'sticker-license.txt'), 'utf8'),
     },
+    readPackageLicense(findPackageDirectory('emojilib', __dirname)),
     ...fontFamilies.map(({ family, license, licenseText }) => ({
       name: `${family} (font)`,
       license,

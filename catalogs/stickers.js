@@ -1,5 +1,7 @@
+const iconNamesByCodePoints = require('@iconify-json/fluent-emoji-flat/chars.json');
 const iconSet = require('@iconify-json/fluent-emoji-flat/icons.json');
 const iconMetadata = require('@iconify-json/fluent-emoji-flat/metadata.json');
+const keywordsByEmoji = require('emojilib');
 
 const CATEGORIES = require('./sticker-categories.json');
 const { flattenSvg } = require('./svg');
@@ -36,11 +38,24 @@ function buildStickerCategories() {
   }));
 }
 
+/** Maps an icon's name to related words, such as "halloween" for `jack-o-lantern`. */
+function buildKeywordsByName() {
+  const keywordsByName = new Map();
+  for (const [emoji, [, ...keywords]] of Object.entries(keywordsByEmoji)) {
+    const key = [...emoji].map((character) => character.codePointAt(0).toString(16)).join('-');
+    const name = iconNamesByCodePoints[key] ?? iconNamesByCodePoints[key.replaceAll('-fe0f', '')];
+    keywordsByName.set(name, keywords.filter((keyword) => /^[a-z]+$/.test(keyword)).join(' '));
+  }
+  return keywordsByName;
+}
+
 function buildStickerSearchIndex(categories) {
+  const keywordsByName = buildKeywordsByName();
   return categories.flatMap((category) =>
     Object.keys(category.stickers).map((name) => ({
       id: `${category.id}/${name}`,
       label: name[0].toUpperCase() + name.slice(1).replaceAll('-', ' '),
+      keywords: keywordsByName.get(name) ?? '',
     })),
   );
 }

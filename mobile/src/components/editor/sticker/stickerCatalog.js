@@ -9,12 +9,18 @@ export function listStickerCategories(recentIds) {
   return categories.map(({ id, label }) => ({ value: id, label }));
 }
 
-// Lower is better: the exact name, a whole word, the start of a word, then any other match.
-function getMatchRank({ label }, term) {
-  const words = ` ${label.toLowerCase()} `;
+/** Only a whole keyword counts, or "cat" would find everything that is tagged "vacation". */
+function hasKeyword({ keywords }, term) {
+  return [term, `${term}s`].some((word) => ` ${keywords} `.includes(` ${word} `));
+}
+
+// Lower is better: the exact name, a whole word, a keyword, the start of a word, any other match.
+function getMatchRank(sticker, term) {
+  const words = ` ${sticker.label.toLowerCase()} `;
   if (words === ` ${term} `) return 0;
-  if (words.includes(` ${term} `)) return 1;
-  return words.includes(` ${term}`) ? 2 : 3;
+  if (words.includes(` ${term} `) || words.includes(` ${term}s `)) return 1;
+  if (hasKeyword(sticker, term)) return 2;
+  return words.includes(` ${term}`) ? 3 : 4;
 }
 
 function searchStickers(stickers, query) {
@@ -24,11 +30,11 @@ function searchStickers(stickers, query) {
     .toLowerCase()
     .replace(/(\w{3})s$/, '$1');
   return stickers
-    .filter(({ label }) => matchesQuery(label, term))
+    .filter((sticker) => hasKeyword(sticker, term) || matchesQuery(sticker.label, term))
     .sort((first, second) => getMatchRank(first, term) - getMatchRank(second, term));
 }
 
-/** Returns `[{ id, label }]`. A `query` that is not blank searches all categories. */
+/** Returns `[{ id, label, keywords }]`. A `query` that is not blank searches all categories. */
 export function filterStickers({ categoryId, query, recentIds }) {
   const stickers = loadStickerSearchIndex();
   if (query?.trim()) return searchStickers(stickers, query);
