@@ -14,6 +14,7 @@ export { default as OfflineBar } from './OfflineBar';
 export { default as ProgressBar } from './ProgressBar';
 export { default as Screen } from './Screen';
 export { default as ScrollRow } from './ScrollRow';
+export { default as SegmentedControl } from './SegmentedControl';
 export { default as Sheet } from './Sheet';
 export { default as Skeleton } from './Skeleton';
 export { default as SliderRow } from './SliderRow';

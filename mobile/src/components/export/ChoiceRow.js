@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '../common';
-import SegmentedControl from './SegmentedControl';
+import { AppText, SegmentedControl } from '../common';
 
 /** A `SegmentedControl` beside its label, aligned with `SliderRow`. */
 export default function ChoiceRow(controlProps) {

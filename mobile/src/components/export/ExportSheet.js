@@ -6,11 +6,10 @@ import useExport from '../../hooks/useExport';
 import useToast from '../../hooks/useToast';
 import { selectCurrentPageIndex, selectOpenProject, selectPageIds } from '../../store/editorSlice';
 import { selectSettings } from '../../store/settingsSlice';
-import { Button, Sheet } from '../common';
+import { Button, SegmentedControl, Sheet } from '../common';
 import ChoiceRow from './ChoiceRow';
 import ExportSummary from './ExportSummary';
 import ImageOptions from './ImageOptions';
-import SegmentedControl from './SegmentedControl';
 
 const FORMAT_OPTIONS = [
   { value: 'png', label: 'PNG' },

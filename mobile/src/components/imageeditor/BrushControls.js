@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import useLayerEditor from '../../hooks/useLayerEditor';
-import { AppText, Button, SliderRow } from '../common';
-import SegmentedControl from '../export/SegmentedControl';
+import { AppText, Button, SegmentedControl, SliderRow } from '../common';
 
 // In screen points, so zooming in gives a finer brush.
 const BRUSH_SIZE_RANGE = { min: 6, max: 90 };

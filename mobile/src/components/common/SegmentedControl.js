@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText, Touchable } from '../common';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 /** @param {{ label: string, options: { value, label }[], value, onChange }} props */
 export default function SegmentedControl({ label, options, value, onChange }) {
