@@ -187,7 +187,7 @@ test('edits that meet a full disk are saved once there is space', async ({ page 
   await setDiskCapacity(0);
   await addShape(page, 'Star');
   await tapButton(page, 'Back');
-  await expect(page.getByRole('alert')).toContainText('Not enough space');
+  await expect(page.getByRole('alert').first()).toContainText('Not enough space');
 
   await setDiskCapacity(Infinity);
   await restartApp(page);
