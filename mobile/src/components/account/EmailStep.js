@@ -4,8 +4,7 @@ import useFormRequest from '../../hooks/useFormRequest';
 import { sendSignInCode } from '../../store/accountThunks';
 import { describeError } from '../../utils/errors';
 import { formatErrorText } from '../../utils/errorText';
-import { Button, Input } from '../common';
-import Notice from '../share/Notice';
+import { Button, Input, Notice } from '../common';
 import SignInStep from './SignInStep';
 
 export default function EmailStep({ email, isSessionExpired, onChangeEmail, onCodeSent }) {

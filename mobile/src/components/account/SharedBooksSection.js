@@ -7,9 +7,8 @@ import useToast from '../../hooks/useToast';
 import { describeError } from '../../utils/errors';
 import { formatBytes } from '../../utils/formatBytes';
 import { formatPageCount } from '../../utils/projectLabels';
-import { AppText, Button, IconButton, ListRow, ProgressBar, Skeleton } from '../common';
+import { AppText, Button, IconButton, ListRow, Notice, ProgressBar, Skeleton } from '../common';
 import SettingsSection from '../settings/SettingsSection';
-import Notice from '../share/Notice';
 
 function SharedBookRow({ share, onChange }) {
   const { links } = useDevice();

@@ -10,6 +10,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as Input } from './Input';
 export { default as ListRow } from './ListRow';
+export { default as Notice } from './Notice';
 export { default as OfflineBar } from './OfflineBar';
 export { default as ProgressBar } from './ProgressBar';
 export { default as Screen } from './Screen';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectSaveFailure } from '../../store/saveFailureSlice';
-import Notice from '../share/Notice';
+import { Notice } from '../common';
 
 /** Stays until the changes that the user left unsaved have been written. */
 export default function SaveFailureNotice() {

@@ -6,6 +6,7 @@ import {
   AppText,
   BottomBar,
   Button,
+  Notice,
   OfflineBar,
   Screen,
   SwitchRow,
@@ -14,7 +15,6 @@ import {
 import SettingsSection from '../../components/settings/SettingsSection';
 import AccessRows from '../../components/share/AccessRows';
 import LinkSection from '../../components/share/LinkSection';
-import Notice from '../../components/share/Notice';
 import { getPendingUpload } from '../../components/share/pendingUpload';
 import ShareCardSheet from '../../components/share/ShareCardSheet';
 import ShareHeader from '../../components/share/ShareHeader';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText, Icon } from '../common';
+import AppText from './AppText';
+import Icon from './Icon';
 
 const TONES = {
   info: { backgroundClass: 'bg-primaryTint', color: 'primary', icon: 'information-circle' },
