@@ -19,6 +19,7 @@ export default function usePageActions(projectId) {
   const navigation = useNavigation();
   const { runWithErrorToast, showToast } = useToast();
   const undoToastRef = useRef(null);
+  const deletionsRef = useRef(null);
 
   // An undo action applies to the open book, so its toast must not outlive the screen.
   useEffect(
@@ -31,11 +32,29 @@ export default function usePageActions(projectId) {
   return useMemo(() => {
     const runAction = (action) => runWithErrorToast(() => dispatch(action));
 
-    async function runUndoableAction(action, title) {
-      const undoAction = await runAction(action);
-      if (!undoAction) return;
-      showToast({ title, action: { label: 'Undo', onPress: () => runAction(undoAction) } });
+    function showUndoToast(title, undoActions) {
+      async function undoChanges() {
+        for (const undoAction of undoActions) await runAction(undoAction);
+      }
+      showToast({ title, action: { label: 'Undo', onPress: undoChanges } });
       undoToastRef.current = selectToast(getState());
+    }
+
+    /** A deletion joins the ones whose toast still shows, so that their Undo is not lost. */
+    async function deletePageWithUndo(pageId, pageIndex) {
+      const undoAction = await runAction(deletePage(pageId));
+      if (!undoAction) return;
+      const previous = deletionsRef.current;
+      const isToastShown = previous?.toast === selectToast(getState());
+      const undoActions = isToastShown ? [undoAction, ...previous.undoActions] : [undoAction];
+      const subject = isToastShown ? `${undoActions.length} pages` : formatPageName(pageIndex);
+      showUndoToast(`${subject} deleted`, undoActions);
+      deletionsRef.current = { toast: undoToastRef.current, undoActions };
+    }
+
+    async function applyBackground(background) {
+      const undoAction = await runAction(applyBackgroundToPages(background));
+      if (undoAction) showUndoToast('Background applied to all pages', [undoAction]);
     }
 
     return {
@@ -45,10 +64,8 @@ export default function usePageActions(projectId) {
       insertBlankPage: (pageIndex) => runAction(insertBlankPage(pageIndex)),
       duplicatePage: (pageId) => runAction(duplicatePage(pageId)),
       movePage: (fromIndex, toIndex) => runAction(movePage(fromIndex, toIndex)),
-      deletePage: (pageId, pageIndex) =>
-        runUndoableAction(deletePage(pageId), `${formatPageName(pageIndex)} deleted`),
-      applyBackground: (background) =>
-        runUndoableAction(applyBackgroundToPages(background), 'Background applied to all pages'),
+      deletePage: deletePageWithUndo,
+      applyBackground,
     };
   }, [dispatch, getState, navigation, projectId, runWithErrorToast, showToast]);
 }

@@ -3,16 +3,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTestBook } from '../../../test/support/book';
 import { renderWithApp } from '../../../test/support/renderWithApp';
 import { selectOpenProject, selectPage, selectPageIds } from '../../store/editorSlice';
-import { selectToast } from '../../store/toastSlice';
+import { selectToast, toastDismissed } from '../../store/toastSlice';
 import BookOverview from './BookOverview';
 import PageGrid from './PageGrid';
 
 jest.useFakeTimers();
 
-async function renderOverview() {
-  const app = await openTestBook();
+async function renderOverview(content) {
+  const app = await openTestBook(content);
   const { navigation } = renderWithApp(<BookOverview />, app, ['Preview', 'Share']);
-  return { navigation, projectId: app.projectId, getState: app.store.getState };
+  return { navigation, projectId: app.projectId, ...app.store };
 }
 
 const pressButton = (label) => act(async () => fireEvent.press(screen.getByLabelText(label)));
@@ -29,6 +29,15 @@ test.each([
   await pressButton(actionLabel);
 
   expect(selectPageIds(getState())).toEqual(expectedIds);
+});
+
+test('the Move to slider moves a page across a long book', async () => {
+  const { getState } = await renderOverview({ pageCount: 30 });
+  await showPageMenu('page-29');
+
+  await act(async () => fireEvent(screen.getByLabelText('Move to'), 'slidingComplete', 2));
+
+  expect(selectPageIds(getState()).indexOf('page-29')).toBe(2);
 });
 
 test('page 1 cannot move before the cover', async () => {
@@ -49,10 +58,35 @@ test('the background of one page can be applied to the others', async () => {
   expect(selectPage(getState(), 'page-3').background).toEqual(background);
 });
 
+async function deletePage(pageId) {
+  await showPageMenu(pageId);
+  await pressButton('Delete');
+}
+
+test('one Undo restores pages that were deleted in a row', async () => {
+  const { getState } = await renderOverview();
+  await deletePage('page-1');
+  await deletePage('page-3');
+
+  await act(selectToast(getState()).action.onPress);
+
+  expect(selectPageIds(getState())).toEqual(['page-0', 'page-1', 'page-2', 'page-3']);
+});
+
+test('Undo leaves out a deletion whose toast has closed', async () => {
+  const { dispatch, getState } = await renderOverview();
+  await deletePage('page-1');
+  await act(async () => dispatch(toastDismissed()));
+  await deletePage('page-3');
+
+  await act(selectToast(getState()).action.onPress);
+
+  expect(selectPageIds(getState())).toEqual(['page-0', 'page-2', 'page-3']);
+});
+
 test('leaving the overview dismisses its Undo toast', async () => {
   const { getState } = await renderOverview();
-  await showPageMenu('page-1');
-  await pressButton('Delete');
+  await deletePage('page-1');
   expect(selectToast(getState()).title).toBe('Page 1 deleted');
 
   screen.unmount();

@@ -1,12 +1,22 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { FIRST_PAGE_INDEX, formatPageName } from '../../document/bookPages';
 import useBookPage from '../../hooks/useBookPage';
-import { ListRow, Sheet } from '../common';
+import { ListRow, Sheet, SliderRow } from '../common';
+
+// In a shorter book, a drag reaches any position without scrolling far.
+const MIN_SLIDER_PAGE_COUNT = 10;
 
 export default function PageMenu({ pageId, pageIds, actions, onClose }) {
   const { page } = useBookPage(pageId);
   const pageIndex = pageIds.indexOf(pageId);
+  const [slidingIndex, setSlidingIndex] = useState(null);
+
+  function finishSliding(toIndex) {
+    setSlidingIndex(null);
+    actions.movePage(pageIndex, toIndex);
+  }
 
   const closeAndRun = (runAction) => () => {
     onClose();
@@ -44,6 +54,16 @@ export default function PageMenu({ pageId, pageIds, actions, onClose }) {
           disabled={pageIndex === pageIds.length - 1}
           onPress={() => actions.movePage(pageIndex, pageIndex + 1)}
         />
+        {pageIds.length >= MIN_SLIDER_PAGE_COUNT && (
+          <SliderRow
+            label="Move to"
+            min={FIRST_PAGE_INDEX}
+            max={pageIds.length - 1}
+            value={slidingIndex ?? pageIndex}
+            onChange={setSlidingIndex}
+            onCommit={finishSliding}
+          />
+        )}
         <ListRow
           icon="color-fill-outline"
           label="Use background on all pages"
