@@ -84,6 +84,14 @@ test('a zip that holds only a .lambook file gives that project', async () => {
   expect(book).toEqual(await importNormalizedBook(bytes));
 });
 
+test('a JPEG with data after its end marker is imported', async () => {
+  const jpeg = Buffer.concat([createPhotoBytes({ format: 'jpeg' }), Buffer.from([0xff, 0, 1])]);
+
+  const bytes = await createZip({ ...files, 'assets/photo.png': jpeg });
+
+  await expect(importBytes(app, bytes)).resolves.toMatchObject({ title: 'Summer' });
+});
+
 describe('import refuses, with the cause and nothing left on disk,', () => {
   test('an empty file', () => expectRefusal(new Uint8Array(0), 'The file is empty.'));
 
@@ -104,6 +112,11 @@ describe('import refuses, with the cause and nothing left on disk,', () => {
     ['a missing project.json', { 'assets/photo.png': photoBytes }, 'project.json is missing'],
     ['a missing asset', { 'project.json': json }, '“assets/photo.png” is missing'],
     ['an asset that is not an image', { ...files, 'assets/photo.png': 'text' }, 'isn’t a photo'],
+    [
+      'a truncated photo',
+      { ...files, 'assets/photo.png': photoBytes.subarray(0, photoBytes.length / 2) },
+      '“assets/photo.png” is cut short',
+    ],
     ['../ in an entry name', { ...files, '../notes.txt': 'text' }, 'points outside the book'],
     [
       '../ in an asset path',

@@ -1,5 +1,5 @@
 import { concatenateBytes } from '../bytes';
-import { findImageExtension, readImageSize } from '../imageHeader';
+import { findImageExtension, isTruncatedImage, readImageSize } from '../imageHeader';
 import { checkSizeLimit, openBookArchive } from './bookArchive';
 import {
   MAX_ASSET_BYTES,
@@ -34,6 +34,10 @@ function checkAssetEntry(archive, path) {
 
 async function readAsset(archive, path) {
   const bytes = concatenateBytes(await archive.readChunks(path));
+  if (isTruncatedImage(bytes)) {
+    const description = `The photo ${quoteName(path)} is cut short.`;
+    throw createInvalidBookError(`The asset at path=${path} is truncated`, description);
+  }
   const size = readImageSize(bytes);
   if (size && size.width * size.height > MAX_ASSET_MEGAPIXELS * 1e6) {
     throw createInvalidBookError(
