@@ -1,5 +1,3 @@
-import JSZip from 'jszip';
-
 import {
   createBookFiles,
   createFileLayer,
@@ -8,9 +6,7 @@ import {
   exportBytes,
   importBytes,
   listAppFiles,
-  normalizeBook,
   readFixtureBook,
-  readNormalizedBook,
   readStoredBook,
   writeExternalFile,
 } from '../../test/support/lambook';
@@ -31,16 +27,6 @@ async function importBook(jsonFields, otherFiles) {
   const bytes = await createZip({ ...createBookFiles(jsonFields), ...otherFiles });
   return readStoredBook(app, (await importBytes(app, bytes)).id);
 }
-
-test('the version 1 fixture opens with every value', async () => {
-  const zip = await JSZip.loadAsync(readFixtureBook());
-  const file = JSON.parse(await zip.file('project.json').async('string'));
-  const expected = await normalizeBook(file, (path) => zip.file(path).async('uint8array'));
-
-  const { id } = await importBytes(app, readFixtureBook());
-
-  expect(await readNormalizedBook(app, id)).toMatchObject(expected);
-});
 
 test('a photo without the optional sizes renders at its pixel size', async () => {
   const { project } = await importBook({ layers: [{ ...createFilePhoto(), x: 100, y: 100 }] });

@@ -12,8 +12,14 @@ import { buildProject, readProject } from '../../src/store/projectThunks';
 import { createTestProject } from './builders';
 import { createPhotoBytes } from './rendering';
 
+const FIXTURES_DIRECTORY = path.join(__dirname, '../fixtures');
+
+export function listFixtureNames(pattern) {
+  return fs.readdirSync(FIXTURES_DIRECTORY).filter((fileName) => pattern.test(fileName));
+}
+
 export function readFixtureBook(fileName = 'version-1.lambook') {
-  return new Uint8Array(fs.readFileSync(path.join(__dirname, '../fixtures', fileName)));
+  return new Uint8Array(fs.readFileSync(path.join(FIXTURES_DIRECTORY, fileName)));
 }
 
 export const createFileLayer = (kind, props, fields) => ({
@@ -108,13 +114,14 @@ export async function normalizeBook({ project, pages }, readAsset) {
     hashes[assetPath] = createHash('sha256').update(bytes).digest('hex');
   }
   const findIndex = (items, id) => items.findIndex((item) => item.id === id);
-  const normalizeLayer = ({ id, pageId, link, ...layer }) => ({
+  const normalizeLayer = ({ id, pageId, link = null, ...layer }) => ({
     ...layer,
     pageId: findIndex(pages, pageId),
     link: link?.type === 'page' ? findIndex(pages, link.pageId) : link,
   });
-  const normalizePage = ({ id, projectId, index, isCover, collage, layers, ...page }) => ({
+  const normalizePage = ({ id, projectId, index, isCover, collage = null, layers, ...page }) => ({
     ...page,
+    background: page.background ?? null,
     collage: collage && {
       ...collage,
       layerIds: collage.layerIds.map((layerId) => findIndex(layers, layerId)),
