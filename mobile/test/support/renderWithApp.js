@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
@@ -5,6 +6,9 @@ import { render } from '@testing-library/react-native';
 import AppProviders from '../../src/context/AppProviders';
 
 const Stack = createStackNavigator();
+
+// As at the app's launch. Each icon would otherwise load the font and update outside `act`.
+beforeAll(() => Ionicons.loadFont());
 
 /**
  * Renders `element` as the first screen of a stack, inside the app's providers.
