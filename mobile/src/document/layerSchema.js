@@ -40,11 +40,13 @@ const signedFractionSchema = z.number().min(-1).max(1);
 
 // Lengths in `props` are in layer pixels: page pixels before the layer's `scale`.
 
+const fontSizeSchema = createRangeSchema(FONT_SIZE_RANGE);
+
 const textPropsSchema = z.object({
   text: z.string().max(MAX_TEXT_LENGTH),
   fontFamily: z.string().min(1).max(100).default(DEFAULT_FONT_FAMILY),
   fontVariant: z.enum(FONT_VARIANTS).default('regular'),
-  size: createRangeSchema(FONT_SIZE_RANGE).default(72),
+  size: fontSizeSchema.default(72),
   color: colorSchema.default('#1B1F24'),
   align: z.enum(TEXT_ALIGNMENTS).default('center'),
   letterSpacing: z.number().min(-400).max(400).default(0),
@@ -54,8 +56,12 @@ const textPropsSchema = z.object({
   outlineColor: colorSchema.nullable().default(null),
   outlineWidth: z.number().min(0).max(100).default(4),
   highlightColor: colorSchema.nullable().default(null),
-  // The wrap width. With null, the box fits the text and wraps at the page width.
+  // The wrap width. With null, the box fits the text and wraps just inside the page's width.
   boxWidth: lengthSchema.nullable().default(null),
+  // Typing resizes the text to fit `boxWidth` by `maxHeight`, while `size` equals `fittedSize`.
+  autoFit: z
+    .object({ maxHeight: lengthSchema, maxSize: fontSizeSchema, fittedSize: fontSizeSchema })
+    .optional(),
   // The fraction of a full circle that the text spans. Positive values arch upward.
   curve: signedFractionSchema.default(0),
 });

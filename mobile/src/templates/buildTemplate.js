@@ -2,8 +2,8 @@
 // and any fields of `pageSchema`; its `background` may be just a color.
 //
 // An element has one of `text`, `frame` (a mask), `shape`, `sticker` and `decoration`, a `box` of
-// [left, top, width, height] in page pixels, and any props of that kind of layer. Text is centered
-// vertically in its box. `rotation`, `scale` and `opacity` are the layer's.
+// [left, top, width, height] in page pixels, and any props of that kind of layer. Text needs a
+// `size`, and is centered vertically in its box. `rotation`, `scale` and `opacity` are the layer's.
 import { createLayer, createPage } from '../document/factories';
 import { createEmptyFrame, fillFrame, isEmptyFrame } from '../document/photoFrames';
 
@@ -12,7 +12,10 @@ export function buildLayer({ box: [left, top, w, h], rotation, scale, opacity, .
   const fields = { x: left + w / 2, y: top + h / 2, rotation, scale, opacity };
   if (frame) return createEmptyFrame({ ...props, mask: frame, w, h }, fields);
   if (props.shape) return createLayer('shape', { ...props, w, h }, fields);
-  if (props.text) return createLayer('text', { align: 'left', ...props, boxWidth: w }, fields);
+  if (props.text) {
+    const autoFit = { maxHeight: h, maxSize: props.size, fittedSize: props.size };
+    return createLayer('text', { align: 'left', ...props, boxWidth: w, autoFit }, fields);
+  }
   const stickerId = sticker ?? `scrapbook/${decoration}`;
   return createLayer('sticker', { ...props, stickerId, w, h }, fields);
 }

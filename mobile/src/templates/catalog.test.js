@@ -6,7 +6,8 @@ import { PAPERS } from '../constants/papers';
 import { createProject } from '../document/factories';
 import { pageSchema } from '../document/projectSchema';
 import { loadStickerCategory } from '../generated/stickers';
-import { getLayerBounds, loadFonts } from '../rendering';
+import { loadFonts } from '../rendering';
+import { findFittingFontSize } from '../rendering/text/fitText';
 import { createCoverTemplate, DEFAULT_PHOTO_BOOK_TITLE } from './buildPhotoBook';
 import { buildTemplate, countFrames } from './buildTemplate';
 import templates from './catalog';
@@ -45,9 +46,9 @@ test('template ids are unique', () => {
 
 test('listTextErrors reports clipped and overlapped text', async () => {
   const elements = [
-    { text: 'Edge', box: [-30, 40, 300, 90] },
-    { text: 'Lower', box: [50, 200, 300, 90] },
-    { text: 'Upper', box: [50, 220, 300, 90] },
+    { text: 'Edge', box: [-30, 40, 300, 90], size: 72 },
+    { text: 'Lower', box: [50, 200, 300, 90], size: 72 },
+    { text: 'Upper', box: [50, 220, 300, 90], size: 72 },
   ];
   const { pages, resources } = await loadTemplate({
     width: 400,
@@ -91,8 +92,8 @@ describe.each([...templates, ...themeCovers])('$id', (template) => {
     const { layers, resources } = await loadTemplate(template);
 
     const overflowingElements = elements.filter(
-      ({ text, box: [, , , height] }, index) =>
-        text && getLayerBounds(layers[index], resources).height > height,
+      ({ text, size, box: [, , , height] }, index) =>
+        text && findFittingFontSize(layers[index], height, resources) < size,
     );
 
     expect(overflowingElements).toEqual([]);

@@ -17,12 +17,14 @@ export function findFittingFontSize(layer, maxHeight, resources) {
     getLayerBounds({ ...layer, props: { ...layer.props, ...changes } }, wideResources);
 
   function isOverflowing(size) {
-    if (measureText({ size }).height > maxHeight) return true;
+    const { width, height } = measureText({ size });
+    // Curved text does not wrap, so it can be wider than its box.
+    if (width > boxWidth || height > maxHeight) return true;
     if (size < MIN_UNBROKEN_WORD_SCALE * maxSize) return false;
     return measureText({ size, text: text.replace(/\s+/g, '\n'), boxWidth: null }).width > boxWidth;
   }
 
   let size = maxSize;
   while (size > FONT_SIZE_RANGE.min && isOverflowing(size)) size = Math.floor(size * SHRINK_FACTOR);
-  return size;
+  return Math.max(size, FONT_SIZE_RANGE.min);
 }

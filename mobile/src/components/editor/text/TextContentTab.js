@@ -1,19 +1,22 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { MAX_TEXT_LENGTH } from '../../../constants/limits';
 import { INITIAL_TEXT } from '../../../document/newLayers';
 import useLayerEditor from '../../../hooks/useLayerEditor';
+import { previewText } from '../../../store/textThunks';
 import { AppText, Input } from '../../common';
 
 export default function TextContentTab() {
-  const { layer, previewProps } = useLayerEditor();
+  const dispatch = useDispatch();
+  const { layer } = useLayerEditor();
   const { text } = layer.props;
   // A new layer's text is not in the field, so the user can type without deleting it first.
   const [hasTyped, setHasTyped] = useState(false);
 
   function changeText(newText) {
     setHasTyped(true);
-    previewProps({ text: newText });
+    dispatch(previewText(layer.id, newText));
   }
 
   return (
