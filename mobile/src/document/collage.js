@@ -1,7 +1,13 @@
 // A collage's photos are ordinary image layers. `page.collage` records the cell of each, and may
 // name layers that have since been deleted.
 import { getDistance } from '../utils/math';
-import { getCellRects, listCollageLayouts, MAX_COLLAGE_PHOTOS } from './collageLayouts';
+import {
+  getCellRects,
+  isInReadingOrder,
+  listCollageLayouts,
+  MAX_COLLAGE_PHOTOS,
+} from './collageLayouts';
+import { getMaskChanges } from './frameFormatting';
 import { convertToPageSpace } from './geometry';
 import { applyChanges, findLayer, replaceLayers, updateLayers } from './layerOperations';
 import { createNewPhotos } from './newLayers';
@@ -22,7 +28,7 @@ const RECTANGULAR_MASKS = ['none', 'rounded'];
 const isMovable = (layer) => layer?.kind === 'image' && layer.visible && !layer.locked;
 
 /** Returns the collage's visible, unlocked photos, in the order of their cells. */
-function listCollageLayers(page) {
+export function listCollageLayers(page) {
   return (page.collage?.layerIds ?? []).map((id) => findLayer(page, id)).filter(isMovable);
 }
 
@@ -92,9 +98,12 @@ function getLayerBox(layer) {
 function fitLayerToCell(layer, { x, y, width, height }, cornerRadius) {
   const box = { x: x + width / 2, y: y + height / 2, width, height, rotation: 0 };
   const changes = fitLayerToBox(layer, box);
-  if (!RECTANGULAR_MASKS.includes(layer.props.mask)) return changes;
-  const maskProps = cornerRadius > 0 ? { mask: 'rounded', cornerRadius } : { mask: 'none' };
-  return { ...changes, props: applyChanges(changes.props, maskProps) };
+  const { props } = changes;
+  const cornerProps = cornerRadius > 0 ? { mask: 'rounded', cornerRadius } : { mask: 'none' };
+  const maskProps = RECTANGULAR_MASKS.includes(props.mask)
+    ? cornerProps
+    : getMaskChanges(props, props.mask, props);
+  return { ...changes, props: applyChanges(props, maskProps) };
 }
 
 function getPageArea(pageSize, gap) {
@@ -117,11 +126,13 @@ function applyCollage(page, pageSize, collage) {
  * @param {object} [options] Also any of the fields of `getCollageStyle`.
  * @param {string[]} [options.layerIds] By default, those of `listArrangeableLayers`.
  * @param {number} [options.layoutIndex] 0 is the best layout. The index wraps around.
+ * @param {boolean} [options.keepsOrder] Takes the best layout in reading order, if there is one.
  */
 export function arrangeCollage(page, pageSize, options = {}) {
   const {
     layerIds = listArrangeableLayers(page).map((layer) => layer.id),
     layoutIndex = 0,
+    keepsOrder = false,
     ...styleChanges
   } = options;
   if (layerIds.length === 0) return applyChanges(page, { collage: null });
@@ -129,8 +140,10 @@ export function arrangeCollage(page, pageSize, options = {}) {
   const { width, height } = style.area ?? pageSize;
   const aspectRatios = layerIds.map((layerId) => getPhotoAspectRatio(findLayer(page, layerId)));
   const layouts = listCollageLayouts(aspectRatios, width / height);
-  const wrappedIndex = layoutIndex % layouts.length;
-  const collage = { ...style, layerIds, layoutIndex: wrappedIndex, cells: layouts[wrappedIndex] };
+  const index = keepsOrder
+    ? Math.max(0, layouts.findIndex(isInReadingOrder))
+    : layoutIndex % layouts.length;
+  const collage = { ...style, layerIds, layoutIndex: index, cells: layouts[index] };
   return applyCollage(page, pageSize, collage);
 }
 

@@ -121,3 +121,11 @@ test('deleting a photo lays out the others', () => {
 test('deleting every photo ends the collage', () => {
   expect(removeEmptyCells(removeLayers(page, page.collage.layerIds), pageSize).collage).toBeNull();
 });
+
+test('a layout does not stretch a heart', () => {
+  const layers = [createImageLayer({ mask: 'heart' }), createImageLayer()];
+
+  const [{ props }] = arrangeCollage(createPage({ layers }), pageSize).layers;
+
+  expect(props.w).toBe(props.h);
+});

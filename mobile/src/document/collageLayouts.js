@@ -24,6 +24,9 @@ const INSET_COST = 0.03;
 const SIZE_RATIO_WEIGHT = 0.25;
 const REORDERING_COST = 0.02;
 
+// Cells whose top edges differ by less than this fraction of the area are in one row.
+const ROW_TOLERANCE = 0.001;
+
 /** Returns the fraction of a photo that is cropped when it covers a cell. */
 export function getCropFraction(photoAspectRatio, cellAspectRatio) {
   return 1 - Math.min(photoAspectRatio / cellAspectRatio, cellAspectRatio / photoAspectRatio);
@@ -104,9 +107,18 @@ function getLayoutKey(cells) {
     .join(' ');
 }
 
+/** Whether the cells' top left corners run from left to right, and then from top to bottom. */
+export function isInReadingOrder(cells) {
+  return cells.slice(1).every((cell, previousIndex) => {
+    const { x, y } = cells[previousIndex];
+    return Math.abs(cell.y - y) < ROW_TOLERANCE ? cell.x > x : cell.y > y;
+  });
+}
+
 /**
  * Returns up to 12 layouts, best first. A layout is one rectangle for each photo, in fractions of
- * the area. The same arguments always give the same result.
+ * the area. The best layout in reading order is first or second. The same arguments always give the
+ * same result.
  *
  * @param {number[]} aspectRatios Width over height, for 1 to `MAX_COLLAGE_PHOTOS` photos.
  */
@@ -122,12 +134,16 @@ export function listCollageLayouts(aspectRatios, areaAspectRatio) {
     const tree = sampleTree(isReordered ? shuffleItems(leaves, random) : leaves, random);
     return listTreeLayouts(tree, areaAspectRatio).map(({ cells, cost }) => ({
       cells,
-      cost: isReordered ? cost + REORDERING_COST : cost,
+      cost: isInReadingOrder(cells) ? cost : cost + REORDERING_COST,
     }));
   });
 
-  const layoutsByKey = new Map();
-  for (const { cells } of candidates.sort((first, second) => first.cost - second.cost)) {
+  const layouts = candidates
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ cells }) => cells);
+  const leadingLayouts = [layouts[0], layouts.find(isInReadingOrder) ?? layouts[0]];
+  const layoutsByKey = new Map(leadingLayouts.map((cells) => [getLayoutKey(cells), cells]));
+  for (const cells of layouts) {
     const key = getLayoutKey(cells);
     if (!layoutsByKey.has(key)) layoutsByKey.set(key, cells);
     if (layoutsByKey.size === MAX_LAYOUT_COUNT) break;

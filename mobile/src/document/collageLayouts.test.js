@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 
 import { hasOverlap, isRectInside } from '../../test/support/collage';
-import { getCellRects, listCollageLayouts, MAX_CELL_ELONGATION } from './collageLayouts';
+import {
+  getCellRects,
+  isInReadingOrder,
+  listCollageLayouts,
+  MAX_CELL_ELONGATION,
+} from './collageLayouts';
 
 const aspectRatiosArbitrary = fc.array(fc.constantFrom(4 / 3, 3 / 4, 16 / 9, 9 / 16, 1, 6, 1 / 5), {
   minLength: 1,
@@ -66,4 +71,15 @@ test('two tall photos on a square are side by side, a gap apart', () => {
 
 test('one photo of other proportions can still fill the area', () => {
   expect(listCollageLayouts([2], 0.5)).toContainEqual([{ x: 0, y: 0, width: 1, height: 1 }]);
+});
+
+test('reading order runs along rows, not down columns', () => {
+  const [topLeft, topRight, bottomLeft] = [
+    { x: 0, y: 0 },
+    { x: 0.5, y: 0 },
+    { x: 0, y: 0.5 },
+  ];
+
+  expect(isInReadingOrder([topLeft, topRight, bottomLeft])).toBe(true);
+  expect(isInReadingOrder([topLeft, bottomLeft, topRight])).toBe(false);
 });

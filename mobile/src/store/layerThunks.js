@@ -1,8 +1,10 @@
 import { removeEmptyCells } from '../document/collage';
+import { addLayerCopies } from '../document/collageEdits';
 import { copyLayersOntoPage } from '../document/layerCopies';
 import { findLayer, removeLayers, updateLayers } from '../document/layerOperations';
 import {
   layersSelected,
+  pageEdited,
   previewCommitted,
   selectCurrentPage,
   selectOpenProject,
@@ -24,7 +26,11 @@ export const editSelection = (updatePage) => (dispatch, getState) => {
 
 export const duplicateSelection = () => (dispatch, getState) => {
   const layers = selectSelectedLayers(getState());
-  dispatch(insertNewLayers((page, project) => copyLayersOntoPage(layers, page, project)));
+  const project = selectOpenProject(getState());
+  const currentPage = selectCurrentPage(getState());
+  const copies = copyLayersOntoPage(layers, currentPage, project);
+  const page = addLayerCopies(currentPage, project, { layers, copies });
+  dispatch(pageEdited({ page, selectedLayerIds: copies.map((layer) => layer.id) }));
 };
 
 /** A collage closes the gap that its deleted photos leave. */

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useEditor } from '../../context/EditorContext';
+import { updateFrameProps } from '../../document/collageEdits';
 import { getBackgroundColor } from '../../document/colors';
 import { getBorderChanges, getMaskChanges } from '../../document/frameFormatting';
 import { BORDERS, MASKS } from '../../document/layerSchema';
 import { hasPhoto } from '../../document/photoFrames';
 import useLayerEditor from '../../hooks/useLayerEditor';
 import { selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
+import { editPage } from '../../store/editThunks';
 import { AppText, Button } from '../common';
 import LayerColorPicker from '../editor/LayerColorPicker';
 import PhotoSourceButtons from '../editor/PhotoSourceButtons';
@@ -22,9 +24,17 @@ import { openImageEditor, pickFramePhotos } from './photoCommands';
 const selectPageColor = (state) =>
   getBackgroundColor(selectCurrentPage(state), selectOpenProject(state));
 
+function useFrameEditor() {
+  const dispatch = useDispatch();
+  const project = useSelector(selectOpenProject);
+  const { layer } = useLayerEditor();
+  const editFrame = (changes) =>
+    dispatch(editPage((page) => updateFrameProps(page, project, layer.id, changes)));
+  return { props: layer.props, editFrame };
+}
+
 function ShapeTab({ initialBox }) {
-  const { layer, editProps } = useLayerEditor();
-  const { props } = layer;
+  const { props, editFrame } = useFrameEditor();
   return (
     <>
       <View className="flex-row flex-wrap gap-y-1 pt-1">
@@ -35,7 +45,7 @@ function ShapeTab({ initialBox }) {
             photo={props}
             mask={mask}
             isSelected={mask === props.mask}
-            onPress={() => editProps(getMaskChanges(props, mask, initialBox))}
+            onPress={() => editFrame(getMaskChanges(props, mask, initialBox))}
           />
         ))}
       </View>
@@ -45,9 +55,8 @@ function ShapeTab({ initialBox }) {
 }
 
 function BorderTab() {
-  const { layer, editProps } = useLayerEditor();
+  const { props, editFrame } = useFrameEditor();
   const pageColor = useSelector(selectPageColor);
-  const { props } = layer;
   return (
     <>
       <View className="flex-row flex-wrap gap-y-1 pt-1">
@@ -58,7 +67,7 @@ function BorderTab() {
             photo={props}
             border={border}
             isSelected={border === props.border}
-            onPress={() => editProps(getBorderChanges(props, border, pageColor))}
+            onPress={() => editFrame(getBorderChanges(props, border, pageColor))}
           />
         ))}
       </View>
