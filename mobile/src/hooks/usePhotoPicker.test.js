@@ -48,7 +48,7 @@ test('an unreadable photo is skipped and reported', async () => {
   const photos = await pickFromLibrary(uris);
 
   expect(photos).toMatchObject([{ width: 77 }]);
-  expect(screen.getByText('1 couldn’t be opened.')).toBeOnTheScreen();
+  expect(screen.getByText('Photo 1 couldn’t be opened.')).toBeOnTheScreen();
 });
 
 test('photos past maxCount are left out and reported', async () => {

@@ -4,28 +4,24 @@ import { throwIfCancelled } from '../utils/errors';
  * Imports picked files in order, skips the unreadable ones, and deletes all of them unless
  * `keepsSource`. Rejects if none is readable.
  *
- * @returns {Promise<{ photos: { path, width, height }[], unreadableCount: number }>}
+ * @returns {Promise<{ photos: { path, width, height }[], unreadableIndexes: number[] }>}
  */
 export const importPhotos =
-  (
-    projectId,
-    uris,
-    { maxCount = uris.length, maxSide, keepsSource = false, signal, onProgress } = {},
-  ) =>
+  (projectId, uris, { maxCount = uris.length, keepsSource = false, signal, onProgress } = {}) =>
   async (dispatch, getState, { assets, device }) => {
     const acceptedUris = uris.slice(0, maxCount);
     const photos = [];
-    const decodeErrors = [];
+    const failures = [];
     try {
       for (const [index, uri] of acceptedUris.entries()) {
         if (acceptedUris.length > 1) {
           onProgress?.(index / acceptedUris.length, `Photo ${index + 1} of ${acceptedUris.length}`);
         }
         try {
-          photos.push(await assets.importPhoto(projectId, uri, { maxSide, keepsSource }));
+          photos.push(await assets.importPhoto(projectId, uri, { keepsSource }));
         } catch (error) {
           if (error.code !== 'unreadable_photo') throw error;
-          decodeErrors.push(error);
+          failures.push({ index, error });
         }
         throwIfCancelled(signal);
       }
@@ -34,6 +30,6 @@ export const importPhotos =
         await Promise.allSettled(uris.map((uri) => device.fileSystem.deleteFile(uri)));
       }
     }
-    if (photos.length === 0 && decodeErrors.length > 0) throw decodeErrors[0];
-    return { photos, unreadableCount: decodeErrors.length };
+    if (photos.length === 0 && failures.length > 0) throw failures[0].error;
+    return { photos, unreadableIndexes: failures.map(({ index }) => index) };
   };

@@ -5,10 +5,7 @@ import { buildLayer, buildTemplate, countFrames } from '../templates/buildTempla
 import { importPhotos } from './photoImportThunks';
 import { buildProject } from './projectThunks';
 
-// A page exported at 2× shows no more pixels than this, and a book holds up to 200 photos.
-const MAX_BOOK_PHOTO_SIDE = 2 * PHOTO_BOOK_SIZE.height;
-
-/** Resolves to `{ summary, photos, unreadableCount }`. A failure or a cancel leaves no project. */
+/** Resolves to `{ summary, photos, unreadableIndexes }`. A failure or a cancel leaves no project. */
 const buildProjectFromPhotos = (uris, importOptions, buildContent) => async (dispatch) => {
   let importResult;
   const summary = await dispatch(
@@ -39,7 +36,7 @@ export const createPhotoBook =
   ({ title, theme, uris }, task) =>
   async (dispatch, getState, { renderer }) => {
     const titleSize = await measureTitleSize(renderer, theme, title);
-    const importOptions = { ...task, maxSide: MAX_BOOK_PHOTO_SIDE, keepsSource: true };
+    const importOptions = { ...task, keepsSource: true };
     return dispatch(
       buildProjectFromPhotos(uris, importOptions, (photos) =>
         buildPhotoBook(theme, photos, { title, titleSize }),

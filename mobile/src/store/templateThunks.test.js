@@ -50,14 +50,20 @@ describe('createFromTemplate', () => {
 });
 
 describe('createPhotoBook', () => {
-  test('skips and counts an unreadable photo', async () => {
+  test('skips an unreadable photo and reports its index', async () => {
     const uris = await writePhotos([41, 42, 43]);
     await app.device.fileSystem.writeFile(uris[0], 'not an image at all');
 
-    const { summary, unreadableCount } = await dispatchPhotoBook({ uris });
+    const { summary, unreadableIndexes } = await dispatchPhotoBook({ uris });
 
-    expect(unreadableCount).toBe(1);
+    expect(unreadableIndexes).toEqual([0]);
     expect(await readPhotoWidths(summary)).toEqual([42, 42, 43]);
+  });
+
+  test('keeps 4000 px of a large photo', async () => {
+    const { photos } = await dispatchPhotoBook({ uris: await writePhotos([4400]) });
+
+    expect(photos).toMatchObject([{ width: 4000 }]);
   });
 
   test('rejects when no photo is readable', async () => {

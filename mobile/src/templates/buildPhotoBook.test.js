@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { MAX_PAGES_PER_BOOK } from '../constants/limits';
+import { isInReadingOrder } from '../document/collageLayouts';
 import { getPageBounds } from '../document/geometry';
 import { getBorderBounds } from '../document/photoBorders';
 import { hasPhoto } from '../document/photoFrames';
@@ -9,6 +10,7 @@ import { buildPhotoBook, MAX_BOOK_PHOTOS, PHOTO_BOOK_SIZE } from './buildPhotoBo
 import themes from './themes';
 
 const PORTRAIT = { width: 3000, height: 4000 };
+const LANDSCAPE = { width: 4000, height: 3000 };
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 25 };
 const ROUNDING_TOLERANCE = 0.01;
 
@@ -49,6 +51,28 @@ test('the pages hold each photo once, in order', () => {
   });
 });
 
+test('the photos of a page are in reading order', () => {
+  checkRandomBooks((pages) => {
+    const layouts = pages.filter(({ collage }) => collage).map(({ collage }) => collage.cells);
+    expect(layouts.filter((cells) => !isInReadingOrder(cells))).toEqual([]);
+  });
+});
+
+test.each([
+  ['portrait', PORTRAIT],
+  ['landscape', LANDSCAPE],
+])('%s photos cover over half of every page but the last', (name, size) => {
+  const pages = buildPages(createPhotos(Array(40).fill(size))).slice(1, -1);
+
+  const photoAreas = pages.map((page) =>
+    listPhotoLayers(page).reduce((sum, { props }) => sum + props.w * props.h, 0),
+  );
+
+  expect(Math.min(...photoAreas)).toBeGreaterThan(
+    0.55 * PHOTO_BOOK_SIZE.width * PHOTO_BOOK_SIZE.height,
+  );
+});
+
 test('the pages pass the schema', () => {
   checkRandomBooks((pages) => {
     expect(pageSchema.array().parse(pages)).toEqual(pages);
@@ -71,7 +95,9 @@ test('no photo leaves its page', () => {
 });
 
 test('30 photos give pages of one to five photos', () => {
-  const photoCounts = buildPages(createPortraits(30))
+  const sizes = Array(30).fill(LANDSCAPE).fill(PORTRAIT, 3, 4);
+
+  const photoCounts = buildPages(createPhotos(sizes))
     .slice(1)
     .map((page) => listPhotoLayers(page).length);
 
