@@ -1,26 +1,23 @@
 // The page is stretched to its new size, and so are the panels on it. Every other layer is scaled
-// uniformly and stays inside its own stretched bounds, so it cannot leave the page or its panel, or
-// run into another layer.
+// uniformly and spaced out, so it cannot leave the page or its panel, or run into another layer.
 import { LAYER_SCALE_RANGE } from '../constants/limits';
 import { clampToRange } from '../utils/math';
 import { arrangeCollage, isCollageIntact, restyleCollage } from './collage';
-import { getCropFraction } from './collageLayouts';
+import { getCropFraction, isInReadingOrder } from './collageLayouts';
 import { getContainScale, getCorners, getEnclosingRect, getPageBounds } from './geometry';
 import { replaceLayers } from './layerOperations';
-import { getShortSide } from './placement';
+import { distributeSpareLength } from './resizeSpacing';
 
 // Fractions of a side of the page.
 const BLEED_SPAN = 0.99;
 const PAGE_BORDER_SPAN = 0.82;
-const EDGE_DISTANCE = 0.15;
-const CENTER_TOLERANCE = 0.04;
-const GROUP_DISTANCE = 0.02;
 
 // A collage keeps its layout when the new proportions crop at most this much more.
 const MAX_KEPT_LAYOUT_CROP = 0.1;
 const PANEL_SHAPES = ['rectangle', 'rounded-rectangle', 'line'];
 const PANEL_MASKS = ['none', 'rounded'];
-const TEXT_ANCHORS = { left: 0, center: 0.5, right: 1 };
+const HORIZONTAL_AXIS = { position: 'x', length: 'width' };
+const VERTICAL_AXIS = { position: 'y', length: 'height' };
 
 function clipToPage(rect, { width, height }) {
   return getEnclosingRect(
@@ -70,76 +67,35 @@ function stretchPanel({ layer, rect }, mapping) {
   return { ...layer, x: x + width / 2, y: y + height / 2, scale, props };
 }
 
-function getRectDistance(first, second) {
-  return Math.max(
-    first.x - second.x - second.width,
-    second.x - first.x - first.width,
-    first.y - second.y - second.height,
-    second.y - first.y - first.height,
+function moveLayers(items, panels, { sourceSize, targetSize, scale, stretchX, stretchY }) {
+  const axis = stretchX > stretchY ? HORIZONTAL_AXIS : VERTICAL_AXIS;
+  const spareWidth = targetSize.width - sourceSize.width * scale;
+  const spareHeight = targetSize.height - sourceSize.height * scale;
+  const panelRects = panels.map(({ rect }) => rect);
+  return distributeSpareLength(items, panelRects, sourceSize, axis).flatMap(
+    ({ layers, offsetFraction }) =>
+      layers.map((layer) => ({
+        ...layer,
+        x: layer.x * scale + offsetFraction * spareWidth,
+        y: layer.y * scale + offsetFraction * spareHeight,
+        scale: clampToRange(layer.scale * scale, LAYER_SCALE_RANGE),
+      })),
   );
 }
 
-/** Merges `{ layers, rect }` groups until none are within `distance`: a photo and its tape, say. */
-function mergeGroups(groups, distance) {
-  const separateGroups = [];
-  const pendingGroups = [...groups];
-  while (pendingGroups.length > 0) {
-    const group = pendingGroups.pop();
-    const index = separateGroups.findIndex(
-      ({ rect }) => getRectDistance(rect, group.rect) <= distance,
-    );
-    if (index === -1) {
-      separateGroups.push(group);
-    } else {
-      const [neighbor] = separateGroups.splice(index, 1);
-      const rect = getEnclosingRect([group.rect, neighbor.rect].flatMap(getCorners));
-      pendingGroups.push({ layers: [...group.layers, ...neighbor.layers], rect });
-    }
-  }
-  return separateGroups;
-}
-
-/** Returns 0 for a span that belongs to the page's start edge, 1 for its end edge, or null. */
-function findEdgeAnchor(start, length, pageLength) {
-  const [startMargin, endMargin] = [start / pageLength, 1 - (start + length) / pageLength];
-  const isCentered = Math.abs(startMargin - endMargin) <= CENTER_TOLERANCE;
-  const [isNearStart, isNearEnd] = [startMargin <= EDGE_DISTANCE, endMargin <= EDGE_DISTANCE];
-  if (isCentered || isNearStart === isNearEnd) return null;
-  return isNearStart ? 0 : 1;
-}
-
-/** A block of text in one alignment keeps to that side. Other groups keep their center. */
-function getContentAnchor(layers) {
-  const { align } = layers[0].props;
-  return align && layers.every(({ props }) => props.align === align) ? TEXT_ANCHORS[align] : 0.5;
-}
-
-function moveGroup({ layers, rect }, mapping) {
-  const { sourceSize, scale } = mapping;
-  const bounds = stretchRect(rect, mapping);
-  const anchorX = findEdgeAnchor(rect.x, rect.width, sourceSize.width) ?? getContentAnchor(layers);
-  const anchorY = findEdgeAnchor(rect.y, rect.height, sourceSize.height) ?? 0.5;
-  const left = bounds.x + anchorX * (bounds.width - rect.width * scale);
-  const top = bounds.y + anchorY * (bounds.height - rect.height * scale);
-  return layers.map((layer) => ({
-    ...layer,
-    x: left + (layer.x - rect.x) * scale,
-    y: top + (layer.y - rect.y) * scale,
-    scale: clampToRange(layer.scale * scale, LAYER_SCALE_RANGE),
-  }));
-}
-
-/** Text without a `boxWidth` wraps at the page's width, so it gets one if its lines would change. */
+/** Text without a `boxWidth` wraps by the page's width, so it gets one if its lines would change. */
 function preserveLineBreaks(layer, { sourceSize, targetSize }, getBounds) {
   if (layer.props.boxWidth !== null) return layer;
   const { width } = getBounds(layer, sourceSize);
   if (Math.abs(width - getBounds(layer, targetSize).width) < 0.5) return layer;
-  return { ...layer, props: { ...layer.props, boxWidth: Math.ceil(width) + 1 } };
+  // Wrapping counts the spacing after a line's last letter, which `width` excludes.
+  const boxWidth = Math.ceil(width + Math.max(layer.props.letterSpacing, 0)) + 1;
+  return { ...layer, props: { ...layer.props, boxWidth } };
 }
 
 function resizeCollage(page, mapping) {
   const { targetSize, scale, stretchX, stretchY } = mapping;
-  const { area, gap, cornerRadius } = page.collage;
+  const { area, cells, gap, cornerRadius } = page.collage;
   const style = {
     area: area && stretchRect(area, mapping),
     gap: Math.round(gap * scale),
@@ -147,7 +103,7 @@ function resizeCollage(page, mapping) {
   };
   return getCropFraction(stretchX, stretchY) <= MAX_KEPT_LAYOUT_CROP
     ? restyleCollage(page, targetSize, style)
-    : arrangeCollage(page, targetSize, style);
+    : arrangeCollage(page, targetSize, { ...style, keepsOrder: isInReadingOrder(cells) });
 }
 
 /**
@@ -168,15 +124,10 @@ export function resizePage(page, sourceSize, targetSize, getBounds) {
     rect: clipToPage(getPageBounds(getBounds(layer, sourceSize), layer), sourceSize),
   }));
   const panels = items.filter((item) => isPanel(item, sourceSize));
-  const groups = mergeGroups(
-    items
-      .filter((item) => !panels.includes(item))
-      .map(({ layer, rect }) => ({ layers: [layer], rect })),
-    GROUP_DISTANCE * getShortSide(sourceSize),
-  );
+  const otherItems = items.filter((item) => !panels.includes(item));
   const layers = [
     ...panels.map((panel) => stretchPanel(panel, mapping)),
-    ...groups.flatMap((group) => moveGroup(group, mapping)),
+    ...moveLayers(otherItems, panels, mapping),
   ].sort((first, second) => first.z - second.z);
 
   const resizedPage = replaceLayers(page, layers);

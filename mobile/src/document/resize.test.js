@@ -3,6 +3,8 @@ import * as fc from 'fast-check';
 import { createImageLayer, createShapeLayer } from '../../test/support/builders';
 import { createCollagePage, hasOverlap, isRectInside } from '../../test/support/collage';
 import { PAGE_PRESETS } from '../constants/presets';
+import { arrangeCollage } from './collage';
+import { isInReadingOrder } from './collageLayouts';
 import { createPage } from './factories';
 import { createCenteredRect, getPageBounds } from './geometry';
 import { updateLayer } from './layerOperations';
@@ -104,4 +106,28 @@ test('a collage photo that was turned by hand keeps its angle', () => {
   const editedPage = updateLayer(page, page.layers[0].id, { rotation: 8 });
 
   expect(resizePage(editedPage, SQUARE, TALL, getBounds).layers[0].rotation).toBe(8);
+});
+
+test('a caption stays centered under an off-center picture', () => {
+  const picture = createShapeLayer({ w: 600, h: 400 }, { x: 600, y: 300 });
+  const caption = createShapeLayer({ w: 200, h: 50 }, { x: 600, y: 700 });
+
+  const [resizedPicture, resizedCaption] = resizeLayers([picture, caption], WIDE);
+
+  expect(resizedCaption.x).toBeCloseTo(resizedPicture.x);
+});
+
+test('evenly spaced rows stay evenly spaced', () => {
+  const rows = [200, 500, 800].map((y) => createShapeLayer({ w: 700, h: 200 }, { x: 500, y }));
+
+  const positions = resizeLayers(rows, TALL).map(({ y }) => Math.round(y));
+
+  expect(positions).toEqual([450, 1000, 1550]);
+});
+
+test.each(PAGE_PRESETS)('a collage in reading order keeps it on the $label preset', (preset) => {
+  const collagePage = createCollagePage([3 / 4, 16 / 9, 9 / 16, 4 / 3, 3 / 4], SQUARE);
+  const page = arrangeCollage(collagePage, SQUARE, { keepsOrder: true });
+
+  expect(isInReadingOrder(resizePage(page, SQUARE, preset, getBounds).collage.cells)).toBe(true);
 });
