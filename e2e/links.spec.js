@@ -66,7 +66,7 @@ test('a link leaves the open project on screen when it cannot be saved', async (
 
   await receiveUrl(page, `app://open?project=${second.id}`);
 
-  await expect(page.getByText('Not enough space')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Not enough space');
   await expectEditor(page, 'First');
 });
 
