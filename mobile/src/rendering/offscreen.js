@@ -5,6 +5,7 @@ import { drawBackground } from './background';
 import { createSurface, encodeImage } from './images';
 import { drawLayer, getLayerBounds, getLayerOverflow } from './layers';
 import { drawUnoccluded } from './occlusion';
+import { encodeOpaquePng } from './opaquePng';
 import { expandRect } from './outlines';
 import { listPageNumberLayers } from './pageNumber';
 import { listBackgroundRequests, listLayerRequests } from './photo/photoRequests';
@@ -118,7 +119,10 @@ export async function renderPageImage(page, resources, options) {
 /** Returns the page as PNG or JPEG bytes. See `renderPageImage` and `encodeImage` for `options`. */
 export async function encodePage(page, resources, options) {
   const image = await renderPageImage(page, resources, options);
-  return runWithDisposal((track) => encodeImage(track(image), options));
+  const isOpaquePng = options.format === 'png' && !options.isTransparent;
+  return runWithDisposal((track) =>
+    isOpaquePng ? encodeOpaquePng(track(image)) : encodeImage(track(image), options),
+  );
 }
 
 /** Returns a square SkImage, `side` pixels wide, of the layer's upright and opaque content. */

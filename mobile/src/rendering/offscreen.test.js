@@ -16,10 +16,12 @@ import {
   readTestFont,
   renderLayers,
 } from '../../test/support/rendering';
-import { renderLayerImage } from '.';
+import { decodeImage, encodePage, renderLayerImage } from '.';
 import { CancellationError } from '../utils/errors';
 
 const [RED, GREEN, BLUE] = ['#FF0000', '#00FF00', '#0000FF'];
+const PNG_COLOR_TYPE_OFFSET = 25;
+const PNG_RGB_COLOR_TYPE = 2;
 const CENTER = { x: 200, y: 200 };
 
 test('a 1080×1350 page at 2× is exactly 2160×2700', async () => {
@@ -37,6 +39,17 @@ test('isTransparent leaves the background out', async () => {
   const layer = createShapeLayer({ fill: RED }, CENTER);
   const pixels = await renderLayers([layer], { isTransparent: true });
   expect([pixels.getColor(0, 0), pixels.getColor(200, 200)]).toEqual(['#00000000', RED]);
+});
+
+test('a PNG of an opaque page has the rendered pixels, without an alpha channel', async () => {
+  const layers = [createShapeLayer({ fill: RED }, { ...CENTER, rotation: 30, opacity: 0.5 })];
+  const resources = createTestRenderer().getResources(createTestProject());
+  const expected = await renderLayers(layers);
+
+  const bytes = await encodePage({ layers }, resources, { width: expected.width, format: 'png' });
+
+  expect(bytes[PNG_COLOR_TYPE_OFFSET]).toBe(PNG_RGB_COLOR_TYPE);
+  expect(Buffer.compare(readPixels(decodeImage(bytes)).data, expected.data)).toBe(0);
 });
 
 test('an export waits for a slow photo and a slow font', async () => {
