@@ -3,7 +3,7 @@ import {
   createShapeLayer,
   createTestProject,
 } from '../../../../test/support/builders';
-import { createTestRenderer } from '../../../../test/support/rendering';
+import { createTestRenderer, readPixels } from '../../../../test/support/rendering';
 import { createPage } from '../../../document/factories';
 import { updateLayer } from '../../../document/layerOperations';
 import { buildScene } from './buildScene';
@@ -29,8 +29,8 @@ function createSceneBuilder(selectedLayerIds) {
     regions: [createRegion({ x: 0, y: 0, width: 400, height: 400 }, 1)],
     cache: createSceneCache(),
   };
-  return (currentPage) => ({
-    ...buildScene({ ...context, page: currentPage }),
+  return (currentPage, changes) => ({
+    ...buildScene({ ...context, page: currentPage, ...changes }),
     unusedObjects: context.cache.takeUnusedObjects(),
   });
 }
@@ -62,6 +62,29 @@ test('a new background color redraws no layer', () => {
   const second = buildNextScene({ ...page, background: { type: 'solid', color: '#000000' } });
 
   expect(getImage(second.parts[1])).toBe(getImage(first.parts[1]));
+});
+
+test.each([
+  ['higher', 'first', 'third'],
+  ['lower', 'third', 'first'],
+])('selecting a %s layer gives the same rasters as a new scene', (label, previousId, nextId) => {
+  const layers = ['first', 'second', 'third', 'fourth'].map((id, index) =>
+    createShapeLayer(
+      { fill: index % 2 ? '#FF0000' : '#0000FF' },
+      { id, x: 100 + 10 * index, y: 100, opacity: 0.5 },
+    ),
+  );
+  const layeredPage = createPage({ layers });
+  const readRasters = ({ parts }) =>
+    [parts[0], parts[2]].flatMap((part) => [...readPixels(getImage(part)).data]);
+  const expected = readRasters(createSceneBuilder([nextId])(layeredPage));
+  const buildNextScene = createSceneBuilder([previousId]);
+  buildNextScene(layeredPage);
+
+  const values = readRasters(buildNextScene(layeredPage, { selectedLayerIds: [nextId] }));
+
+  const { abs } = Math;
+  expect(values.filter((value, index) => abs(value - expected[index]) > 2)).toHaveLength(0);
 });
 
 test.each([

@@ -1,15 +1,20 @@
-function areKeysEqual(first, second) {
-  return first.length === second.length && first.every((value, index) => value === second[index]);
+function isPrefix(prefix, key) {
+  return prefix.length <= key.length && prefix.every((value, index) => value === key[index]);
 }
 
 /** Holds the Skia objects of the current scene. A key is an array, compared item by item. */
 export function createSceneCache() {
   let entries = [];
 
-  const findEntry = (key) => entries.find((entry) => areKeysEqual(entry.key, key));
+  const findEntry = (key) =>
+    entries.find((entry) => entry.key.length === key.length && isPrefix(entry.key, key));
 
   return {
-    findObject: (key) => findEntry(key)?.object,
+    /** Returns an object whose key is a prefix of `key`, and the count of the remaining items. */
+    findPartialObject(key) {
+      const entry = entries.findLast((candidate) => isPrefix(candidate.key, key));
+      return entry && { object: entry.object, missingCount: key.length - entry.key.length };
+    },
 
     getObject(key, createObject) {
       let entry = findEntry(key);

@@ -11,53 +11,71 @@ import {
   getLayerPaintBounds,
   renderImage,
 } from '../../../rendering';
+import { drawUnoccluded } from '../../../rendering/occlusion';
 import { recordPicture } from '../../../rendering/skiaObjects';
 import { createRegion } from './regions';
 
 const MAX_DRAWING_RASTER_SIDE = 2048;
 
-function renderRegion(region, draw, baseImage) {
+function renderRegion(region, draw, { lowerImage, upperImage }) {
   return renderImage(region, (canvas) => {
-    if (baseImage) canvas.drawImage(baseImage, 0, 0);
+    if (lowerImage) canvas.drawImage(lowerImage, 0, 0);
+    canvas.save();
     canvas.translate(-region.x, -region.y);
     canvas.scale(region.scale, region.scale);
     draw(canvas);
+    canvas.restore();
+    if (upperImage) canvas.drawImage(upperImage, 0, 0);
   });
 }
 
-function drawLayers(canvas, layers, resources) {
-  for (const layer of layers) drawLayer(canvas, layer, resources);
-}
-
-function createRasterPart(contentKey, draw, { cache, regions, resources }) {
-  const rasters = regions.map((region) => {
-    const key = [resources, ...Object.values(region), ...contentKey];
-    return { region, image: cache.getObject(key, () => renderRegion(region, draw)) };
-  });
-  return { rasters };
-}
-
-function createBottomPart(layers, context) {
-  const { page, project, resources } = context;
-  function draw(canvas) {
-    drawBackground(canvas, page, resources);
-    drawLayers(canvas, layers, resources);
+function drawLayers(canvas, layers, resources, pixelScale) {
+  const visibleLayers = layers.filter((layer) => layer.visible);
+  for (const [index, layer] of visibleLayers.entries()) {
+    const draw = () => drawLayer(canvas, layer, resources);
+    if (layer.kind !== 'image') draw();
+    else drawUnoccluded(canvas, visibleLayers.slice(index + 1), pixelScale, draw);
   }
-  return createRasterPart(
-    ['bottom', project.background, page.background, ...layers],
-    draw,
-    context,
-  );
 }
 
-function createTopParts(layers, context) {
-  const { pageIndex, project, resources } = context;
+/**
+ * `renderRaster(region, partial)` gets the cached raster that lacks only the last items of `contentKey`,
+ * if there is one, and then draws those items alone.
+ */
+function createRasters(regions, contentKey, renderRaster, cache) {
+  return regions.map((region) => {
+    const key = [...Object.values(region), ...contentKey];
+    const image = cache.getObject(key, () => renderRaster(region, cache.findPartialObject(key)));
+    return { region, image };
+  });
+}
+
+function createBottomPart(layers, { cache, page, project, regions, resources }) {
+  function renderRaster(region, partial) {
+    const newLayers = partial ? layers.slice(-partial.missingCount) : layers;
+    function draw(canvas) {
+      if (!partial) drawBackground(canvas, page, resources);
+      drawLayers(canvas, newLayers, resources, region.scale);
+    }
+    return renderRegion(region, draw, { lowerImage: partial?.object });
+  }
+  const key = ['bottom', resources, project.background, page.background, ...layers];
+  return { rasters: createRasters(regions, key, renderRaster, cache) };
+}
+
+function createTopParts(layers, { cache, pageIndex, project, regions, resources }) {
   if (layers.length === 0 && !project.showPageNumbers) return [];
-  function draw(canvas) {
-    drawLayers(canvas, layers, resources);
-    drawPageNumber(canvas, pageIndex, resources);
+  function renderRaster(region, partial) {
+    const newLayers = partial ? layers.slice(0, partial.missingCount) : layers;
+    function draw(canvas) {
+      drawLayers(canvas, newLayers, resources, region.scale);
+      if (!partial) drawPageNumber(canvas, pageIndex, resources);
+    }
+    return renderRegion(region, draw, { upperImage: partial?.object });
   }
-  return [createRasterPart(['top', project.showPageNumbers, pageIndex, ...layers], draw, context)];
+  // This part grows downward, so its key lists the topmost layer first.
+  const key = ['top', resources, project.showPageNumbers, pageIndex, ...[...layers].reverse()];
+  return [{ rasters: createRasters(regions, key, renderRaster, cache) }];
 }
 
 /** A picture stays sharp while it is scaled, and keeps what lies outside the page. */
@@ -72,20 +90,19 @@ function createPicturePart(layer, { cache, resources }) {
 /** A new stroke is drawn onto the previous raster, so its cost is independent of the stroke count. */
 function createDrawingPart(layer, regions, { cache, resources }) {
   const { x, y, scale, rotation, opacity, props } = layer;
-  const rasters = regions.map((region) => {
-    const key = [...Object.values(region), x, y, scale, rotation, ...props.strokes];
-    const previousImage = cache.findObject(key.slice(0, -1));
+  function renderRaster(region, partial) {
     function draw(canvas) {
-      if (previousImage) {
+      if (partial) {
         applyTransform(canvas, layer);
-        drawStroke(canvas, props.strokes.at(-1));
+        for (const stroke of props.strokes.slice(-partial.missingCount)) drawStroke(canvas, stroke);
       } else {
         drawLayer(canvas, { ...layer, opacity: 1 }, resources);
       }
     }
-    return { region, image: cache.getObject(key, () => renderRegion(region, draw, previousImage)) };
-  });
-  return { rasters, opacity };
+    return renderRegion(region, draw, { lowerImage: partial?.object });
+  }
+  const key = ['drawing', x, y, scale, rotation, ...props.strokes];
+  return { rasters: createRasters(regions, key, renderRaster, cache), opacity };
 }
 
 function createSelectedPart(layer, context) {
