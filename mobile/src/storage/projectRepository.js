@@ -4,7 +4,8 @@ import { LRUCache } from 'lru-cache';
 
 import { listAssetPaths } from '../document/assetPaths';
 import { createProject } from '../document/factories';
-import { pageSchema, projectSchema } from '../document/projectSchema';
+import { findPageError, markPageValid } from '../document/pageValidation';
+import { projectSchema } from '../document/projectSchema';
 import { createSerialQueue } from '../utils/serialQueue';
 import { createCorruptPageError } from './errors';
 import { STORAGE_VERSION } from './manifest';
@@ -18,8 +19,10 @@ const getCover = ({ coverStyle, spineColor }) => ({ coverStyle, spineColor });
 /** Adds `page` to `pagesByFileName` under a new name, and returns its manifest entry. */
 function stagePage(page, pagesByFileName) {
   const fileName = `${nanoid()}.json`;
-  // Throws for a page that could not be read back, before it replaces a valid one.
-  pagesByFileName.set(fileName, pageSchema.parse(page));
+  // A page that could not be read back must not replace a valid one.
+  const error = findPageError(page);
+  if (error) throw error;
+  pagesByFileName.set(fileName, page);
   return { id: page.id, fileName, assetPaths: listAssetPaths(page) };
 }
 
@@ -89,6 +92,7 @@ export function createProjectRepository(fileSystem) {
       const entry = (await readManifest(projectId)).pages.find(({ id }) => id === pageId);
       const page = entry && (await getDirectory(projectId).readPage(entry.fileName));
       if (!page) throw createCorruptPageError(projectId, pageId);
+      markPageValid(page);
       fileNamesByPage.set(page, entry.fileName);
       return page;
     },

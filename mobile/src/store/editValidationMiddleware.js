@@ -1,6 +1,6 @@
-import { findEditError } from '../document/pageValidation';
+import { findPageError } from '../document/pageValidation';
 import { UserFacingError } from '../utils/errors';
-import { pageEdited, pagePreviewed, selectPage } from './editorSlice';
+import { pageEdited, pagePreviewed } from './editorSlice';
 import { reportError } from './toastSlice';
 
 function getEditedPage(action) {
@@ -19,10 +19,10 @@ function createInvalidEditError(page, cause) {
 
 /** Refuses an edit that breaks the page schema, because every later save of the page would fail. */
 export const editValidationMiddleware =
-  ({ dispatch, getState }) =>
+  ({ dispatch }) =>
   (next) =>
   (action) => {
     const page = getEditedPage(action);
-    const error = page && findEditError(page, selectPage(getState(), page.id));
+    const error = page && findPageError(page);
     return error ? dispatch(reportError(createInvalidEditError(page, error))) : next(action);
   };
