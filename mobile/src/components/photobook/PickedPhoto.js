@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useDevice } from '../../context/ServicesContext';
@@ -6,6 +7,8 @@ import { AppText, Icon, Touchable } from '../common';
 
 export default function PickedPhoto({ uri, index, size, onRemove }) {
   const { fileSystem } = useDevice();
+  // The list recycles this component, so the failure is stored by URI.
+  const [failedUri, setFailedUri] = useState(null);
   return (
     <View className="overflow-hidden rounded-control bg-canvasBackdrop">
       <Image
@@ -16,7 +19,13 @@ export default function PickedPhoto({ uri, index, size, onRemove }) {
         enforceEarlyResizing
         accessibilityLabel=""
         style={{ width: size, height: size }}
+        onError={() => setFailedUri(uri)}
       />
+      {failedUri === uri && (
+        <View className="absolute inset-0 items-center justify-center">
+          <AppText variant="caption">Can’t open</AppText>
+        </View>
+      )}
       <View
         className="absolute bottom-1 left-1 min-w-6 items-center rounded-full bg-surface px-1.5 py-0.5"
         aria-hidden

@@ -23,7 +23,7 @@ export default function ThemePicker({ value, onChange }) {
             isSelected={theme === value}
             onPress={() => onChange(theme)}
           >
-            <View className="p-2">
+            <View className="h-[122px] justify-center px-2">
               <TemplateThumbnail template={coverTemplate} maxWidth={COVER_WIDTH} />
             </View>
           </RadioCard>
