@@ -89,11 +89,11 @@ export function createAssetStore({ fileSystem, imageManipulator }) {
      *
      * @returns {Promise<{ path: string, width: number, height: number }>}
      */
-    importPhoto: (projectId, uri, { maxSide = MAX_PHOTO_SIDE, format, keepsSource = false } = {}) =>
+    importPhoto: (projectId, uri, { format, keepsSource = false } = {}) =>
       enqueueConversion(async () => {
         try {
           const outputFormat = format ?? (await chooseFormat(uri));
-          const maxSides = [maxSide, Math.min(maxSide, MAX_PROXY_SIDE)];
+          const maxSides = [MAX_PHOTO_SIDE, MAX_PROXY_SIDE];
           const [photo, proxy] = await convertPhoto(uri, outputFormat, maxSides);
           const path = createAssetPath(EXTENSIONS[outputFormat]);
           await moveFile(photo.uri, getUri(projectId, path));
