@@ -47,6 +47,10 @@ class StorageFullError(ApiError):
         )
 
 
+# What a service raises for a refused request or an unavailable database.
+SERVICE_ERRORS = (ApiError, OperationalError, PoolTimeoutError)
+
+
 def format_validation_errors(issues: Sequence[Mapping[str, Any]]) -> str:
     return "; ".join(
         f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}"
@@ -89,11 +93,9 @@ async def handle_error(_request: Request, error: Exception) -> JSONResponse:
 def register_error_handler(app: FastAPI) -> None:
     # Starlette re-raises what only the `Exception` handler matches, so expected types are listed.
     for error_type in (
-        ApiError,
+        *SERVICE_ERRORS,
         RequestValidationError,
         HTTPException,
-        OperationalError,
-        PoolTimeoutError,
         ClientDisconnect,
         Exception,
     ):

@@ -1,6 +1,5 @@
 """The routes with which anyone who has a link reads the share."""
 
-from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Response
@@ -12,7 +11,6 @@ from app.dependencies import (
     SessionDependency,
     SettingsDependency,
 )
-from app.errors import ApiError
 from app.models import Share
 from app.schemas.manifest import Manifest
 from app.schemas.shares import UnlockRequest, UnlockResponse
@@ -20,7 +18,7 @@ from app.services.share_access import resolve_share, unlock_share
 from app.services.share_files import (
     BOOK_FILE_NAME,
     build_download_name,
-    get_page_file_name,
+    find_page_path,
     get_version_directory,
 )
 from app.services.shares import load_manifest_json
@@ -30,6 +28,10 @@ UNCACHED_HEADERS = {**COMMON_HEADERS, "Cache-Control": "no-store"}
 VERSIONED_HEADERS = {**COMMON_HEADERS, "Cache-Control": "private, max-age=86400, immutable"}
 
 router = APIRouter(tags=["share content"])
+
+
+def get_image_headers(version: str | None) -> dict[str, str]:
+    return VERSIONED_HEADERS if version else UNCACHED_HEADERS
 
 
 async def get_readable_share(
@@ -76,15 +78,8 @@ async def get_page(
 
     Errors: `share_not_found`, `passcode_required`, `page_not_found`.
     """
-    if not 0 <= index < share.page_count or version not in (None, share.version):
-        raise ApiError(
-            HTTPStatus.NOT_FOUND, "page_not_found", f"No page for {index=} and {version=}"
-        )
-    return FileResponse(
-        get_version_directory(settings, share.version) / get_page_file_name(index),
-        media_type="image/jpeg",
-        headers=VERSIONED_HEADERS if version else UNCACHED_HEADERS,
-    )
+    page_path = find_page_path(settings, share, index, version)
+    return FileResponse(page_path, media_type="image/jpeg", headers=get_image_headers(version))
 
 
 @router.get(

@@ -4,12 +4,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect, status
 from fastapi.websockets import WebSocketState
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from app.database import begin_session
 from app.dependencies import EngineDependency, EventHubDependency, SettingsDependency
-from app.errors import ApiError, convert_to_api_error
+from app.errors import SERVICE_ERRORS, ApiError, convert_to_api_error
 from app.schemas.events import ErrorEvent, LockedEvent, RemovedEvent
 from app.services.event_connection import EventConnection, send_event
 from app.services.share_access import (
@@ -44,7 +42,7 @@ async def stream_events(
             await connection.serve_client()
     except* WebSocketDisconnect:
         pass
-    except* (ApiError, OperationalError, PoolTimeoutError) as errors:
+    except* SERVICE_ERRORS as errors:
         await close_with_error(websocket, convert_to_api_error(errors.exceptions[0]))
 
 

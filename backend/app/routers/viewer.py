@@ -2,21 +2,19 @@
 
 import asyncio
 from http import HTTPStatus
-from pathlib import Path
 from typing import Annotated
 from urllib.parse import urlsplit
 
 from fastapi import APIRouter, Cookie, Form, HTTPException, Request, Response
 from fastapi.datastructures import URL
 from fastapi.responses import RedirectResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from app.database import begin_session
 from app.dependencies import ClientAddressDependency, EngineDependency, SettingsDependency
-from app.errors import ApiError, convert_to_api_error
-from app.routers.share_content import UNCACHED_HEADERS, VERSIONED_HEADERS, ReadableShare, get_page
+from app.errors import SERVICE_ERRORS, convert_to_api_error
+from app.routers.share_content import ReadableShare, get_image_headers
 from app.services.share_access import PasscodeRequiredError, find_share, has_access, unlock_share
+from app.services.share_files import find_page_path
 from app.services.shares import build_web_link, load_manifest
 from app.viewer.assets import ASSETS, ASSETS_DIGEST, get_media_type
 from app.viewer.rendering import PAGE_HEADERS, render_book, render_error
@@ -24,8 +22,7 @@ from app.viewer.responses import CompressedResponse
 from app.viewer.thumbnails import create_thumbnail
 
 ACCESS_KEY_COOKIE = "access_key"
-# A reader gets an HTML page for these, instead of the API's JSON body.
-RENDERED_ERRORS = (ApiError, OperationalError, PoolTimeoutError)
+
 
 router = APIRouter(tags=["viewer"], include_in_schema=False)
 
@@ -57,7 +54,7 @@ async def get_viewer(
             if not has_access(settings, share, access_key):
                 raise PasscodeRequiredError
             manifest = await load_manifest(session, share)
-    except RENDERED_ERRORS as error:
+    except SERVICE_ERRORS as error:
         return render_error(convert_to_api_error(error))
     return render_book(
         manifest,
@@ -81,7 +78,7 @@ async def unlock_viewer(
     """Send the key in the address as well as in a cookie, which an embedded viewer cannot keep."""
     try:
         access_key = await unlock_share(engine, settings, token, passcode, client_address)
-    except RENDERED_ERRORS as error:
+    except SERVICE_ERRORS as error:
         return render_error(convert_to_api_error(error))
     web_link = urlsplit(build_web_link(settings, token))
     response = redirect_to_viewer(token, request.url.include_query_params(key=access_key))
@@ -100,10 +97,9 @@ async def get_thumbnail(
     index: int, share: ReadableShare, settings: SettingsDependency, version: str | None = None
 ) -> Response:
     """Return a small copy of a page, under the page's access and caching rules."""
-    page_response = await get_page(index, share, settings, version)
-    thumbnail = await asyncio.to_thread(create_thumbnail, Path(page_response.path))
-    headers = VERSIONED_HEADERS if version else UNCACHED_HEADERS
-    return Response(thumbnail, media_type="image/jpeg", headers=headers)
+    page_path = find_page_path(settings, share, index, version)
+    thumbnail = await asyncio.to_thread(create_thumbnail, page_path)
+    return Response(thumbnail, media_type="image/jpeg", headers=get_image_headers(version))
 
 
 @router.get("/viewer/{digest}/{name}")

@@ -24,7 +24,7 @@ from app.services.rate_limits import enforce_rate_limit, refund_rate_limit
 TOKEN_BYTES = 16
 TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
 RATE_LIMIT_WINDOW = timedelta(minutes=15)
-# An attempt counts until it succeeds, so the limit has room for a class of 40 at the same moment.
+# An attempt counts until it succeeds, so the limit allows a class of 40 concurrent readers.
 MAX_FAILED_ATTEMPTS_PER_ADDRESS = 60
 MAX_FAILED_ATTEMPTS_PER_SHARE = 300
 
@@ -70,7 +70,7 @@ async def verify_passcode(passcode_hash: str, passcode: str) -> None:
 
 
 def compute_access_key(settings: Settings, share: Share) -> str:
-    """Derive the key from the token and the passcode hash, so that changing either voids it."""
+    """Derive the key from the token and the passcode hash, so a change to either revokes it."""
     return compute_keyed_hash(settings, "access-key", share.token, share.passcode_hash or "")
 
 

@@ -12,13 +12,15 @@ import shutil
 from collections.abc import Iterable
 from contextlib import suppress
 from datetime import timedelta
+from http import HTTPStatus
 from pathlib import Path
 
 from sqlalchemy import delete, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import Settings
-from app.models import UnreferencedVersion
+from app.errors import ApiError
+from app.models import Share, UnreferencedVersion
 
 BOOK_FILE_NAME = "book.lambook"
 RESERVED_FILE_NAME_CHARACTERS = re.compile(r'[\x00-\x1f<>:"/\\|?*]')
@@ -32,6 +34,15 @@ def get_version_directory(settings: Settings, version: str) -> Path:
 
 def get_page_file_name(page_index: int) -> str:
     return f"page-{page_index}.jpg"
+
+
+def find_page_path(settings: Settings, share: Share, index: int, version: str | None) -> Path:
+    """Raise a 404 error when `index` is out of range, or `version` has been replaced."""
+    if not 0 <= index < share.page_count or version not in (None, share.version):
+        raise ApiError(
+            HTTPStatus.NOT_FOUND, "page_not_found", f"No page for {index=} and {version=}"
+        )
+    return get_version_directory(settings, share.version) / get_page_file_name(index)
 
 
 def build_download_name(title: str) -> str:

@@ -1,6 +1,6 @@
 import { formatPageName } from './views.js';
 
-/** The room that a note's badge needs beside its area, as a fraction of the page. */
+/** The margin that a note's badge needs beside its area, as a fraction of the page. */
 const BADGE_MARGIN = 0.03;
 
 export function hasLink(area) {

@@ -5,9 +5,9 @@ import { Page } from './page.js';
 import { createViews, getPageIndexes } from './views.js';
 
 /** A spread is used only when its pages are at least this fraction of a single page's size. */
-const MINIMUM_SPREAD_SCALE = 0.68;
+const MIN_SPREAD_SCALE = 0.68;
 const RETAINED_VIEW_DISTANCE = 3;
-const MAXIMUM_STACK_PIXELS = 7;
+const MAX_STACK_PIXELS = 7;
 /** Without a verso side to land on, a leaf fades out over this last fraction of its turn. */
 const FADE_FRACTION = 0.12;
 
@@ -60,13 +60,13 @@ export class Book {
     dataset.cover = manifest.coverStyle;
   }
 
-  /** Chooses between single pages and spreads. View indexes from before the call are void. */
+  /** Chooses between single pages and spreads. The call invalidates earlier view indexes. */
   updateLayout() {
     const { clientWidth, clientHeight } = this.element.parentElement;
     const { width, height, pages } = this.manifest;
     const singleWidth = Math.min(clientWidth, (clientHeight * width) / height);
-    const hasRoom = clientWidth / 2 >= MINIMUM_SPREAD_SCALE * singleWidth;
-    this.isSpread = pages.length > 1 && clientWidth > clientHeight && hasRoom;
+    const fitsSpread = clientWidth / 2 >= MIN_SPREAD_SCALE * singleWidth;
+    this.isSpread = pages.length > 1 && clientWidth > clientHeight && fitsSpread;
     this.views = createViews(pages.length, this.isSpread);
     this.element.classList.toggle('is-spread', this.isSpread);
     this.#pages.forEach(({ element }, pageIndex) => {
@@ -157,7 +157,7 @@ export class Book {
   #getShape(viewIndex) {
     const { verso, recto } = this.views[viewIndex];
     const leafCount = this.views.length - 1;
-    const leafPixels = Math.min(1.5, MAXIMUM_STACK_PIXELS / leafCount);
+    const leafPixels = Math.min(1.5, MAX_STACK_PIXELS / leafCount);
     return {
       '--shift': (verso === null ? 0 : 0.5) + (recto === null ? 0.5 : 0),
       '--openness': this.#isClosed(viewIndex) ? 0 : 1,

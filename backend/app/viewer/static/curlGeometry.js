@@ -1,9 +1,9 @@
 import { clamp } from './math.js';
 
-const MAXIMUM_RADIUS = 0.13;
+const MAX_RADIUS = 0.13;
 const CORNER_SLOPE = 0.62;
-const MAXIMUM_SLOPE = 1.3;
-const MINIMUM_SLOPE_RUN = 0.2;
+const MAX_SLOPE = 1.3;
+const MIN_SLOPE_RUN = 0.2;
 
 /**
  * The state of a turning leaf.
@@ -25,13 +25,13 @@ export function computeCurl({ progress, grabY, dragY }, pageHeight) {
   const shortSide = Math.min(1, pageHeight);
   // Both terms are 0 at progress 1, so the leaf lands parallel to the spine.
   const grabSlope = grabY * CORNER_SLOPE * (1 - progress);
-  const dragSlope = (-dragY / Math.max(travelX, MINIMUM_SLOPE_RUN)) * (1 - progress ** 3);
-  const slope = clamp(grabSlope + dragSlope, -MAXIMUM_SLOPE, MAXIMUM_SLOPE);
+  const dragSlope = (-dragY / Math.max(travelX, MIN_SLOPE_RUN)) * (1 - progress ** 3);
+  const slope = clamp(grabSlope + dragSlope, -MAX_SLOPE, MAX_SLOPE);
   const secant = Math.hypot(1, slope);
   const normal = [1 / secant, slope / secant];
 
   const lift = Math.sin(Math.PI * progress);
-  const radius = Math.max(MAXIMUM_RADIUS * shortSide * lift, 1e-4);
+  const radius = Math.max(MAX_RADIUS * shortSide * lift, 1e-4);
   const liftedLength = (travelX * secant + Math.PI * radius) / 2;
   // The fold stops at the nearest end of the spine, or the leaf would leave the binding.
   const spineOffset = Math.max(0, pageHeight * normal[1]);

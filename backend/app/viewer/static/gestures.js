@@ -1,9 +1,10 @@
 import { LeafDrag } from './leafDrag.js';
+import { clamp } from './math.js';
 
 const DRAG_THRESHOLD_PIXELS = 8;
 const SNAP_BACK_SCALE = 1.08;
 const WHEEL_ZOOM_RATE = 0.01;
-const MAXIMUM_WHEEL_DELTA = 30;
+const MAX_WHEEL_DELTA = 30;
 
 function getPoint(event) {
   return { x: event.clientX, y: event.clientY, time: event.timeStamp };
@@ -75,7 +76,7 @@ export function bindGestures({ stage, book, turner, zoom }) {
   function handleWheel(event) {
     // A trackpad pinch arrives as a wheel event with ctrlKey set.
     if (event.ctrlKey || event.metaKey) {
-      const delta = Math.sign(event.deltaY) * Math.min(Math.abs(event.deltaY), MAXIMUM_WHEEL_DELTA);
+      const delta = clamp(event.deltaY, -MAX_WHEEL_DELTA, MAX_WHEEL_DELTA);
       zoom.setScale(zoom.scale * Math.exp(-delta * WHEEL_ZOOM_RATE), getPoint(event));
       event.preventDefault();
     } else if (zoom.isZoomed) {

@@ -11,16 +11,16 @@ function createNoteLink(area) {
   return link;
 }
 
-/** Positions `dialog` below `anchor`, or above it when there is no room, inside the viewport. */
+/** Positions `dialog` below `anchor`, or above it when it does not fit, inside the viewport. */
 function positionDialog(dialog, anchor) {
   const { left, right, top, bottom } = anchor.getBoundingClientRect();
   const { offsetWidth, offsetHeight } = dialog;
-  const maximumLeft = innerWidth - offsetWidth - MARGIN_PIXELS;
-  const maximumTop = innerHeight - offsetHeight - MARGIN_PIXELS;
-  const fitsBelow = bottom + MARGIN_PIXELS <= maximumTop;
+  const maxLeft = innerWidth - offsetWidth - MARGIN_PIXELS;
+  const maxTop = innerHeight - offsetHeight - MARGIN_PIXELS;
+  const fitsBelow = bottom + MARGIN_PIXELS <= maxTop;
   const preferredTop = fitsBelow ? bottom + MARGIN_PIXELS : top - MARGIN_PIXELS - offsetHeight;
-  dialog.style.left = `${clamp((left + right - offsetWidth) / 2, MARGIN_PIXELS, maximumLeft)}px`;
-  dialog.style.top = `${clamp(preferredTop, MARGIN_PIXELS, maximumTop)}px`;
+  dialog.style.left = `${clamp((left + right - offsetWidth) / 2, MARGIN_PIXELS, maxLeft)}px`;
+  dialog.style.top = `${clamp(preferredTop, MARGIN_PIXELS, maxTop)}px`;
 }
 
 export function bindNotes({ turner }) {

@@ -2,7 +2,7 @@ import { easeInOut, easeOut, prefersReducedMotion, startAnimation } from './anim
 import { clamp, interpolate } from './math.js';
 
 const TURN_DURATION_MS = 720;
-const MINIMUM_DURATION_MS = 180;
+const MIN_DURATION_MS = 180;
 const PEEK_PROGRESS = 0.07;
 
 /**
@@ -120,7 +120,7 @@ export class PageTurner extends EventTarget {
     const distance = Math.abs(targetProgress - progress);
     this.#cancelAnimation?.();
     this.#cancelAnimation = startAnimation({
-      durationMs: interpolate(MINIMUM_DURATION_MS, TURN_DURATION_MS, distance),
+      durationMs: interpolate(MIN_DURATION_MS, TURN_DURATION_MS, distance),
       // A leaf that leaves the pointer is already moving.
       ease: distance > 0.9 ? easeInOut : easeOut,
       onFrame: (fraction) =>

@@ -10,7 +10,7 @@ export function bindScrubber({ book, turner }) {
   const preview = getElement('scrubber-preview');
   let previewTimer;
 
-  function showValue() {
+  function showPosition() {
     const position = formatPosition(book.views[slider.valueAsNumber], book.manifest.pages.length);
     const fraction = slider.valueAsNumber / Math.max(1, book.views.length - 1);
     slider.setAttribute('aria-valuetext', position);
@@ -32,7 +32,7 @@ export function bindScrubber({ book, turner }) {
   }
 
   slider.addEventListener('input', () => {
-    showValue();
+    showPosition();
     clearTimeout(previewTimer);
     previewTimer = setTimeout(showPreview, PREVIEW_DEBOUNCE_MS);
   });
@@ -46,6 +46,6 @@ export function bindScrubber({ book, turner }) {
     slider.max = book.views.length - 1;
     slider.value = turner.viewIndex;
     slider.disabled = book.views.length === 1;
-    showValue();
+    showPosition();
   });
 }

@@ -1,7 +1,7 @@
 import { getEventsUrl } from './shareUrls.js';
 
 const INITIAL_RETRY_DELAY_MS = 500;
-const MAXIMUM_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 15_000;
 
 /**
  * Keeps the share's WebSocket open. The returned target dispatches each message as an event of the
@@ -27,7 +27,7 @@ export function connectShareEvents() {
       socket = null;
       // The jitter spreads out the readers of a restarted server.
       retryTimer = setTimeout(openSocket, retryDelayMs * (0.5 + Math.random()));
-      retryDelayMs = Math.min(2 * retryDelayMs, MAXIMUM_RETRY_DELAY_MS);
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
       events.dispatchEvent(new Event('disconnected'));
     });
   }

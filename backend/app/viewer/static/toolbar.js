@@ -18,7 +18,7 @@ function bindZoomButtons(zoom) {
   zoomInButton.addEventListener('click', () => zoom.stepScale(1));
   zoomOutButton.addEventListener('click', () => zoom.stepScale(-1));
   zoom.addEventListener('change', () => {
-    setDisabled(zoomInButton, zoom.scale >= zoom.maximumScale);
+    setDisabled(zoomInButton, zoom.scale >= zoom.maxScale);
     setDisabled(zoomOutButton, !zoom.isZoomed);
   });
 }

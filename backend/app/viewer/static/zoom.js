@@ -1,6 +1,6 @@
 import { clamp } from './math.js';
 
-const DEFAULT_MAXIMUM_SCALE = 4;
+const DEFAULT_MAX_SCALE = 4;
 const SCALE_STEP = 1.6;
 
 /**
@@ -24,9 +24,9 @@ export class Zoom extends EventTarget {
   }
 
   /** Large pages zoom until one image pixel covers one CSS pixel. */
-  get maximumScale() {
+  get maxScale() {
     const fittedWidth = this.#book.pageBounds.width / this.scale;
-    return Math.max(DEFAULT_MAXIMUM_SCALE, Math.ceil(this.#book.manifest.width / fittedWidth));
+    return Math.max(DEFAULT_MAX_SCALE, Math.ceil(this.#book.manifest.width / fittedWidth));
   }
 
   /** Keeps the content under `focus`, a viewport point, in position. */
@@ -34,7 +34,7 @@ export class Zoom extends EventTarget {
     const { left, top, width, height } = this.#stage.getBoundingClientRect();
     const focusX = focus ? focus.x - left - width / 2 : 0;
     const focusY = focus ? focus.y - top - height / 2 : 0;
-    const nextScale = clamp(scale, 1, this.maximumScale);
+    const nextScale = clamp(scale, 1, this.maxScale);
     const growth = nextScale / this.scale - 1;
     this.scale = nextScale;
     this.#stage.style.setProperty('--zoom', nextScale);
