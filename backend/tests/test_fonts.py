@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.responses import get_error
+
 
 @pytest.fixture(autouse=True)
 def font_path(settings):
@@ -39,7 +41,7 @@ def test_etag_changes_with_the_file(client, font_path):
 def test_missing_font_is_404(client, path):
     response = client.get(f"/fonts/{path}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "font_not_found")
+    assert get_error(response) == (404, "font_not_found")
 
 
 def test_invalid_variant_error_names_the_parameter(client):

@@ -1,6 +1,7 @@
 from fastapi.testclient import TestClient
 
 from app.main import create_app
+from tests.support.responses import get_error
 
 
 def test_health_is_ok_with_a_database(client):
@@ -13,7 +14,7 @@ def test_health_is_503_without_a_database(settings):
     with TestClient(create_app(settings)) as client:
         response = client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
 
 
 def test_unknown_route_has_the_common_error_body(client):

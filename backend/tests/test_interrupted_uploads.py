@@ -7,7 +7,7 @@ from tests.support.api_process import ApiProcess
 from tests.support.database import expire_rows, trigger_maintenance
 from tests.support.polling import wait_until
 from tests.support.responses import get_error
-from tests.support.shares import create_page, get_manifest, upload_share
+from tests.support.shares import create_page, get_version, upload_share
 from tests.support.uploads import list_stored_versions, start_upload
 
 CONTENT_LENGTH = 1024**2
@@ -20,7 +20,7 @@ def wait_for_version_count(settings, expected_count):
 def test_cancelled_upload_leaves_only_the_previous_version(
     network_client, settings, owner_headers, share_token
 ):
-    version = get_manifest(network_client, share_token)["version"]
+    version = get_version(network_client, share_token)
 
     with start_upload(network_client, owner_headers, CONTENT_LENGTH):
         wait_for_version_count(settings, 2)
@@ -32,7 +32,7 @@ def test_cancelled_upload_leaves_only_the_previous_version(
 def test_upload_to_a_killed_process_is_cleaned_up_and_the_link_still_works(
     client, settings, database_engine, owner_headers, share_token
 ):
-    version = get_manifest(client, share_token)["version"]
+    version = get_version(client, share_token)
     with ApiProcess(settings) as api, start_upload(api.client, owner_headers, CONTENT_LENGTH):
         wait_for_version_count(settings, 2)
         api.kill_process()

@@ -49,7 +49,7 @@ def test_replaced_version_is_deleted(client, settings, database_engine, owner_he
 
 
 @pytest.mark.usefixtures("share_token")
-def test_directory_that_the_database_does_not_know_is_kept(client, settings, database_engine):
+def test_directory_without_a_database_row_is_kept(client, settings, database_engine):
     with database_engine.begin() as connection:
         connection.execute(delete(Share))
 

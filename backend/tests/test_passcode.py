@@ -107,7 +107,7 @@ def test_class_of_40_unlocks_from_one_address(client, share_token):
     assert {response.status_code for response in responses} == {200}
 
 
-def test_passcode_change_voids_the_key(client, owner_headers, share_token, access_key):
+def test_passcode_change_invalidates_the_key(client, owner_headers, share_token, access_key):
     set_passcode(client, owner_headers, "new passcode")
 
     assert get_error(get_book(client, share_token, access_key)) == PASSCODE_REQUIRED
@@ -140,7 +140,7 @@ def test_link_reset_replaces_the_link(client, owner_headers, share_token, access
     assert get_book(client, get_share_token(response), response.json()["accessKey"]).is_success
 
 
-def test_link_reset_keeps_the_passcode_and_voids_the_key(client, owner_headers, access_key):
+def test_link_reset_keeps_the_passcode_and_invalidates_the_key(client, owner_headers, access_key):
     new_token = get_share_token(update_share(client, owner_headers, {"resetLink": True}))
 
     assert get_error(get_book(client, new_token, access_key)) == PASSCODE_REQUIRED

@@ -6,7 +6,9 @@ from tests.support.shares import (
     create_area,
     create_book,
     create_page,
+    get_manifest,
     get_share_token,
+    get_version,
     upload_share,
 )
 
@@ -14,7 +16,7 @@ from tests.support.shares import (
 def test_manifest_describes_the_book(client, owner_headers):
     response = upload_share(client, owner_headers, page_count=1, readingDirection="rtl")
 
-    manifest = client.get(f"/shares/{get_share_token(response)}/manifest").json()
+    manifest = get_manifest(client, get_share_token(response))
 
     assert manifest == {
         "version": manifest["version"],
@@ -33,7 +35,7 @@ def test_manifest_has_the_annotations(client, owner_headers):
     page = {"text": "Olá 👩‍👩‍👧 <b>\u0000", "descriptions": ["A yellow tram"], "areas": [area]}
     response = upload_share(client, owner_headers, page_count=1, annotations={"pages": [page]})
 
-    manifest = client.get(f"/shares/{get_share_token(response)}/manifest").json()
+    manifest = get_manifest(client, get_share_token(response))
 
     assert manifest["pages"] == [page]
 
@@ -79,7 +81,7 @@ def test_page_index_out_of_range_is_404(client, share_token, index):
 
 
 def test_versioned_page_is_cached_privately(client, share_token):
-    version = client.get(f"/shares/{share_token}/manifest").json()["version"]
+    version = get_version(client, share_token)
 
     response = client.get(f"/shares/{share_token}/pages/0", params={"version": version})
 
@@ -92,7 +94,7 @@ def test_unversioned_content_is_not_cached(client, share_token, resource):
 
 
 def test_page_of_a_replaced_version_is_404(client, owner_headers, share_token):
-    version = client.get(f"/shares/{share_token}/manifest").json()["version"]
+    version = get_version(client, share_token)
     upload_share(client, owner_headers)
 
     response = client.get(f"/shares/{share_token}/pages/0", params={"version": version})

@@ -4,11 +4,14 @@ from app.schemas.events import PageEvent
 from app.services.event_hub import MAX_QUEUED_EVENTS, Subscription
 from tests.support.events import connect_events, receive_close_code, receive_event
 from tests.support.polling import wait_until
-from tests.support.shares import PROJECT_ID, get_manifest, set_passcode, update_share, upload_share
-
-
-def get_version(client, token):
-    return get_manifest(client, token)["version"]
+from tests.support.shares import (
+    PROJECT_ID,
+    get_version,
+    list_shares,
+    set_passcode,
+    update_share,
+    upload_share,
+)
 
 
 def receive_first_event(client, token):
@@ -84,7 +87,7 @@ def test_presenter_connects_when_viewers_have_reached_a_limit(
     network_client, settings, owner_headers, share_token, limit_name
 ):
     setattr(settings, limit_name, 1)
-    key = network_client.get("/shares", headers=owner_headers).json()["shares"][0]["presenterKey"]
+    key = list_shares(network_client, owner_headers)["shares"][0]["presenterKey"]
 
     with connect_events(network_client, share_token, presenterKey=key) as websocket:
         assert receive_event(websocket)["type"] == "state"
@@ -104,7 +107,5 @@ def test_queue_of_a_stalled_client_is_bounded_and_interrupted():
     for _ in range(2 * MAX_QUEUED_EVENTS):
         subscription.enqueue_event(PageEvent(page_index=0))
 
-    assert (subscription.queue.qsize(), subscription.is_interrupted) == (
-        MAX_QUEUED_EVENTS + 1,
-        True,
-    )
+    assert subscription.queue.qsize() == MAX_QUEUED_EVENTS + 1
+    assert subscription.is_interrupted

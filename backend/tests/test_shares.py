@@ -11,14 +11,11 @@ from tests.support.shares import (
     create_page,
     get_manifest,
     get_share_token,
+    list_shares,
     update_share,
     upload_share,
 )
 from tests.support.uploads import list_stored_versions
-
-
-def list_shares(client, headers):
-    return client.get("/shares", headers=headers).json()
 
 
 @pytest.fixture
@@ -74,16 +71,23 @@ def test_concurrent_uploads_give_one_link_to_one_whole_version(client, owner_hea
     assert client.get(f"/shares/{token}/book").content == books[color]
 
 
-def test_list_has_the_newest_share_first_and_the_quota(client, settings, owner_headers):
+def test_list_has_the_newest_share_first(client, owner_headers):
     upload_share(client, owner_headers, project_id="first")
     upload_share(client, owner_headers, project_id="second", title="Zine", page_count=2)
 
-    share_list = list_shares(client, owner_headers)
+    shares = list_shares(client, owner_headers)["shares"]
 
-    shares = share_list["shares"]
     summaries = [(share["projectId"], share["title"], share["pageCount"]) for share in shares]
     assert summaries == [("second", "Zine", 2), ("first", TITLE, 3)]
-    assert share_list["usedBytes"] == sum(share["sizeBytes"] for share in shares)
+
+
+def test_list_reports_the_quota_usage(client, settings, owner_headers):
+    upload_share(client, owner_headers, project_id="first")
+    upload_share(client, owner_headers, project_id="second", page_count=2)
+
+    share_list = list_shares(client, owner_headers)
+
+    assert share_list["usedBytes"] == sum(share["sizeBytes"] for share in share_list["shares"])
     assert share_list["quotaBytes"] == settings.quota_bytes
 
 
@@ -114,8 +118,12 @@ def test_another_account_with_the_same_project_id_cannot_change_the_share(
 
 
 @pytest.mark.usefixtures("share_token")
-def test_another_account_does_not_find_the_share(client, other_headers):
+def test_another_account_does_not_list_the_share(client, other_headers):
     assert list_shares(client, other_headers)["shares"] == []
+
+
+@pytest.mark.usefixtures("share_token")
+def test_update_by_another_account_is_404(client, other_headers):
     assert get_error(update_share(client, other_headers, {})) == (404, "share_not_found")
 
 

@@ -113,7 +113,7 @@ def test_expired_code_is_refused(client, database_engine, code):
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 400)])
-def test_fifth_concurrent_failure_voids_the_code(
+def test_fifth_concurrent_failure_invalidates_the_code(
     client, code, incorrect_code, failure_count, expected_status
 ):
     map_concurrently(lambda _: verify_code(client, incorrect_code), range(failure_count))
@@ -121,7 +121,7 @@ def test_fifth_concurrent_failure_voids_the_code(
     assert verify_code(client, code).status_code == expected_status
 
 
-def test_new_code_works_after_a_void_one(client, mailbox, incorrect_code):
+def test_new_code_works_after_an_invalidated_one(client, mailbox, incorrect_code):
     map_concurrently(lambda _: verify_code(client, incorrect_code), range(5))
 
     request_code(client)

@@ -21,6 +21,7 @@ from tests.support.shares import (
     create_parts,
     get_manifest,
     get_share_token,
+    upload_parts,
     upload_share,
 )
 
@@ -58,10 +59,6 @@ INVALID_AREAS = {
     "no action": create_area(),
     "not finite": create_area(note="a", x=float("nan")),
 }
-
-
-def upload_parts(client, headers, parts):
-    return client.put(f"/shares/{PROJECT_ID}", headers=headers, files=parts)
 
 
 def upload_area(client, headers, area):

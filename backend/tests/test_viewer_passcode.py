@@ -45,14 +45,14 @@ def test_cookie_is_limited_to_the_link_and_hidden_from_scripts(client, viewer_ur
 
 
 @pytest.mark.parametrize("passcode", ["trams", "", "\x00"])
-def test_wrong_passcode_shows_the_form_with_an_error(client, viewer_url, passcode):
+def test_incorrect_passcode_shows_the_form_with_an_error(client, viewer_url, passcode):
     response = client.post(viewer_url, data={"passcode": passcode})
 
     assert response.status_code == 403
     assert "Check it and try again." in response.text
 
 
-def test_changed_passcode_is_asked_for_again(client, owner_headers, viewer_url):
+def test_passcode_change_invalidates_the_cookie(client, owner_headers, viewer_url):
     client.post(viewer_url, data={"passcode": PASSCODE})
 
     set_passcode(client, owner_headers, "new passcode")

@@ -5,7 +5,7 @@ import sys
 import httpx2
 
 from app.config import BACKEND_DIRECTORY
-from tests.support.network import LOOPBACK_HOST, find_free_port
+from tests.support.network import LOOPBACK_HOST, create_http_client, find_free_port
 from tests.support.polling import wait_until
 
 STARTUP_TIMEOUT_SECONDS = 60
@@ -35,9 +35,7 @@ class ApiProcess:
         self.process = subprocess.Popen(
             command + options, cwd=BACKEND_DIRECTORY, env=build_environment(settings)
         )
-        self.client = httpx2.Client(
-            base_url=f"http://{LOOPBACK_HOST}:{port}", timeout=60, trust_env=False
-        )
+        self.client = create_http_client(port)
 
     def __enter__(self):
         try:

@@ -1,11 +1,10 @@
 import threading
 from contextlib import contextmanager
 
-import httpx2
 import uvicorn
 
 from app.main import create_app
-from tests.support.network import LOOPBACK_HOST, find_free_port
+from tests.support.network import LOOPBACK_HOST, create_http_client, find_free_port
 from tests.support.polling import wait_until
 
 
@@ -22,8 +21,7 @@ def run_api_thread(settings):
     thread.start()
     try:
         wait_until(lambda: server.started)
-        base_url = f"http://{LOOPBACK_HOST}:{port}"
-        with httpx2.Client(base_url=base_url, timeout=60, trust_env=False) as client:
+        with create_http_client(port) as client:
             yield client
     finally:
         server.should_exit = True

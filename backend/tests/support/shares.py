@@ -54,8 +54,16 @@ def create_parts(page_count=3, book=None, pages=None, annotations=None, **projec
     return parts
 
 
+def upload_parts(client, headers, parts, project_id=PROJECT_ID):
+    return client.put(f"/shares/{project_id}", headers=headers, files=parts)
+
+
 def upload_share(client, headers, project_id=PROJECT_ID, **part_options):
-    return client.put(f"/shares/{project_id}", headers=headers, files=create_parts(**part_options))
+    return upload_parts(client, headers, create_parts(**part_options), project_id)
+
+
+def list_shares(client, headers):
+    return client.get("/shares", headers=headers).json()
 
 
 def update_share(client, headers, body, project_id=PROJECT_ID):
@@ -73,3 +81,7 @@ def set_passcode(client, headers, passcode, project_id=PROJECT_ID):
 
 def get_manifest(client, token):
     return client.get(f"/shares/{token}/manifest").json()
+
+
+def get_version(client, token):
+    return get_manifest(client, token)["version"]

@@ -1,6 +1,7 @@
 from contextlib import closing, contextmanager
 from http.client import HTTPConnection
 
+from tests.support.network import REQUEST_TIMEOUT_SECONDS
 from tests.support.shares import PROJECT_ID
 
 
@@ -12,7 +13,7 @@ def list_stored_versions(settings):
 def start_upload(client, headers, content_length):
     """Send the headers of an upload and the start of its body, and yield the open connection."""
     url = client.base_url
-    with closing(HTTPConnection(url.host, url.port, timeout=20)) as connection:
+    with closing(HTTPConnection(url.host, url.port, timeout=REQUEST_TIMEOUT_SECONDS)) as connection:
         connection.request(
             "PUT",
             f"/shares/{PROJECT_ID}",
