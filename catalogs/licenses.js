@@ -12,7 +12,7 @@ const BUILD_TOOL_PATTERNS = [
   /^(babel-|jest-|hermes-compiler$|lightningcss$|metro-source-map$|yargs$)/,
 ];
 
-function readManifest(packageDirectory) {
+function readPackageJson(packageDirectory) {
   return require(path.join(packageDirectory, 'package.json'));
 }
 
@@ -28,7 +28,7 @@ function findRuntimePackageDirectories() {
   const directories = new Set([MOBILE_DIRECTORY]);
   // Iterating a Set also visits the entries added during the iteration.
   for (const directory of directories) {
-    Object.keys(readManifest(directory).dependencies ?? {})
+    Object.keys(readPackageJson(directory).dependencies ?? {})
       .filter((packageName) => !BUILD_TOOL_PATTERNS.some((pattern) => pattern.test(packageName)))
       .forEach((packageName) => directories.add(findPackageDirectory(packageName, directory)));
   }
@@ -37,7 +37,7 @@ function findRuntimePackageDirectories() {
 }
 
 function readPackageLicense(packageDirectory) {
-  const { name, license } = readManifest(packageDirectory);
+  const { name, license } = readPackageJson(packageDirectory);
   const fileName = fs.readdirSync(packageDirectory).find((entry) => /^licen[cs]e/i.test(entry));
   const text = fileName
     ? fs.readFileSync(path.join(packageDirectory, fileName), 'utf8')

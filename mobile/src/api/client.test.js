@@ -38,7 +38,7 @@ test.each([
 
 test.each([
   ['a known code', createErrorResponse(413, 'quota_exceeded'), 'Your drive is full'],
-  ['an unknown code', createErrorResponse(500, 'internal_error'), 'The server had a problem'],
+  ['an unknown code', createErrorResponse(500, 'unlisted_code'), 'The server had a problem'],
   [
     'a proxy’s HTML page',
     { status: 502, headers: { 'content-type': 'text/html' }, data: '<h1>Bad Gateway</h1>' },

@@ -6,6 +6,10 @@ export function listAssetPaths(page) {
   return [...new Set([page.background?.path, ...layerPaths].filter(Boolean))];
 }
 
+export function listBookAssetPaths(pages) {
+  return [...new Set(pages.flatMap(listAssetPaths))];
+}
+
 /** @param {(path: string) => string} getNewPath */
 export function rewriteLayerAssetPaths(layer, getNewPath) {
   if (layer.kind !== 'image') return layer;

@@ -5,7 +5,7 @@ import { buildUrl, ROUTES } from '../routes';
 
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 8000;
-// The server echoes each turn, so silence after one means that the connection is dead.
+// The server echoes each turn, so a missing reply means that the connection is broken.
 const REPLY_TIMEOUT_MS = 10_000;
 const TRANSIENT_ERROR_CODES = [
   'too_many_connections',
@@ -34,7 +34,7 @@ export function openPresentation(session, share, { pageIndex, onAudienceChange, 
   const keys = { key: share.accessKey, presenterKey: share.presenterKey };
   const url = buildUrl(session.serverUrl.replace(/^http/, 'ws'), path, keys);
   let currentPageIndex = pageIndex;
-  let retryDelay = INITIAL_RETRY_DELAY_MS;
+  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let socket;
   let retryTimer;
   let replyTimer = null;
@@ -55,8 +55,8 @@ export function openPresentation(session, share, { pageIndex, onAudienceChange, 
   function scheduleReconnect() {
     closeSocket();
     onAudienceChange(null);
-    retryTimer = setTimeout(openSocket, retryDelay);
-    retryDelay = Math.min(2 * retryDelay, MAX_RETRY_DELAY_MS);
+    retryTimer = setTimeout(openSocket, retryDelayMs);
+    retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 
   function sendCommand(command) {
@@ -71,7 +71,7 @@ export function openPresentation(session, share, { pageIndex, onAudienceChange, 
       closeSocket();
       onError(createApiError(errorCode));
     } else if (event.type === 'audience') {
-      retryDelay = INITIAL_RETRY_DELAY_MS;
+      retryDelayMs = INITIAL_RETRY_DELAY_MS;
       onAudienceChange(event.viewerCount);
     }
   }

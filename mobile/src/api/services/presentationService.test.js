@@ -43,17 +43,17 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test('it connects to the session’s server, not the link’s host', () => {
+test('the socket connects to the session’s server, not the link’s host', () => {
   expect(sockets[0].url).toBe('wss://snipfold.test/shares/abc/events?key=a&presenterKey=p');
 });
 
-test('it reports the audience, and null while disconnected', () => {
+test('onAudienceChange gets the viewer count, and null while disconnected', () => {
   sockets[0].onclose();
 
   expect(listeners.onAudienceChange.mock.calls).toEqual([[2], [null]]);
 });
 
-test('after a reconnect it presents the page that was turned to meanwhile', () => {
+test('a reconnect presents the page that was turned to while disconnected', () => {
   sockets[0].onclose();
 
   presentation.turnToPage(4);
@@ -63,7 +63,7 @@ test('after a reconnect it presents the page that was turned to meanwhile', () =
   expect(sockets[1].messages).toEqual([{ type: 'present', sessionToken: 'session', pageIndex: 4 }]);
 });
 
-test('it reconnects when a turn gets no echo', () => {
+test('a turn without a reply causes a reconnect', () => {
   presentation.turnToPage(2);
 
   jest.advanceTimersByTime(10_500);
@@ -71,7 +71,7 @@ test('it reconnects when a turn gets no echo', () => {
   expect(sockets).toHaveLength(2);
 });
 
-test('a refusal ends it without a reconnect', () => {
+test('a refusal ends the presentation without a reconnect', () => {
   sockets[0].receiveEvent({ type: 'error', code: 'not_presenting' });
   jest.runAllTimers();
 

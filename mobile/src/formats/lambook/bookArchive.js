@@ -19,7 +19,7 @@ const CHUNKS_PER_WRITE = 256;
 const normalizePath = (path) => path.replaceAll('\\', '/').normalize('NFC');
 
 /** Passes on the result of `promise`, and reports a malformed zip with `description`. */
-async function explainZipError(promise, description) {
+async function convertZipError(promise, description) {
   try {
     return await promise;
   } catch (error) {
@@ -44,7 +44,7 @@ async function listSafeEntries(zip) {
       `It holds more than the limit of ${MAX_ENTRY_COUNT.toLocaleString('en-US')} files.`,
     );
   }
-  const entries = (await explainZipError(zip.listEntries(), DAMAGED_ARCHIVE)).map((entry) => ({
+  const entries = (await convertZipError(zip.listEntries(), DAMAGED_ARCHIVE)).map((entry) => ({
     ...entry,
     name: normalizePath(entry.name),
   }));
@@ -65,7 +65,7 @@ async function openCheckedZip(fileSystem, uri) {
   const size = await fileSystem.getFileSize(uri);
   if (size === 0) throw createInvalidBookError('The archive has size=0', 'The file is empty.');
   checkSizeLimit('The file', size, MAX_ARCHIVE_BYTES);
-  const zip = await explainZipError(openZip(fileSystem, uri), DAMAGED_ARCHIVE);
+  const zip = await convertZipError(openZip(fileSystem, uri), DAMAGED_ARCHIVE);
   return { zip, entries: await listSafeEntries(zip) };
 }
 
@@ -77,7 +77,7 @@ async function unwrapNestedBook(fileSystem, archive, createUri, signal) {
   checkSizeLimit('The file', entry.size, MAX_ARCHIVE_BYTES);
   // The inner archive's entries have their own checksums.
   const reading = archive.zip.readChunks(entry, { signal, checksCrc: false });
-  const chunks = await explainZipError(reading, DAMAGED_ARCHIVE);
+  const chunks = await convertZipError(reading, DAMAGED_ARCHIVE);
   const uri = await createUri('nested.lambook');
   await fileSystem.writeFile(uri, '');
   while (chunks.length > 0) {
@@ -121,7 +121,7 @@ export async function openBookArchive(fileSystem, uri, createUri, signal) {
     /** Returns undefined for a missing file. */
     getFileSize: (path) => findEntry(path)?.size,
     readChunks: (path) =>
-      explainZipError(
+      convertZipError(
         zip.readChunks(findEntry(path), { signal }),
         `${quoteName(path)} is damaged or locked with a password.`,
       ),

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import { rewriteAssetPaths } from '../../document/assetPaths';
-import { DEFAULT_COVER } from '../../document/factories';
+import { getCover } from '../../document/bookPages';
 import { replaceLayers } from '../../document/layerOperations';
 
 const DEFAULT_FRAME_SIDE = 400;
@@ -58,13 +58,7 @@ function convertPage(page, newPageIds, photosByPath) {
   );
 }
 
-function fillCover(page) {
-  return {
-    ...page,
-    coverStyle: page.coverStyle ?? DEFAULT_COVER.coverStyle,
-    spineColor: page.spineColor ?? DEFAULT_COVER.spineColor,
-  };
-}
+const fillCover = (page) => ({ ...page, ...getCover(page) });
 
 /**
  * Returns a file's pages as a new project holds them: new ids, local asset paths, contiguous `z`

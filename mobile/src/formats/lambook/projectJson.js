@@ -98,12 +98,12 @@ function checkPageCount(pages, { type }) {
   }
 }
 
-function parsePage(page, position) {
-  const location = `Page ${position + 1}`;
+function parsePage(page, pageIndex) {
+  const location = `Page ${pageIndex + 1}`;
   // The schema would validate every layer before it counted them.
   if (Array.isArray(page?.layers) && page.layers.length > MAX_LAYERS_PER_PAGE) {
     throw createInvalidBookError(
-      `layerCount=${page.layers.length} of pages[${position}] exceeds ${MAX_LAYERS_PER_PAGE}`,
+      `layerCount=${page.layers.length} of pages[${pageIndex}] exceeds ${MAX_LAYERS_PER_PAGE}`,
       `${location} has ${page.layers.length} layers, and the limit is ${MAX_LAYERS_PER_PAGE}.`,
     );
   }

@@ -1,3 +1,4 @@
+import { listBookAssetPaths } from '../../document/assetPaths';
 import { concatenateBytes } from '../bytes';
 import { findImageExtension, isTruncatedImage, readImageSize } from '../imageHeader';
 import { checkSizeLimit, openBookArchive } from './bookArchive';
@@ -9,7 +10,6 @@ import {
 } from './constants';
 import { createInvalidBookError, quoteName } from './errors';
 import { parseProjectJson } from './projectJson';
-import { listBookAssetPaths } from './writeLambook';
 
 async function readProjectJson(archive) {
   const size = archive.getFileSize(PROJECT_FILE_NAME);

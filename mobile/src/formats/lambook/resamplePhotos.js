@@ -1,8 +1,8 @@
+import { listBookAssetPaths } from '../../document/assetPaths';
 import { getCoverScale } from '../../document/geometry';
 import { getSourceScale } from '../../rendering/photo/sourceMatrix';
 import { throwIfCancelled } from '../../utils/errors';
 import { findImageExtension, readImageSize } from '../imageHeader';
-import { listBookAssetPaths } from './writeLambook';
 
 const usesAsset = ({ kind, props }, path) =>
   kind === 'image' && (props.currentPath === path || props.originalPath === path);

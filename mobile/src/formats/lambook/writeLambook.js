@@ -1,5 +1,5 @@
 // A book's content is `{ project, pages, getAssetUri(path) }`. See docs/file-format.md.
-import { listAssetPaths } from '../../document/assetPaths';
+import { listBookAssetPaths } from '../../document/assetPaths';
 import { UserFacingError } from '../../utils/errors';
 import { formatBytes } from '../../utils/formatBytes';
 import { writeZip } from '../zip/writeZip';
@@ -11,8 +11,6 @@ import {
   PROJECT_FILE_NAME,
 } from './constants';
 import { formatProjectJson } from './projectJson';
-
-export const listBookAssetPaths = (pages) => [...new Set(pages.flatMap(listAssetPaths))];
 
 async function createAssetEntry(fileSystem, path, uri) {
   const size = await fileSystem.getFileSize(uri);

@@ -66,11 +66,11 @@ test('a project.json over 64 MB is refused before writing', async () => {
 });
 
 test('more than 25,000 entries are refused before writing', async () => {
-  const createCutOut = (name) =>
+  const createCutout = (name) =>
     createImageLayer({ originalPath: `assets/${name}.jpg`, currentPath: `assets/${name}.png` });
   const pages = Array.from({ length: 125 }, (_, pageIndex) =>
     createPage({
-      layers: Array.from({ length: 100 }, (_, z) => createCutOut(`${pageIndex}-${z}`)),
+      layers: Array.from({ length: 100 }, (_, z) => createCutout(`${pageIndex}-${z}`)),
     }),
   );
 

@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
 
+import { getOverlapArea } from '../../document/geometry';
 import { isQrCode } from '../../document/qrCodeLayer';
 import { createSurface } from '../../rendering/images';
 import { drawLoadedLayer, isEmptyFrame } from '../../rendering/offscreen';
@@ -18,12 +19,6 @@ const SAMPLE_STEP = { x: 0.7548776662, y: 0.569840291 };
 
 const hasAnnotation = ({ kind, link, note, props }) =>
   Boolean(kind === 'text' || link || note || props.description);
-
-const areRectsOverlapping = (first, second) =>
-  first.x < second.x + second.width &&
-  second.x < first.x + first.width &&
-  first.y < second.y + second.height &&
-  second.y < first.y + first.height;
 
 function createSurfaceReader(surface, region) {
   return runWithDisposal((track) => createPixelReader(track(surface.makeImageSnapshot()), region));
@@ -96,7 +91,7 @@ export async function inspectLayers(page, pageImage, resources) {
         results.unshift(await inspectLayer(entry, resources, { upperSurface, pageImage }));
       }
       const canCoverAnnotation = entries.some(
-        ({ layer, region }) => hasAnnotation(layer) && areRectsOverlapping(region, entry.region),
+        ({ layer, region }) => hasAnnotation(layer) && getOverlapArea(region, entry.region) > 0,
       );
       if (canCoverAnnotation)
         await drawLoadedLayer(upperSurface.getCanvas(), entry.layer, resources);

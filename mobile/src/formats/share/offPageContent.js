@@ -1,12 +1,6 @@
+import { listStrokePoints } from '../../document/drawing';
 import { convertToPageSpace, isPointInRect } from '../../document/geometry';
 import { measureClusters } from '../../rendering/layers/text';
-
-function listStrokePoints({ points }) {
-  return Array.from({ length: points.length / 2 }, (_, index) => ({
-    x: points[2 * index],
-    y: points[2 * index + 1],
-  }));
-}
 
 function listContentPoints({ kind, props }, resources) {
   if (kind === 'drawing') return props.strokes.flatMap(listStrokePoints);

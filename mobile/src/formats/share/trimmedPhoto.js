@@ -47,15 +47,15 @@ function measureShownSource({ props, scale }) {
   const sourceScale = getSourceScale(props);
   const resampleScale = Math.min(1, sourceScale * scale);
   const [width, height] = props.rotation90 % 2 === 0 ? [props.w, props.h] : [props.h, props.w];
-  const measure = (side, center, boxSide) =>
+  const measureSide = (side, center, boxSide) =>
     measureAxis(
       Math.max(1, Math.ceil(side * resampleScale - ROUNDING_TOLERANCE)),
       center,
       boxSide / sourceScale / side,
     );
   return {
-    columns: measure(sourceWidth, crop.x + crop.w / 2, width),
-    rows: measure(sourceHeight, crop.y + crop.h / 2, height),
+    columns: measureSide(sourceWidth, crop.x + crop.w / 2, width),
+    rows: measureSide(sourceHeight, crop.y + crop.h / 2, height),
     // Layer pixels per pixel of the new image.
     pixelSize: sourceScale / resampleScale,
   };

@@ -5,13 +5,14 @@ import { encodeImage, renderPageImage } from '../../rendering';
 import { runWithDisposal } from '../../rendering/skiaObjects';
 import { throwIfCancelled } from '../../utils/errors';
 import { yieldToEventLoop } from '../../utils/scheduling';
+import { MEGABYTE } from '../bytes';
 import { writeLambook } from '../lambook/writeLambook';
 import { IMAGE_EXTENSIONS } from '../pageImages';
 import { createPageAnnotations } from './annotations';
 import { createEditablePage } from './editablePage';
 import { createFlattenedPage } from './flattenedPage';
 
-const MAX_UPLOAD_BYTES = 200 * 1024 * 1024;
+const MAX_UPLOAD_BYTES = 200 * MEGABYTE;
 
 /** Holds the package's files, and rejects as soon as they are too large to upload. */
 function createPackageFiles(fileSystem, createUri) {
