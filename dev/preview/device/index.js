@@ -69,6 +69,7 @@ export async function createBrowserDevice() {
   return {
     appState,
     backButton: createBackButton(),
+    backgroundThread: { runWorklet: async (worklet, ...values) => worklet(...values) },
     clipboard,
     deniedPermissions,
     disk,

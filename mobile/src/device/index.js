@@ -6,6 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { appState } from './appState';
 import { backButton } from './backButton';
+import { backgroundThread } from './backgroundThread';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
 import { fonts } from './fonts';
@@ -42,6 +43,7 @@ const viewCapture = {
 export const device = {
   appState,
   backButton,
+  backgroundThread,
   clipboard,
   documentPicker,
   // Skia falls back to the phone's own fonts.

@@ -62,6 +62,18 @@ export function encodeImage(image, { format, quality = 90 }) {
   return bytes;
 }
 
+function encodeToBytes(image, imageFormat) {
+  'worklet';
+  return image.encodeToBytes(imageFormat);
+}
+
+/** A 12-megapixel PNG takes seconds, during which the JavaScript thread would ignore every tap. */
+export async function encodePngInBackground(image, backgroundThread) {
+  const bytes = await backgroundThread.runWorklet(encodeToBytes, image, IMAGE_FORMATS.png);
+  if (!bytes) throw createAllocationError({ width: image.width(), height: image.height() });
+  return bytes;
+}
+
 export function encodeDataUri(image, { format, quality = 90 }) {
   const base64 = image.encodeToBase64(IMAGE_FORMATS[format], quality);
   if (!base64) throw createAllocationError({ width: image.width(), height: image.height() });

@@ -35,7 +35,8 @@ export const removeBackground =
 
     const uploadBytes = await encodeCutoutUpload(props.currentPath, resources);
     const edges = await requestEdges(uploadBytes, services, { signal });
-    const bytes = await encodeCutout(props, edges, resources, { signal }).finally(() =>
+    const options = { backgroundThread: services.device.backgroundThread, signal };
+    const bytes = await encodeCutout(props, edges, resources, options).finally(() =>
       edges.dispose(),
     );
     const path = await services.assets.addBytes(project.id, bytes, 'png');

@@ -197,6 +197,17 @@ test('Cancel after the answer has arrived leaves the layer unchanged', async () 
   expect(getLayer()).toBe(before);
 });
 
+test('Cancel does not wait for the PNG encoder', async () => {
+  await addPhoto();
+  const controller = new AbortController();
+  app.device.backgroundThread.runWorklet.mockImplementation(() => {
+    setTimeout(() => controller.abort(), 0);
+    return new Promise(() => {});
+  });
+
+  await expect(startRemoval({ signal: controller.signal })).rejects.toThrow(CancellationError);
+});
+
 test('an answer that arrives after another project has opened changes nothing there', async () => {
   const layer = await addPhoto();
   const pages = [selectCurrentPage(app.store.getState())];

@@ -21,6 +21,15 @@ export function throwIfCancelled(signal) {
   if (signal?.aborted) throw new CancellationError();
 }
 
+/** Settles as `promise` does, or rejects as soon as `signal` aborts. The work itself continues. */
+export function waitUnlessCancelled(promise, signal) {
+  return new Promise((resolve, reject) => {
+    promise.then(resolve, reject);
+    throwIfCancelled(signal);
+    signal?.addEventListener('abort', () => reject(new CancellationError()));
+  });
+}
+
 /** Returns the `{ title, description }` to show for any error. */
 export function describeError(error) {
   return error instanceof UserFacingError

@@ -66,6 +66,7 @@ export function createMemoryDevice({ disk = createVirtualDisk(), rootUri, initia
   return {
     appState: createAppState(),
     backButton: createBackButton(),
+    backgroundThread: { runWorklet: jest.fn(async (worklet, ...values) => worklet(...values)) },
     clipboard: { copyText: createAsyncMock() },
     disk,
     documentPicker: { pickFile: createAsyncMock(null) },

@@ -1,11 +1,12 @@
 // The server sees a small copy of the photo, and its answer is applied to the full-size original.
-import { BlendMode, ClipOp, Skia } from '@shopify/react-native-skia';
+import { ClipOp, Skia } from '@shopify/react-native-skia';
 
 import { createLayer } from '../../document/factories';
-import { throwIfCancelled } from '../../utils/errors';
+import { throwIfCancelled, waitUnlessCancelled } from '../../utils/errors';
 import { yieldToEventLoop } from '../../utils/scheduling';
-import { createImageShader, createSurface, encodeImage, renderImage } from '../images';
-import { drawWithPaint, runWithDisposal } from '../skiaObjects';
+import { createSurface, encodeImage, encodePngInBackground, renderImage } from '../images';
+import { runWithDisposal } from '../skiaObjects';
+import { applyEdges } from './cutoutEdges';
 import { drawPhotoPixels } from './photoPixels';
 import { listLayerRequests, PROXY_SIDES } from './photoRequests';
 
@@ -14,14 +15,6 @@ const UPLOAD_QUALITY = 85;
 const UPLOAD_BACKDROP_COLOR = '#808080';
 // Cancel can be tapped between bands.
 const BAND_HEIGHT = 256;
-
-// Keeps the colors, and makes exactly the pixels with an alpha under 255 opaque.
-const EDGE_COLOR_MATRIX = [
-  [1, 0, 0, 0, 0],
-  [0, 1, 0, 0, 0],
-  [0, 0, 1, 0, 0],
-  [0, 0, 0, -255, 255],
-].flat();
 
 const createProxyRequest = (path) => ({ path, side: PROXY_SIDES.at(-1) });
 
@@ -75,33 +68,21 @@ function drawSource(canvas, props, getPhoto) {
   canvas.restore();
 }
 
-/** The photo's own edge pixels are mixed with its background, so they take the server's colors. */
-function applyEdges(canvas, edges, { width, height }) {
-  runWithDisposal((track) => {
-    const [scaleX, scaleY] = [width / edges.width(), height / edges.height()];
-    const shader = track(createImageShader(edges, [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1]));
-    const colorFilter = track(Skia.ColorFilter.MakeMatrix(EDGE_COLOR_MATRIX));
-    const fillCanvas = (paint) => canvas.drawPaint(paint);
-    drawWithPaint({ shader, colorFilter, blendMode: BlendMode.SrcATop }, fillCanvas);
-    drawWithPaint({ shader, blendMode: BlendMode.DstIn }, fillCanvas);
-  });
-}
-
-async function encodeInBands(size, draw, signal) {
+/** Resolves to an SkImage of what `draw(canvas, band)` draws. The caller disposes it. */
+async function renderInBands(size, draw, signal) {
   const surface = createSurface(size);
   try {
     const canvas = surface.getCanvas();
     for (let y = 0; y < size.height; y += BAND_HEIGHT) {
+      const band = { x: 0, y, width: size.width, height: Math.min(BAND_HEIGHT, size.height - y) };
       canvas.save();
-      canvas.clipRect({ x: 0, y, width: size.width, height: BAND_HEIGHT }, ClipOp.Intersect, false);
-      draw(canvas);
+      canvas.clipRect(band, ClipOp.Intersect, false);
+      draw(canvas, band);
       canvas.restore();
       await yieldToEventLoop();
       throwIfCancelled(signal);
     }
-    return runWithDisposal((track) =>
-      encodeImage(track(surface.makeImageSnapshot()), { format: 'png' }),
-    );
+    return surface.makeImageSnapshot();
   } finally {
     surface.dispose();
   }
@@ -112,16 +93,23 @@ async function encodeInBands(size, draw, signal) {
  *
  * @param {object} edges An SkImage of the server's answer to `encodeCutoutUpload`.
  */
-export function encodeCutout(props, edges, { photos, project }, { signal } = {}) {
+export async function encodeCutout(
+  props,
+  edges,
+  { photos, project },
+  { backgroundThread, signal },
+) {
   const sourceLayer = createSourceLayer(props);
   const size = { width: props.sourceWidth, height: props.sourceHeight };
   const requests = listLayerRequests(sourceLayer, { pixelScale: 1, isExport: true });
   const lease = photos.leasePhotos(project.id, requests, { isCacheable: false });
 
-  function drawCutout(canvas) {
+  function drawBand(canvas, band) {
     drawSource(canvas, sourceLayer.props, lease.getPhoto);
-    applyEdges(canvas, edges, size);
+    applyEdges(canvas, edges, { size, band });
   }
 
-  return runWithLease(lease, () => encodeInBands(size, drawCutout, signal));
+  const image = await runWithLease(lease, () => renderInBands(size, drawBand, signal));
+  const encoding = encodePngInBackground(image, backgroundThread).finally(() => image.dispose());
+  return waitUnlessCancelled(encoding, signal);
 }
