@@ -55,6 +55,15 @@ test('a free crop keeps what lies inside the dragged corner, after a restart too
   expectColor(pixels, { x: 310, y: 355 }, WHITE);
 });
 
+test('in landscape, the whole photo shows beside the controls', async ({ page }) => {
+  await openImageEditor(page);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expectScreenColor(page, { x: 80, y: 110 }, QUADRANTS.red);
+  await expectScreenColor(page, { x: 380, y: 340 }, QUADRANTS.yellow);
+});
+
 test('each ratio gives the photo its proportions', async ({ page }) => {
   await openImageEditor(page);
 

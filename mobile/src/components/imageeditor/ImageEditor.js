@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, BottomBar, Icon, Screen, ToolButton } from '../common';
 import OutlineControls from '../photo/OutlineControls';
@@ -44,6 +45,19 @@ function BackgroundRow({ isRemoved }) {
   );
 }
 
+/** In landscape, a bar under the photo would leave it no height. */
+function SideBar({ children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="w-1/2 max-w-[390px] rounded-tl-card bg-surface pt-1"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Edits the selected photo `layer`. Each change goes to the store at once, so it is autosaved. */
 export default function ImageEditor({ layer, initialToolId = 'crop', isFrameInitiallyKept }) {
   const [toolId, setToolId] = useState(initialToolId);
@@ -55,6 +69,9 @@ export default function ImageEditor({ layer, initialToolId = 'crop', isFrameInit
   const cropMode = resolveCropMode(chosenSettings.cropMode, layer.props);
   const settings = { ...chosenSettings, cropMode };
   const { Stage = PreviewStage, Controls } = TOOLS[toolId];
+  const windowSize = useWindowDimensions();
+  const isLandscape = windowSize.width > windowSize.height;
+  const ControlBar = isLandscape ? SideBar : BottomBar;
 
   function changeSettings(changes) {
     setChosenSettings((previous) => ({ ...previous, ...changes }));
@@ -69,43 +86,45 @@ export default function ImageEditor({ layer, initialToolId = 'crop', isFrameInit
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen className="bg-canvasBackdrop">
         <ImageEditorTopBar />
-        <View
-          role="group"
-          aria-label="Photo"
-          className="flex-1 overflow-hidden"
-          onLayout={handleStageLayout}
-        >
-          {area && <Stage layer={layer} area={area} settings={settings} />}
-        </View>
-        <BottomBar>
-          <BackgroundRow isRemoved={layer.props.bgRemoved} />
-          {/* One height for all tools, so that the photo stays in position. */}
-          <View className="h-[152px]">
-            <ScrollView
-              key={toolId}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="px-4"
-            >
-              <Controls settings={settings} onSettingsChange={changeSettings} />
-            </ScrollView>
-          </View>
+        <View className={`flex-1 ${isLandscape ? 'flex-row' : 'flex-col'}`}>
           <View
-            role="toolbar"
-            aria-label="Photo tools"
-            className="flex-row border-t border-border px-1 py-1"
+            role="group"
+            aria-label="Photo"
+            className="flex-1 overflow-hidden"
+            onLayout={handleStageLayout}
           >
-            {Object.entries(TOOLS).map(([id, { label, icon }]) => (
-              <ToolButton
-                key={id}
-                label={label}
-                icon={icon}
-                isSelected={id === toolId}
-                className="grow"
-                onPress={() => setToolId(id)}
-              />
-            ))}
+            {area && <Stage layer={layer} area={area} settings={settings} />}
           </View>
-        </BottomBar>
+          <ControlBar>
+            <BackgroundRow isRemoved={layer.props.bgRemoved} />
+            {/* One height for all tools, so that the photo stays in position. */}
+            <View className={isLandscape ? 'flex-1' : 'h-[152px]'}>
+              <ScrollView
+                key={toolId}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="px-4"
+              >
+                <Controls settings={settings} onSettingsChange={changeSettings} />
+              </ScrollView>
+            </View>
+            <View
+              role="toolbar"
+              aria-label="Photo tools"
+              className="flex-row border-t border-border px-1 py-1"
+            >
+              {Object.entries(TOOLS).map(([id, { label, icon }]) => (
+                <ToolButton
+                  key={id}
+                  label={label}
+                  icon={icon}
+                  isSelected={id === toolId}
+                  className="grow"
+                  onPress={() => setToolId(id)}
+                />
+              ))}
+            </View>
+          </ControlBar>
+        </View>
       </Screen>
     </KeyboardAvoidingView>
   );
