@@ -73,6 +73,8 @@ export default function ReorderableList({
           ref={listRef}
           data={data}
           numColumns={columnCount}
+          // The default mounts several times as many cells as are visible, which slows opening.
+          drawDistance={cellHeight}
           ListHeaderComponent={
             <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
               {header}

@@ -52,8 +52,6 @@ export default function LayersSheet() {
         data={rows}
         keyExtractor={(layer) => layer.id}
         cellHeight={ROW_HEIGHT}
-        // The default mounts four times as many rows as the sheet shows, which slows its opening.
-        drawDistance={ROW_HEIGHT}
         handleWidth={HANDLE_WIDTH}
         initialScrollIndex={initialRowIndex > 1 ? initialRowIndex - 1 : undefined}
         onReorder={reorderRow}
