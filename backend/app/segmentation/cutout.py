@@ -9,14 +9,13 @@ import numpy as np
 from app.errors import ApiError
 from app.schemas.media import CutoutOutput
 from app.segmentation.decoding import DecodedImage, decode_image
+from app.segmentation.mask import BACKGROUND_PROBABILITY, SUBJECT_PROBABILITY, refine_mask
 from app.segmentation.model import SegmentationModel
 from app.segmentation.pixels import OPAQUE, Pixels, Size, get_size, resize_pixels
+from app.segmentation.png import encode_png
 from app.segmentation.spill import remove_spill
 
-# Probabilities (0-255) outside this range count as certain, which removes haze from the
-# background and translucency from the subject.
-BACKGROUND_PROBABILITY = 26
-SUBJECT_PROBABILITY = 229
+# Removes haze beside an edge.
 ALPHA_BY_PROBABILITY = np.interp(
     np.arange(256), [BACKGROUND_PROBABILITY, SUBJECT_PROBABILITY], [0, OPAQUE]
 ).astype(np.uint8)
@@ -24,10 +23,6 @@ MIN_SUBJECT_FRACTION = 0.001
 BACKDROP_GRAY = 128
 # Keeps 2 pixels of color inside the opaque region, for the client's interpolation.
 EDGE_PADDING_KERNEL = np.ones((5, 5))
-PNG_OPTIONS = (
-    *(cv2.IMWRITE_PNG_COMPRESSION, 1),
-    *(cv2.IMWRITE_PNG_FILTER, cv2.IMWRITE_PNG_FILTER_UP),
-)
 
 
 def create_model_colors(image: DecodedImage, size: Size) -> Pixels:
@@ -40,20 +35,20 @@ def create_model_colors(image: DecodedImage, size: Size) -> Pixels:
 
 
 def create_cutout(model: SegmentationModel, image: DecodedImage) -> Pixels:
-    """Return the subject as BGRA, the channel order that OpenCV's encoder takes."""
+    """Return the subject as RGBA."""
     model_colors = create_model_colors(image, model.input_size)
-    mask = model.predict_mask(model_colors)
+    predicted_mask = model.predict_mask(model_colors)
+    subject_fraction = np.mean(predicted_mask >= SUBJECT_PROBABILITY)
+    mask = refine_mask(predicted_mask)
     alpha = cv2.LUT(resize_pixels(mask, get_size(image.colors)), ALPHA_BY_PROBABILITY)
     if image.alpha is not None:
         alpha = cv2.min(alpha, image.alpha)
-    if np.mean(mask >= SUBJECT_PROBABILITY) < MIN_SUBJECT_FRACTION or not cv2.hasNonZero(alpha):
+    if subject_fraction < MIN_SUBJECT_FRACTION or not cv2.hasNonZero(alpha):
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "no_subject", "image has no clear subject")
-    cutout = cv2.insertChannel(alpha, cv2.cvtColor(image.colors, cv2.COLOR_RGB2BGRA), 3)
+    cutout = cv2.insertChannel(alpha, cv2.cvtColor(image.colors, cv2.COLOR_RGB2RGBA), 3)
     # The removed background must not stay readable under zero alpha.
     clear_colors(cutout, alpha)
-    remove_spill(
-        cutout, cv2.cvtColor(model_colors, cv2.COLOR_RGB2BGR), cv2.LUT(mask, ALPHA_BY_PROBABILITY)
-    )
+    remove_spill(cutout, model_colors, cv2.LUT(mask, ALPHA_BY_PROBABILITY))
     return cutout
 
 
@@ -67,5 +62,4 @@ def create_cutout_png(model: SegmentationModel, image_path: Path, output: Cutout
     if output == "edges":
         transparency = OPAQUE - cv2.extractChannel(cutout, 3)
         clear_colors(cutout, cv2.dilate(transparency, EDGE_PADDING_KERNEL))
-    _, png = cv2.imencode(".png", cutout, PNG_OPTIONS)
-    return png.tobytes()
+    return encode_png(cutout)

@@ -88,6 +88,8 @@ def remove_spill(cutout: Pixels, model_colors: Pixels, model_alpha: Pixels) -> N
     weights = cv2.resize(feathered_edge, (width, height))
     edge_indices = np.flatnonzero(cv2.min(weights, cv2.extractChannel(cutout, 3)) > 0)
     flat_cutout = cutout.reshape(-1, 4)
+    # NumPy assigns single 32-bit values much faster than rows of four bytes.
+    packed_cutout = flat_cutout.view(np.uint32).ravel()
 
     for start in range(0, len(edge_indices), BATCH_PIXEL_COUNT):
         indices = edge_indices[start : start + BATCH_PIXEL_COUNT]
@@ -102,4 +104,5 @@ def remove_spill(cutout: Pixels, model_colors: Pixels, model_alpha: Pixels) -> N
         is_visible = (spill**2).sum(axis=0) >= MIN_VISIBLE_CORRECTION**2
         pixels[:3] -= spill * is_visible
         pixels[3] = np.minimum(pixels[3], np.where(is_visible, OPAQUE - 1, OPAQUE))
-        flat_cutout[indices] = np.rint(pixels.clip(0, 255)).T.astype(np.uint8, order="C")
+        corrected = np.rint(pixels.clip(0, 255)).T.astype(np.uint8, order="C")
+        packed_cutout[indices] = corrected.view(np.uint32).ravel()
