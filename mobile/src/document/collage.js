@@ -8,11 +8,11 @@ import {
   MAX_COLLAGE_PHOTOS,
 } from './collageLayouts';
 import { getMaskChanges } from './frameFormatting';
-import { convertToPageSpace } from './geometry';
+import { convertToPageSpace, getShortSide } from './geometry';
 import { applyChanges, findLayer, replaceLayers, updateLayers } from './layerOperations';
+import { RECTANGULAR_MASKS } from './layerSchema';
 import { createNewPhotos } from './newLayers';
 import { getBorderBounds } from './photoBorders';
-import { getShortSide } from './placement';
 
 // Fractions of the page's short side.
 const DEFAULT_GAP = 0.025;
@@ -23,7 +23,6 @@ export const MAX_CORNER_RADIUS = 0.15;
 const MAX_BORDER_WIDTH = 0.08;
 // A fraction of the page's area.
 const LARGE_LAYER_AREA = 0.3;
-const RECTANGULAR_MASKS = ['none', 'rounded'];
 
 const isMovable = (layer) => layer?.kind === 'image' && layer.visible && !layer.locked;
 

@@ -7,7 +7,7 @@ import { getGradientFraction } from './gradient';
 
 extend([a11yPlugin, mixPlugin]);
 
-const MIN_TEXT_CONTRAST = 4.5;
+export const MIN_TEXT_CONTRAST = 4.5;
 export const MIN_SHAPE_CONTRAST = 1.5;
 
 /** Returns `#RRGGBB` in upper case, without alpha. */

@@ -11,31 +11,33 @@ const ASPECT_RATIO_TOLERANCE = 0.01;
 const PIXEL_TOLERANCE = 0.01;
 
 /** Turns a point of the unit square clockwise. */
-function turnPoint({ x, y }, quarterTurnCount) {
-  return quarterTurnCount === 0 ? { x, y } : turnPoint({ x: 1 - y, y: x }, quarterTurnCount - 1);
+function rotateUnitPoint({ x, y }, quarterTurnCount) {
+  return quarterTurnCount === 0
+    ? { x, y }
+    : rotateUnitPoint({ x: 1 - y, y: x }, quarterTurnCount - 1);
 }
 
 function mirrorPoint({ x, y }, isMirrored) {
   return { x: isMirrored ? 1 - x : x, y };
 }
 
-function turnSize({ width, height }, quarterTurnCount) {
+function rotateSize({ width, height }, quarterTurnCount) {
   return quarterTurnCount % 2 === 0 ? { width, height } : { width: height, height: width };
 }
 
 function getStoredCropSize({ crop, sourceWidth, sourceHeight, rotation90 }) {
-  return turnSize({ width: crop.w * sourceWidth, height: crop.h * sourceHeight }, rotation90);
+  return rotateSize({ width: crop.w * sourceWidth, height: crop.h * sourceHeight }, rotation90);
 }
 
 export function getOrientedSize({ sourceWidth, sourceHeight, rotation90 }) {
-  return turnSize({ width: sourceWidth, height: sourceHeight }, rotation90);
+  return rotateSize({ width: sourceWidth, height: sourceHeight }, rotation90);
 }
 
 /** Converts an oriented point to fractions of the source image. */
 export function convertToSourcePoint({ x, y }, props) {
   const { width, height } = getOrientedSize(props);
   const point = mirrorPoint({ x: x / width, y: y / height }, props.flipped);
-  return turnPoint(point, (4 - props.rotation90) % 4);
+  return rotateUnitPoint(point, (4 - props.rotation90) % 4);
 }
 
 /** The stored `crop` covers the box, so the result is smaller where their proportions differ. */
@@ -43,7 +45,7 @@ export function getCropRect(props) {
   const { crop, rotation90, flipped, w, h } = props;
   const size = getOrientedSize(props);
   const sourceCenter = { x: crop.x + crop.w / 2, y: crop.y + crop.h / 2 };
-  const center = mirrorPoint(turnPoint(sourceCenter, rotation90), flipped);
+  const center = mirrorPoint(rotateUnitPoint(sourceCenter, rotation90), flipped);
   const scale = getCoverScale(getStoredCropSize(props), { width: w, height: h });
   const [width, height] = [w / scale, h / scale];
   return {

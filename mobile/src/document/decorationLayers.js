@@ -1,8 +1,9 @@
 import { DECORATIONS } from '../constants/decorations';
 import { CHARCOAL, WHITE } from '../constants/swatches';
 import { getReadableColor, MIN_SHAPE_CONTRAST } from './colors';
+import { getShortSide } from './geometry';
 import { createNewSticker } from './newLayers';
-import { getColorAtPoint, getShortSide } from './placement';
+import { getColorAtPoint } from './placement';
 
 // The short side of a page on which a new decoration has its catalog size.
 const REFERENCE_SIDE = 760;

@@ -1,14 +1,15 @@
 // Each `get…Changes` function returns the image props to change.
 import { clampToRange } from '../utils/math';
 import { getContrastRatio } from './colors';
+import { BORDER_WIDTH_RANGE, PHOTO_OUTLINE_WIDTH_RANGE } from './layerSchema';
 
 const SQUARE_MASKS = ['circle', 'heart', 'star'];
 const MIN_BORDER_CONTRAST = 1.2;
 
 // `fraction` is of the box's short side, and `limit` is the schema's.
 const MAX_LENGTHS = {
-  borderWidth: { fraction: 0.12, limit: 400 },
-  outlineWidth: { fraction: 0.08, limit: 200 },
+  borderWidth: { fraction: 0.12, limit: BORDER_WIDTH_RANGE.max },
+  outlineWidth: { fraction: 0.08, limit: PHOTO_OUTLINE_WIDTH_RANGE.max },
   cornerRadius: { fraction: 0.5, limit: Infinity },
 };
 // Fractions of the maximum.

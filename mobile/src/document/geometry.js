@@ -83,3 +83,7 @@ export function getCoverScale(size, container) {
   'worklet';
   return Math.max(container.width / size.width, container.height / size.height);
 }
+
+export function getShortSide({ width, height }) {
+  return Math.min(width, height);
+}

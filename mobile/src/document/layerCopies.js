@@ -1,8 +1,7 @@
 import { LAYER_SCALE_RANGE } from '../constants/limits';
 import { clampToRange } from '../utils/math';
-import { getContainScale } from './geometry';
+import { getContainScale, getShortSide } from './geometry';
 import { copyLayer } from './layerOperations';
-import { getShortSide } from './placement';
 
 // A fraction of the page's short side.
 const COPY_OFFSET = 0.03;

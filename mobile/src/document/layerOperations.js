@@ -12,6 +12,10 @@ export function applyChanges(target, changes) {
   return isUnchanged ? target : { ...target, ...changes };
 }
 
+export function mergeLayerProps(layer, changes) {
+  return { ...layer, props: { ...layer.props, ...changes } };
+}
+
 /** Sets the page's layers, bottom first, and renumbers `z` from 0. */
 export function replaceLayers(page, layers) {
   if (layers.length > MAX_LAYERS_PER_PAGE) {

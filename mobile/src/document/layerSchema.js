@@ -33,8 +33,15 @@ export const SHAPES = [
 ];
 export const FILTERS = ['none', 'mono', 'sepia', 'vivid', 'fade', 'cool', 'warm'];
 export const MASKS = ['none', 'rounded', 'circle', 'arch', 'heart', 'star', 'torn'];
+export const RECTANGULAR_MASKS = ['none', 'rounded'];
 export const BORDERS = ['none', 'plain', 'instant', 'stamp'];
 export const FULL_CROP = { x: 0, y: 0, w: 1, h: 1 };
+
+// In layer pixels.
+export const LETTER_SPACING_RANGE = { min: -400, max: 400 };
+export const TEXT_OUTLINE_WIDTH_RANGE = { min: 0, max: 100 };
+export const PHOTO_OUTLINE_WIDTH_RANGE = { min: 0, max: 200 };
+export const BORDER_WIDTH_RANGE = { min: 0, max: 400 };
 
 const signedFractionSchema = z.number().min(-1).max(1);
 
@@ -49,12 +56,12 @@ const textPropsSchema = z.object({
   size: fontSizeSchema.default(72),
   color: colorSchema.default('#1B1F24'),
   align: z.enum(TEXT_ALIGNMENTS).default('center'),
-  letterSpacing: z.number().min(-400).max(400).default(0),
+  letterSpacing: createRangeSchema(LETTER_SPACING_RANGE).default(0),
   // A multiple of `size`.
   lineHeight: z.number().min(0.5).max(5).default(1.2),
   shadow: z.boolean().default(false),
   outlineColor: colorSchema.nullable().default(null),
-  outlineWidth: z.number().min(0).max(100).default(4),
+  outlineWidth: createRangeSchema(TEXT_OUTLINE_WIDTH_RANGE).default(4),
   highlightColor: colorSchema.nullable().default(null),
   // The wrap width. With null, the box fits the text and wraps just inside the page's width.
   boxWidth: lengthSchema.nullable().default(null),
@@ -109,10 +116,10 @@ const imagePropsSchema = z.object({
   // The border is drawn outside the photo's box.
   border: z.enum(BORDERS).default('none'),
   borderColor: colorSchema.default('#FFFFFF'),
-  borderWidth: z.number().min(0).max(400).default(20),
+  borderWidth: createRangeSchema(BORDER_WIDTH_RANGE).default(20),
   // The outline and the shadow follow the visible pixels, so they trace a cut-out.
   outlineColor: colorSchema.nullable().default(null),
-  outlineWidth: z.number().min(0).max(200).default(12),
+  outlineWidth: createRangeSchema(PHOTO_OUTLINE_WIDTH_RANGE).default(12),
   shadow: z.boolean().default(false),
   description: z.string().max(MAX_NOTE_LENGTH).default(''),
 });

@@ -4,8 +4,13 @@ import { SHAPE_COLORS, WHITE } from '../constants/swatches';
 import { clampToRange } from '../utils/math';
 import { getBackgroundColor, getReadableColor, MIN_SHAPE_CONTRAST } from './colors';
 import { createLayer } from './factories';
-import { getContainScale } from './geometry';
-import { getColorAtPoint, getShortSide, isBackgroundVisibleAt, listFreePoints } from './placement';
+import { getContainScale, getShortSide } from './geometry';
+import {
+  findCascadePoint,
+  getColorAtPoint,
+  isBackgroundVisibleAt,
+  listFreePoints,
+} from './placement';
 import { DEFAULT_OUTLINE_FRACTION } from './textFormatting';
 
 export const INITIAL_TEXT = 'Your text';
@@ -20,7 +25,6 @@ const HEADLINE = { fontVariant: 'bold', size: 0.1, step: -0.13 };
 const BODY_TEXT = { fontVariant: 'regular', size: 0.055, step: 0.13 };
 
 // These lengths are fractions of the page's short side.
-const CASCADE_STEP = 0.07;
 const STICKER_SIZE = 0.28;
 const BRUSH_SIZE = 0.012;
 const ERASER_SIZE = 0.05;
@@ -34,11 +38,7 @@ const SHAPE_SIZES = {
   arrow: { w: 0.5, h: 0.14 },
 };
 
-function findCascadePoint(page, project, kind) {
-  const step = getShortSide(project) * CASCADE_STEP;
-  const layers = page.layers.filter((layer) => layer.kind === kind);
-  return listFreePoints(layers, project, { x: step, y: step })[0];
-}
+const listLayersOfKind = (page, kind) => page.layers.filter((layer) => layer.kind === kind);
 
 /** Returns the `{ color, shadow }` that keep plain text readable at `point`. */
 export function getReadableTextProps(page, project, point) {
@@ -53,7 +53,7 @@ export function getReadableTextProps(page, project, point) {
  * background where there is room, since most text ends up there and its color must suit it.
  */
 export function createNewText(page, project) {
-  const textLayers = page.layers.filter((layer) => layer.kind === 'text');
+  const textLayers = listLayersOfKind(page, 'text');
   const preset = textLayers.length === 0 ? HEADLINE : BODY_TEXT;
   const size = clampToRange(Math.round(getShortSide(project) * preset.size), FONT_SIZE_RANGE);
   const points = listFreePoints(textLayers, project, { x: 0, y: project.height * preset.step });
@@ -76,7 +76,7 @@ export function getDefaultShapeSize(shape, pageSize) {
 }
 
 export function createNewShape(page, project, shape) {
-  const point = findCascadePoint(page, project, 'shape');
+  const point = findCascadePoint(listLayersOfKind(page, 'shape'), project);
   const backdropColor = getColorAtPoint(page, project, point) ?? WHITE;
   const fill = getReadableColor(backdropColor, SHAPE_COLORS, MIN_SHAPE_CONTRAST);
   const stroke = getReadableColor(backdropColor);
@@ -92,7 +92,11 @@ export function createNewSticker(page, project, stickerId, artworkSize = { width
   const side = getShortSide(project) * STICKER_SIZE;
   const scale = side / Math.sqrt(artworkSize.width * artworkSize.height);
   const props = { stickerId, w: artworkSize.width * scale, h: artworkSize.height * scale };
-  return createLayer('sticker', props, findCascadePoint(page, project, 'sticker'));
+  return createLayer(
+    'sticker',
+    props,
+    findCascadePoint(listLayersOfKind(page, 'sticker'), project),
+  );
 }
 
 /**
@@ -110,7 +114,7 @@ export function createNewPhotos(page, project, photos) {
     width: (project.width * PHOTO_AREA_FRACTION) / columnCount,
     height: (project.height * PHOTO_AREA_FRACTION) / rowCount,
   };
-  const center = findCascadePoint(page, project, 'image');
+  const center = findCascadePoint(listLayersOfKind(page, 'image'), project);
 
   return photos.map((photo, index) => {
     const scale = getContainScale(photo, cell) * PHOTO_CELL_FILL;

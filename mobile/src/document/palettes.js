@@ -3,13 +3,17 @@ import { colord } from 'colord';
 
 import { DECORATIONS } from '../constants/decorations';
 import { CHARCOAL, WHITE } from '../constants/swatches';
-import { getBackgroundColor, getContrastRatio, getReadableColor, normalizeColor } from './colors';
+import {
+  getBackgroundColor,
+  getContrastRatio,
+  getReadableColor,
+  MIN_TEXT_CONTRAST,
+  normalizeColor,
+} from './colors';
 import { applyChanges, replaceLayers, updateLayers } from './layerOperations';
 import { isQrCode } from './qrCodeLayer';
 
-export const TEXT_CONTRAST = 4.5;
-
-// One of these reaches `TEXT_CONTRAST` on any single color.
+// One of these reaches `MIN_TEXT_CONTRAST` on any single color.
 const NEUTRAL_COLORS = [WHITE, CHARCOAL, '#000000'];
 const LIGHTNESS_STEPS = [-0.08, 0.08, -0.16, 0.16];
 const GRADIENT_MIX = 0.3;
@@ -120,7 +124,7 @@ export function recolorPage(page, project, palette) {
 }
 
 function isReadable(color, backdropColors) {
-  return backdropColors.every((backdrop) => getContrastRatio(color, backdrop) >= TEXT_CONTRAST);
+  return backdropColors.every((backdrop) => getContrastRatio(color, backdrop) >= MIN_TEXT_CONTRAST);
 }
 
 function getReadableTextColors(props, backdropColors, palette) {
@@ -134,7 +138,7 @@ function getReadableTextColors(props, backdropColors, palette) {
 }
 
 /**
- * Gives each text a color that reaches `TEXT_CONTRAST` on all of its backdrop, or else a highlight.
+ * Gives each text a color that reaches `MIN_TEXT_CONTRAST` on all of its backdrop, or else a highlight.
  * Text whose outline reaches it, such as hollow lettering, is left as it is.
  *
  * @param {Map<string, string[]>} backdrops The colors behind each text layer, by layer id.

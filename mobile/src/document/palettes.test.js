@@ -7,9 +7,9 @@ import {
   createTestProject,
 } from '../../test/support/builders';
 import { PALETTES } from '../constants/palettes';
-import { getContrastRatio } from './colors';
+import { getContrastRatio, MIN_TEXT_CONTRAST } from './colors';
 import { createPage } from './factories';
-import { recolorPage, TEXT_CONTRAST } from './palettes';
+import { recolorPage } from './palettes';
 import { createPhotoPalette } from './photoPalette';
 
 const [{ colors: palette }] = PALETTES;
@@ -72,7 +72,7 @@ describe('createPhotoPalette', () => {
     fc.assert(
       fc.property(fc.array(pixelArbitrary, { minLength: 1 }), (pixels) => {
         const [background, ink] = createPhotoPalette(pixels);
-        expect(getContrastRatio(background, ink)).toBeGreaterThanOrEqual(TEXT_CONTRAST);
+        expect(getContrastRatio(background, ink)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
       }),
     );
   });

@@ -1,13 +1,13 @@
 // An image layer is a frame (box, mask, border, outline, shadow, colors) and the photo in it.
 import { createLayer } from './factories';
 import { getDefaultFrameLengths } from './frameFormatting';
+import { getShortSide } from './geometry';
 import { updateLayers } from './layerOperations';
 import { FULL_CROP } from './layerSchema';
-import { getShortSide, listFreePoints } from './placement';
+import { findCascadePoint } from './placement';
 
-// Fractions of the page's short side.
+// A fraction of the page's short side.
 const NEW_FRAME_SIDE = 0.5;
-const CASCADE_STEP = 0.07;
 
 export function isEmptyFrame({ kind, props }) {
   return kind === 'image' && !props.currentPath;
@@ -49,10 +49,8 @@ export function fillFrame(layer, photo) {
 
 export function createNewFrame(page, project, frameProps) {
   const side = Math.round(getShortSide(project) * NEW_FRAME_SIDE);
-  const step = getShortSide(project) * CASCADE_STEP;
   const props = { w: side, h: side, ...getDefaultFrameLengths(side), ...frameProps };
-  const [point] = listFreePoints(page.layers, project, { x: step, y: step });
-  return createEmptyFrame(props, point);
+  return createEmptyFrame(props, findCascadePoint(page.layers, project));
 }
 
 /** Returns `firstLayerId`, then the ids of the other empty frames that the user can tap. */

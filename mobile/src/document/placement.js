@@ -1,15 +1,19 @@
 // Where a layer goes on the page, and what is behind it there.
 import { LAYER_SCALE_RANGE } from '../constants/limits';
-import { clampToRange } from '../utils/math';
+import { clampToRange, getDistance } from '../utils/math';
 import { getBackgroundColor } from './colors';
-import { convertToLayerSpace, createCenteredRect, getCoverScale, isPointInRect } from './geometry';
+import {
+  convertToLayerSpace,
+  createCenteredRect,
+  getCoverScale,
+  getShortSide,
+  isPointInRect,
+} from './geometry';
 
 const STEP_MULTIPLES = [0, 1, -1, 2, -2, 3, -3];
 const MIN_COVERING_OPACITY = 0.5;
-
-export function getShortSide({ width, height }) {
-  return Math.min(width, height);
-}
+// A fraction of the page's short side.
+const CASCADE_STEP = 0.07;
 
 /**
  * Returns the points at multiples of `step` from the page's center that none of `layers` is on,
@@ -22,9 +26,15 @@ export function listFreePoints(layers, pageSize, step) {
     y: pageSize.height / 2 + multiple * step.y,
   }));
   const freePoints = points.filter((point) =>
-    layers.every((layer) => Math.hypot(layer.x - point.x, layer.y - point.y) >= minDistance),
+    layers.every((layer) => getDistance(point, layer) >= minDistance),
   );
   return freePoints.length > 0 ? freePoints : [points[0]];
+}
+
+/** Returns the free point on the diagonal that is nearest to the page's center. */
+export function findCascadePoint(layers, pageSize) {
+  const step = getShortSide(pageSize) * CASCADE_STEP;
+  return listFreePoints(layers, pageSize, { x: step, y: step })[0];
 }
 
 /** Returns the upright, centered transform at which a layer's box covers the page. */

@@ -1,6 +1,6 @@
 import { CHARCOAL } from '../constants/swatches';
 import { createLayer } from './factories';
-import { getShortSide } from './placement';
+import { getShortSide } from './geometry';
 
 // A fraction of the page's short side.
 const QR_CODE_SIDE = 0.32;

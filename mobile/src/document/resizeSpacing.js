@@ -1,8 +1,7 @@
 // A uniformly scaled design leaves spare length along one axis of its new page. That length goes
 // into the margins and gaps that run across the whole design, in proportion to their sizes, so rows
 // and columns stay aligned and nothing collides. A span is `{ start, end }` in fractions of the axis.
-import { getCorners, getEnclosingRect } from './geometry';
-import { getShortSide } from './placement';
+import { getCorners, getEnclosingRect, getShortSide } from './geometry';
 
 // Fractions of the page's short side.
 const GROUP_DISTANCE = 0.025;

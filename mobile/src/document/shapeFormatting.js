@@ -1,5 +1,5 @@
+import { getShortSide } from './geometry';
 import { getDefaultShapeSize } from './newLayers';
-import { getShortSide } from './placement';
 
 const LINEAR_SHAPES = ['line', 'arrow'];
 // A fraction of the page's short side.

@@ -1,12 +1,10 @@
 import { clampToRange } from '../utils/math';
+import { LETTER_SPACING_RANGE, TEXT_OUTLINE_WIDTH_RANGE } from './layerSchema';
 
 /** The outline's width as a fraction of the font size. */
 export const DEFAULT_OUTLINE_FRACTION = 0.05;
 
 const FONT_TRAITS = ['bold', 'italic'];
-// The schema's limits, in layer pixels.
-const LETTER_SPACING_RANGE = { min: -400, max: 400 };
-const OUTLINE_WIDTH_RANGE = { min: 0, max: 100 };
 
 // Every prop that a style can set, so that one style leaves nothing behind for the next.
 const BASE_STYLE = {
@@ -40,7 +38,7 @@ export function getTextSizeProps(props, size) {
   return {
     size,
     letterSpacing: clampToRange(props.letterSpacing * factor, LETTER_SPACING_RANGE),
-    outlineWidth: clampToRange(props.outlineWidth * factor, OUTLINE_WIDTH_RANGE),
+    outlineWidth: clampToRange(props.outlineWidth * factor, TEXT_OUTLINE_WIDTH_RANGE),
   };
 }
 

@@ -17,7 +17,9 @@ export default function useCreateFromPhotos() {
 
   return ({ progressTitle, pickedCount, createThunk }) =>
     runWithErrorToast(async () => {
-      const result = await runWithProgress(progressTitle, (task) => dispatch(createThunk(task)));
+      const result = await runWithProgress(progressTitle, (taskOptions) =>
+        dispatch(createThunk(taskOptions)),
+      );
       if (result.photos.length < pickedCount) showToast(describeSkippedPhotos(result, pickedCount));
       await showProject(result.summary);
     });

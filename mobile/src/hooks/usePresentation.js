@@ -18,7 +18,7 @@ export default function usePresentation({ projectId, pageIndex, onError }) {
   const [viewerCount, setViewerCount] = useState(null);
 
   const getPageIndex = useEffectEvent(() => pageIndex);
-  const reportError = useEffectEvent(onError);
+  const handleError = useEffectEvent(onError);
   const requestAccess = useEffectEvent((id) =>
     runSignedIn(() => dispatch(authorizePresentation(id))),
   );
@@ -31,11 +31,11 @@ export default function usePresentation({ projectId, pageIndex, onError }) {
       presentationRef.current = openPresentation(session, share, {
         pageIndex: getPageIndex(),
         onAudienceChange: setViewerCount,
-        onError: (error) => reportError(error),
+        onError: (error) => handleError(error),
       });
     }
 
-    startPresenting().catch((error) => isMounted && reportError(error));
+    startPresenting().catch((error) => isMounted && handleError(error));
     return () => {
       isMounted = false;
       presentationRef.current?.stopPresenting();

@@ -12,17 +12,17 @@ import { recentItemAdded, selectRecentItems } from '../store/settingsSlice';
 export default function useRecentItems(listName) {
   const dispatch = useDispatch();
   const recentItems = useSelector((state) => selectRecentItems(state, listName));
-  const lastItem = useRef(null);
+  const lastItemRef = useRef(null);
 
   useEffect(
     () => () => {
-      if (lastItem.current) dispatch(recentItemAdded({ listName, item: lastItem.current }));
+      if (lastItemRef.current) dispatch(recentItemAdded({ listName, item: lastItemRef.current }));
     },
     [dispatch, listName],
   );
 
   function rememberItem(item) {
-    lastItem.current = item;
+    lastItemRef.current = item;
   }
 
   return [recentItems, rememberItem];

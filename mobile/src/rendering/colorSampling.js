@@ -2,6 +2,7 @@
 import { AlphaType, ColorType } from '@shopify/react-native-skia';
 
 import { normalizeColor } from '../document/colors';
+import { mergeLayerProps } from '../document/layerOperations';
 import { createSurface, renderImage } from './images';
 import { drawLayer } from './layers';
 import { drawLoadedLayer, renderLayerImage, renderPageImage } from './offscreen';
@@ -41,11 +42,9 @@ function listOpaquePixels(image) {
   return listMaskedPixels(bytes, bytes, MIN_PHOTO_ALPHA);
 }
 
-const replaceProps = (layer, changes) => ({ ...layer, props: { ...layer.props, ...changes } });
-
 /** Returns sample pixels of a photo as it is cropped and filtered, without its frame. */
 export async function samplePhotoPixels(layer, resources) {
-  const photo = replaceProps(layer, { border: 'none', outlineColor: null, shadow: false });
+  const photo = mergeLayerProps(layer, { border: 'none', outlineColor: null, shadow: false });
   return listOpaquePixels(await renderLayerImage(photo, resources, { side: PHOTO_SAMPLE_SIDE }));
 }
 
@@ -81,15 +80,15 @@ export async function sampleTextBackdrops(page, resources) {
   await loadFonts(layers, resources);
 
   function sampleBackdrop(surface, layer) {
-    const plainText = replaceProps(layer, { outlineColor: null, shadow: false });
+    const plainText = mergeLayerProps(layer, { outlineColor: null, shadow: false });
     if (layer.props.highlightColor) {
-      drawLayer(surface.getCanvas(), replaceProps(plainText, { color: '#00000000' }), resources);
+      drawLayer(surface.getCanvas(), mergeLayerProps(plainText, { color: '#00000000' }), resources);
     }
     const glyphMask = renderImage(size, (canvas) => {
       scaleToPage(canvas);
       drawLayer(
         canvas,
-        replaceProps(plainText, { color: '#000000', highlightColor: null }),
+        mergeLayerProps(plainText, { color: '#000000', highlightColor: null }),
         resources,
       );
     });

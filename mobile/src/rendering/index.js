@@ -3,7 +3,6 @@ export { decodeImage, encodeImage, renderImage } from './images';
 export { listInteractiveAreas } from './interactiveAreas';
 export {
   drawLayer,
-  drawLayerContent,
   findLayerAtPoint,
   getLayerBounds,
   getLayerPaintBounds,
@@ -12,10 +11,9 @@ export {
 export { encodePage, renderLayerImage, renderPageImage } from './offscreen';
 export { drawPage } from './page';
 export { drawPageNumber, listPageNumberLayers } from './pageNumber';
-export { getColorMatrix } from './photo/colorMatrix';
 export { listFullSizeRequests, listScreenRequests } from './photo/photoRequests';
 export { getSourceMatrix } from './photo/sourceMatrix';
 export { createRenderer } from './renderer';
 export { applyTransform } from './skiaObjects';
-export { createStrokePath, drawStroke } from './strokes';
+export { drawStroke } from './strokes';
 export { getFontSignature, listMissingFonts, loadFonts } from './text/fontRegistry';

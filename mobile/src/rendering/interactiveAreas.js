@@ -1,8 +1,8 @@
 import { convertToPageSpace, getCorners } from '../document/geometry';
+import { isEmptyFrame } from '../document/photoFrames';
 import { getLayerBounds } from './layers';
 
-const isShown = ({ visible, opacity, kind, props }) =>
-  visible && opacity > 0 && (kind !== 'image' || props.currentPath !== null);
+const isShown = (layer) => layer.visible && layer.opacity > 0 && !isEmptyFrame(layer);
 
 /**
  * Returns the areas of the layers that have a link or a note, bottom layer first. `bounds` is in

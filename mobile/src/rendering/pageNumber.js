@@ -9,7 +9,7 @@ const BOTTOM_MARGIN_FRACTION = 0.045;
 // Reusing `props` lets the picture cache find each number.
 const layersByPageIndex = new Map();
 
-function getUnplacedLayer(pageIndex) {
+function getCachedLayer(pageIndex) {
   if (!layersByPageIndex.has(pageIndex)) {
     const layer = createLayer('text', {
       text: String(pageIndex),
@@ -31,7 +31,7 @@ export function listPageNumberLayers({ width, height, showPageNumbers }, pageInd
   const shortSide = Math.min(width, height);
   return [
     {
-      ...getUnplacedLayer(pageIndex),
+      ...getCachedLayer(pageIndex),
       x: width / 2,
       y: height - BOTTOM_MARGIN_FRACTION * shortSide,
       scale: (SIZE_FRACTION * shortSide) / FONT_SIZE,

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 
 import { throwIfCancelled } from '../utils/errors';
 import { yieldToEventLoop } from '../utils/scheduling';
+import { createSerialQueue } from '../utils/serialQueue';
 import { encodeDataUri } from './images';
 import { runWithDisposal } from './skiaObjects';
 
@@ -16,8 +17,8 @@ export function createThumbnailCache() {
     sizeCalculation: (uri) => uri.length,
   });
   const objectIds = new WeakMap();
+  const enqueueTask = createSerialQueue();
   let nextObjectId = 0;
-  let queueTail = Promise.resolve();
   let sliceStartTime = -Infinity;
 
   async function renderThumbnail(key, { render, format, signal }) {
@@ -47,10 +48,6 @@ export function createThumbnailCache() {
      * @param {{ render: Function, format: 'png' | 'jpeg', signal?: AbortSignal }} request
      *   `render(signal)` resolves to an SkImage.
      */
-    requestThumbnail(key, request) {
-      const result = queueTail.then(() => renderThumbnail(key, request));
-      queueTail = Promise.allSettled([result]);
-      return result;
-    },
+    requestThumbnail: (key, request) => enqueueTask(() => renderThumbnail(key, request)),
   };
 }

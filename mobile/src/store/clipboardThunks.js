@@ -4,6 +4,7 @@ import { runStorageWrite } from '../storage/errors';
 import { layersCopied, selectClipboard } from './clipboardSlice';
 import { selectOpenProject, selectPageIds, selectSelectedLayers } from './editorSlice';
 import { insertNewLayers } from './layerThunks';
+import { selectIsProjectOpen } from './openProjectThunks';
 
 function deleteAssetCopies(assetUris, temporaryFiles) {
   return Promise.all(Object.values(assetUris).map((uri) => temporaryFiles.deleteUri(uri)));
@@ -52,7 +53,7 @@ export const pasteLayers = () => async (dispatch, getState, services) => {
   const clipboard = selectClipboard(getState());
   const project = selectOpenProject(getState());
   const paths = await addClipboardAssets(project.id, clipboard, services);
-  if (selectOpenProject(getState())?.id !== project.id) return;
+  if (!selectIsProjectOpen(getState(), project.id)) return;
 
   const layers = clipboard.layers
     .map((layer) => rewriteLayerAssetPaths(layer, (path) => paths[path]))

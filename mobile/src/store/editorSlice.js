@@ -89,10 +89,6 @@ const editorSlice = createSlice({
       storePage(state, page);
     },
     previewCommitted: commitPreview,
-    previewDiscarded(state) {
-      if (state.previewBase) storePage(state, original(state).previewBase);
-      state.previewBase = null;
-    },
     editUndone(state) {
       commitPreview(state);
       const history = state.histories[state.currentPageId];
@@ -122,7 +118,6 @@ export const {
   pageSelected,
   pagesLoaded,
   previewCommitted,
-  previewDiscarded,
   projectChanged,
   projectClosed,
   projectOpened,

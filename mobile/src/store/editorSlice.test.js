@@ -15,7 +15,6 @@ import editorSlice, {
   editUndone,
   pageSelected,
   previewCommitted,
-  previewDiscarded,
   projectOpened,
   selectCanRedo,
   selectCanUndo,
@@ -66,16 +65,6 @@ test('60 opacity values in one slider drag are one history entry', () => {
   dispatch(previewCommitted());
 
   expect(getState().editor.histories.first.undoStack).toHaveLength(1);
-});
-
-test('a discarded preview restores the page', () => {
-  const { dispatch, getPage } = openEditor();
-  const initialPage = getPage();
-  dispatch(previewPage(changeShape({ x: 50 })));
-
-  dispatch(previewDiscarded());
-
-  expect(getPage()).toBe(initialPage);
 });
 
 test('an edit that changes nothing adds no history entry', () => {

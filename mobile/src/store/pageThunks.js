@@ -17,7 +17,7 @@ import {
 import { loadPages, selectIsProjectOpen } from './openProjectThunks';
 
 /** Without `index`, the pages go at the end. */
-export const insertPages = (pages, index) => (dispatch, getState) => {
+const insertPages = (pages, index) => (dispatch, getState) => {
   const currentIds = selectPageIds(getState());
   const newIds = pages.map((page) => page.id);
   const pageIds = insertPageIds(currentIds, newIds, index ?? currentIds.length);

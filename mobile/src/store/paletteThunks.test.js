@@ -10,9 +10,9 @@ import { createPhotoBytes, renderLayers } from '../../test/support/rendering';
 import { createTestApp, openTestProject } from '../../test/support/testApp';
 import { PALETTES } from '../constants/palettes';
 import { SWATCHES } from '../constants/swatches';
-import { getContrastRatio } from '../document/colors';
+import { getContrastRatio, MIN_TEXT_CONTRAST } from '../document/colors';
 import { replaceLayers } from '../document/layerOperations';
-import { rotatePalette, TEXT_CONTRAST } from '../document/palettes';
+import { rotatePalette } from '../document/palettes';
 import { editUndone, selectCurrentPage } from './editorSlice';
 import { insertLayers } from './editThunks';
 import { applyPalette, listPhotoPalettes } from './paletteThunks';
@@ -67,7 +67,9 @@ test('text is readable on the pixels behind it, with any palette', async () => {
       } = await recolorLayers(layers, rotatePalette(palette.colors, offset));
 
       const backdrop = (await renderLayers([card], { background, width: 20 })).getColor(10, 10);
-      expect(getContrastRatio(caption.props.color, backdrop)).toBeGreaterThanOrEqual(TEXT_CONTRAST);
+      expect(getContrastRatio(caption.props.color, backdrop)).toBeGreaterThanOrEqual(
+        MIN_TEXT_CONTRAST,
+      );
     }),
   );
 });
@@ -78,7 +80,7 @@ test('text is readable on a decoration', async () => {
   const { layers } = await recolorLayers([label, createCaption()]);
 
   expect(getContrastRatio(layers[0].props.color, layers[1].props.color)).toBeGreaterThanOrEqual(
-    TEXT_CONTRAST,
+    MIN_TEXT_CONTRAST,
   );
 });
 
@@ -86,7 +88,7 @@ test('text is readable on its own highlight', async () => {
   const { layers } = await recolorLayers([createCaption({ highlightColor: '#000000' })]);
 
   const { color, highlightColor } = layers[0].props;
-  expect(getContrastRatio(color, highlightColor)).toBeGreaterThanOrEqual(TEXT_CONTRAST);
+  expect(getContrastRatio(color, highlightColor)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });
 
 test('hollow lettering stays hollow', async () => {

@@ -18,9 +18,11 @@ const buildProjectFromPhotos = (uris, importOptions, buildContent) => async (dis
 };
 
 /** Fills the template's frames with the picked files at `uris`, and deletes the files. */
-export const createFromTemplate = (template, uris, task) =>
-  buildProjectFromPhotos(uris, { ...task, maxCount: countFrames(template.pages) }, (photos) =>
-    buildTemplate(template, photos),
+export const createFromTemplate = (template, uris, taskOptions) =>
+  buildProjectFromPhotos(
+    uris,
+    { ...taskOptions, maxCount: countFrames(template.pages) },
+    (photos) => buildTemplate(template, photos),
   );
 
 async function measureTitleSize(renderer, theme, title) {
@@ -33,10 +35,10 @@ async function measureTitleSize(renderer, theme, title) {
 
 /** Keeps the files at `uris`, so that a cancel or a failure does not lose the selection. */
 export const createPhotoBook =
-  ({ title, theme, uris }, task) =>
+  ({ title, theme, uris }, taskOptions) =>
   async (dispatch, getState, { renderer }) => {
     const titleSize = await measureTitleSize(renderer, theme, title);
-    const importOptions = { ...task, keepsSource: true };
+    const importOptions = { ...taskOptions, keepsSource: true };
     return dispatch(
       buildProjectFromPhotos(uris, importOptions, (photos) =>
         buildPhotoBook(theme, photos, { title, titleSize }),

@@ -1,4 +1,4 @@
-import { findLayer, updateLayerProps } from '../document/layerOperations';
+import { findLayer, mergeLayerProps, updateLayerProps } from '../document/layerOperations';
 import { findFittingFontSize } from '../rendering/text/fitText';
 import { selectOpenProject } from './editorSlice';
 import { previewPage } from './editThunks';
@@ -7,7 +7,7 @@ function getTextChanges(layer, text, resources) {
   const { autoFit, size } = layer.props;
   // A size other than `fittedSize` is the user's choice.
   if (autoFit?.fittedSize !== size) return { text };
-  const fullSizeLayer = { ...layer, props: { ...layer.props, text, size: autoFit.maxSize } };
+  const fullSizeLayer = mergeLayerProps(layer, { text, size: autoFit.maxSize });
   const fittedSize = findFittingFontSize(fullSizeLayer, autoFit.maxHeight, resources);
   return { text, size: fittedSize, autoFit: { ...autoFit, fittedSize } };
 }

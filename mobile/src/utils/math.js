@@ -17,3 +17,8 @@ export function getDistance(first, second) {
   'worklet';
   return Math.hypot(second.x - first.x, second.y - first.y);
 }
+
+export function getAngle(origin, point) {
+  'worklet';
+  return convertToDegrees(Math.atan2(point.y - origin.y, point.x - origin.x));
+}

@@ -31,7 +31,7 @@ export async function readTestFont(family, variant = 'regular') {
 }
 
 /** Stand-ins for the phone's system fonts. */
-export const FALLBACK_FONTS = Object.entries({
+const FALLBACK_FONTS = Object.entries({
   'Noto Color Emoji': /\p{Extended_Pictographic}|\p{Regional_Indicator}/u,
   'Noto Sans Arabic': /\p{Script=Arabic}/u,
   'Noto Sans Hebrew': /[\p{Script=Hebrew}₪]/u,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { AppText, Icon } from '../common';
+import { AppText, IconCircle } from '../common';
 
 // Keeps the field's error and the button under it above the keyboard.
 const KEYBOARD_CLEARANCE = 110;
@@ -11,9 +11,7 @@ export default function SignInStep({ icon, title, message, children }) {
     <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled">
       <View className="w-full max-w-md gap-4 self-center px-4 pb-8 pt-2">
         <View className="items-center gap-2 pb-2">
-          <View className="mb-1 h-16 w-16 items-center justify-center rounded-full bg-primaryTint">
-            <Icon name={icon} size={30} color="primary" />
-          </View>
+          <IconCircle icon={icon} />
           <AppText variant="heading" role="heading" className="text-center">
             {title}
           </AppText>

@@ -7,8 +7,8 @@ import { previewCommitted, selectCurrentPage, selectOpenProject } from '../../st
 import { editPage, previewPage } from '../../store/editThunks';
 import { fitImageSize } from '../../utils/imageSize';
 import ColorPicker from '../color/ColorPicker';
+import { RadioCard } from '../common';
 import ToolSheet from '../editor/ToolSheet';
-import RadioCard from '../newproject/RadioCard';
 import BookCover from '../projects/BookCover';
 import PageThumbnail from '../thumbnails/PageThumbnail';
 import { COVER_STYLE_LABELS } from './coverLabels';

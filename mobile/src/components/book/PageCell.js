@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatPageName } from '../../document/bookPages';
 import { shadows } from '../../styles';
 import { AppText, IconButton, Touchable } from '../common';
+import ThumbnailCard from '../thumbnails/ThumbnailCard';
 import BookPageThumbnail from './BookPageThumbnail';
 
 export const CAPTION_HEIGHT = 48;
@@ -21,16 +22,14 @@ function PageCell({ project, pageId, pageIndex, box, isDragged, onOpen, onShowMe
         style={{ height: box.height }}
         onPress={() => onOpen(pageId)}
       >
-        <View className="rounded" style={isDragged ? shadows.floating : shadows.card}>
-          <View className="overflow-hidden rounded">
-            <BookPageThumbnail
-              project={project}
-              pageId={pageId}
-              pageIndex={pageIndex}
-              width={box.width}
-            />
-          </View>
-        </View>
+        <ThumbnailCard shadow={isDragged ? shadows.floating : shadows.card}>
+          <BookPageThumbnail
+            project={project}
+            pageId={pageId}
+            pageIndex={pageIndex}
+            width={box.width}
+          />
+        </ThumbnailCard>
       </Touchable>
       {!isDragged && (
         <View className="-mr-2 flex-row items-center justify-between pl-1">

@@ -1,10 +1,9 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import usePictureDisposal from '../../hooks/usePictureDisposal';
 import { recordFrame } from './frame/recordFrame';
+import PictureCanvas from './PictureCanvas';
 
 /** All props are shared values, so this renders once and then draws on the UI thread. */
 function SceneView({ scene, viewport, interactions, visibleArea }) {
@@ -18,13 +17,8 @@ function SceneView({ scene, viewport, interactions, visibleArea }) {
       pixelRatio,
     }),
   );
-  usePictureDisposal(picture);
 
-  return (
-    <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
-      <Picture picture={picture} />
-    </Canvas>
-  );
+  return <PictureCanvas picture={picture} />;
 }
 
 export default memo(SceneView);

@@ -1,3 +1,4 @@
+import { isEmptyFrame } from '../../document/photoFrames';
 import { resizeLayerSide } from '../../document/transformSides';
 import { findLayerAtPoint, getLayerBounds } from '../../rendering';
 import {
@@ -86,9 +87,8 @@ export function createCanvasController(store, onSceneChange) {
     const isDoubleTap =
       lastTap?.layerId === layer.id && press.startTime - lastTap.time < DOUBLE_TAP_TIMEOUT_MS;
     lastTap = isDoubleTap ? null : { layerId: layer.id, time: press.startTime };
-    const isEmptyFrame = layer.kind === 'image' && layer.props.currentPath === null;
-    if (isEmptyFrame && !isDoubleTap) callbacks.onEmptyFrameTap(layer);
-    if (!isEmptyFrame && isDoubleTap) callbacks.onLayerDoubleTap(layer);
+    if (isEmptyFrame(layer) && !isDoubleTap) callbacks.onEmptyFrameTap(layer);
+    if (!isEmptyFrame(layer) && isDoubleTap) callbacks.onLayerDoubleTap(layer);
   }
 
   function handleTransform(interaction) {

@@ -12,7 +12,7 @@ import {
   MAX_GAP,
   restyleCollage,
 } from '../../document/collage';
-import { getShortSide } from '../../document/placement';
+import { getShortSide } from '../../document/geometry';
 import { previewCommitted, selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
 import { editPage, previewPage } from '../../store/editThunks';
 import { SliderRow } from '../common';

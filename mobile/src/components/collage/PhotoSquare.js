@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
+import { mergeLayerProps } from '../../document/layerOperations';
 import { selectOpenProject } from '../../store/editorSlice';
 import LayerThumbnail from '../thumbnails/LayerThumbnail';
 
@@ -16,9 +17,6 @@ const SQUARE_FRAME = {
 /** The middle of an image layer's photo, in a square of `size` points. */
 export default function PhotoSquare({ layer, size }) {
   const project = useSelector(selectOpenProject);
-  const squareLayer = useMemo(
-    () => ({ ...layer, props: { ...layer.props, ...SQUARE_FRAME } }),
-    [layer],
-  );
+  const squareLayer = useMemo(() => mergeLayerProps(layer, SQUARE_FRAME), [layer]);
   return <LayerThumbnail project={project} layer={squareLayer} size={size} />;
 }

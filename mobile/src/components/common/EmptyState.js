@@ -1,17 +1,13 @@
 import { View } from 'react-native';
 
 import AppText from './AppText';
-import Icon from './Icon';
+import IconCircle from './IconCircle';
 
 /** Shows `illustration`, or else `icon`. The children are the next steps, such as a button. */
 export default function EmptyState({ illustration, icon, title, message, children }) {
   return (
     <View className="grow items-center justify-center gap-2 px-8 py-6">
-      {illustration ?? (
-        <View className="mb-1 h-16 w-16 items-center justify-center rounded-full bg-primaryTint">
-          <Icon name={icon} size={30} color="primary" />
-        </View>
-      )}
+      {illustration ?? <IconCircle icon={icon} />}
       <AppText variant="heading" role="heading" className="text-center">
         {title}
       </AppText>

@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-
-import AppText from './AppText';
 import Icon from './Icon';
+import RowLabel from './RowLabel';
 import Touchable from './Touchable';
 
 /** A tappable row of a menu or a settings list. */
@@ -21,14 +19,7 @@ export default function ListRow({
       {...touchableProps}
     >
       {icon && <Icon name={icon} color={color} />}
-      <View className="flex-1">
-        <AppText color={color}>{label}</AppText>
-        {description ? (
-          <AppText variant="caption" color="textMuted">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowLabel label={label} description={description} color={color} />
       {trailing}
     </Touchable>
   );

@@ -7,8 +7,7 @@ import { useEditor } from '../../context/EditorContext';
 import useToast from '../../hooks/useToast';
 import { layersSelected, selectSelectedLayers } from '../../store/editorSlice';
 import ColorPicker from '../color/ColorPicker';
-import { IconButton, SliderRow } from '../common';
-import GlyphButton from './GlyphButton';
+import { GlyphButton, IconButton, SliderRow } from '../common';
 import OpacitySlider from './OpacitySlider';
 import ToolSheet from './ToolSheet';
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { formatPageName } from '../../document/bookPages';
 import useExport from '../../hooks/useExport';
 import useToast from '../../hooks/useToast';
 import { selectCurrentPageIndex, selectOpenProject, selectPageIds } from '../../store/editorSlice';
@@ -71,10 +72,7 @@ export default function ExportSheet({ defaultScope = 'current', onClose }) {
           label="Pages"
           options={[
             { value: 'all', label: 'All pages' },
-            {
-              value: 'current',
-              label: currentPageIndex === 0 ? 'Cover' : `Page ${currentPageIndex}`,
-            },
+            { value: 'current', label: formatPageName(currentPageIndex) },
           ]}
           value={scope}
           onChange={setScope}

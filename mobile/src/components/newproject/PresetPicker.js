@@ -2,8 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { fitImageSize } from '../../utils/imageSize';
 import { clampToRange } from '../../utils/math';
-import { Icon } from '../common';
-import RadioCard from './RadioCard';
+import { Icon, RadioCard } from '../common';
 
 const OUTLINE_BOX = { width: 44, height: 34 };
 const SIDE_MARGINS = 24;

@@ -2,8 +2,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { PAGE_PRESETS } from '../../constants/presets';
-import FormInput from './FormInput';
-import FormSection from './FormSection';
+import { FormInput, FormSection } from '../common';
 import PresetPicker from './PresetPicker';
 
 const CUSTOM_PRESET = { id: 'custom', label: 'Custom' };

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { PROJECT_TYPE_LABELS } from '../../constants/presets';
+import { RadioCard } from '../common';
 import BookArtwork from '../illustrations/BookArtwork';
 import PosterArtwork from '../illustrations/PosterArtwork';
 import ScrapbookArtwork from '../illustrations/ScrapbookArtwork';
-import RadioCard from './RadioCard';
 
 const TYPE_OPTIONS = [
   { type: 'poster', Artwork: PosterArtwork },

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { createCoverTemplate, DEFAULT_PHOTO_BOOK_TITLE } from '../../templates/buildPhotoBook';
 import BOOK_THEMES from '../../templates/themes';
-import { ScrollRow } from '../common';
-import RadioCard from '../newproject/RadioCard';
+import { RadioCard, ScrollRow } from '../common';
 import TemplateThumbnail from '../templates/TemplateThumbnail';
 
 const COVER_WIDTH = 84;

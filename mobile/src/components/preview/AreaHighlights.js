@@ -10,6 +10,7 @@ import Animated, {
 import { useSelector } from 'react-redux';
 
 import { convertToPageSpace } from '../../document/geometry';
+import { getRectCenter } from '../../document/transform';
 import { selectPageIds } from '../../store/editorSlice';
 import { formatAreaLabel } from './viewAreas';
 
@@ -21,10 +22,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 function getLayerStyle({ layer, bounds, pageRect }) {
   const width = bounds.width * layer.scale;
   const height = bounds.height * layer.scale;
-  const center = convertToPageSpace(
-    { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 },
-    layer,
-  );
+  const center = convertToPageSpace(getRectCenter(bounds), layer);
   return {
     left: center.x - pageRect.x - width / 2,
     top: center.y - pageRect.y - height / 2,

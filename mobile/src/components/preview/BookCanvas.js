@@ -1,21 +1,19 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 
-import usePictureDisposal from '../../hooks/usePictureDisposal';
+import { getRectCenter } from '../../document/transform';
 import { getCurlEffect } from '../../rendering/pagecurl/curlShader';
 import { drawFade, drawTurn, drawView, prepareTurn } from '../../rendering/pagecurl/drawBook';
 import { isViewRendered } from '../../rendering/pagecurl/textureCache';
 import { disposeObjects, recordPicture } from '../../rendering/skiaObjects';
-import { getAreaCenter } from './bookZoom';
+import PictureCanvas from '../canvas/PictureCanvas';
 
 // In points: larger than any screen.
 const PICTURE_BOUNDS = { x: 0, y: 0, width: 8192, height: 8192 };
 
 function applyZoom(canvas, { scale, x, y }, layout) {
   'worklet';
-  const center = getAreaCenter(layout);
+  const center = getRectCenter(layout.area);
   canvas.translate(x + center.x * (1 - scale), y + center.y * (1 - scale));
   canvas.scale(scale, scale);
 }
@@ -52,13 +50,8 @@ function BookCanvas({ layout, isMotionReduced, textures, zoom, viewIndex, turn, 
       }
     }),
   );
-  usePictureDisposal(picture);
 
-  return (
-    <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
-      <Picture picture={picture} />
-    </Canvas>
-  );
+  return <PictureCanvas picture={picture} />;
 }
 
 export default memo(BookCanvas);

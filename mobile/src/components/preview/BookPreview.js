@@ -44,7 +44,7 @@ export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
   const [scrubIndex, setScrubIndex] = useState(null);
   const [noteLayer, setNoteLayer] = useState(null);
   const layout = useBookLayout(project, pageIds, area);
-  const zoomer = useBookZoom(layout);
+  const zoomControls = useBookZoom(layout);
   const viewIndex = layout && getViewIndex(pageIndex, layout);
 
   const handleViewChange = useCallback(
@@ -56,17 +56,17 @@ export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
   );
 
   function handleAreaChange(nextArea) {
-    scheduleOnUI(zoomer.resetZoom);
+    scheduleOnUI(zoomControls.resetZoom);
     setArea(nextArea);
   }
 
   function turnToView(nextViewIndex) {
-    scheduleOnUI(zoomer.resetZoom);
+    scheduleOnUI(zoomControls.resetZoom);
     stageRef.current.turnToView(nextViewIndex);
   }
 
   function turnByStep(step) {
-    scheduleOnUI(zoomer.resetZoom);
+    scheduleOnUI(zoomControls.resetZoom);
     stageRef.current.turnByStep(step);
   }
 
@@ -98,7 +98,7 @@ export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
           ref={stageRef}
           layout={layout}
           viewIndex={viewIndex}
-          zoomer={zoomer}
+          zoomControls={zoomControls}
           onViewChange={handleViewChange}
           onLayerTap={(layer) => (layer.note ? setNoteLayer(layer) : openLink(layer.link))}
         />
@@ -118,8 +118,8 @@ export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
             />
           )
         }
-        isZoomed={zoomer.restingScale > 1}
-        onToggleZoom={() => scheduleOnUI(zoomer.toggleZoom)}
+        isZoomed={zoomControls.restingScale > 1}
+        onToggleZoom={() => scheduleOnUI(zoomControls.toggleZoom)}
         onAreaChange={handleAreaChange}
       >
         {scrubIndex !== null && <ScrubPreview layout={layout} viewIndex={scrubIndex} />}

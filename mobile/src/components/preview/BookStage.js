@@ -5,7 +5,8 @@ import { useAnimatedReaction, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import useThemeColors from '../../hooks/useThemeColors';
-import { isViewRendered, listTextureRequests } from '../../rendering/pagecurl/textureCache';
+import { isViewRendered } from '../../rendering/pagecurl/textureCache';
+import { listTextureRequests } from '../../rendering/pagecurl/textureRequests';
 import AreaHighlights from './AreaHighlights';
 import BookCanvas from './BookCanvas';
 import createStageGesture from './createStageGesture';
@@ -22,13 +23,20 @@ import { findTappedLayer } from './viewAreas';
  * @param {object} props
  * @param {object} props.ref Receives `{ turnToView(viewIndex), turnByStep(step) }`.
  * @param {number} props.viewIndex The view at rest: the last argument of `onViewChange`.
- * @param {object} props.zoomer A result of `useBookZoom`.
+ * @param {object} props.zoomControls A result of `useBookZoom`.
  * @param {(layer: object) => void} props.onLayerTap For a layer with a link or a note.
  */
-export default function BookStage({ ref, layout, viewIndex, zoomer, onViewChange, onLayerTap }) {
+export default function BookStage({
+  ref,
+  layout,
+  viewIndex,
+  zoomControls,
+  onViewChange,
+  onLayerTap,
+}) {
   const colors = useThemeColors();
   const isMotionReduced = useReducedMotion();
-  const { zoom, restingScale: zoomScale } = zoomer;
+  const { zoom, restingScale: zoomScale } = zoomControls;
   const { textures, textureCache } = usePageTextures();
   const [isRendered, setIsRendered] = useState(false);
   const [highlightCount, setHighlightCount] = useState(0);
@@ -43,7 +51,7 @@ export default function BookStage({ ref, layout, viewIndex, zoomer, onViewChange
     [layout, onViewChange, textureCache, zoomScale],
   );
 
-  const turner = usePageTurner({
+  const turnControls = usePageTurner({
     layout,
     textures,
     initialViewIndex: viewIndex,
@@ -53,8 +61,8 @@ export default function BookStage({ ref, layout, viewIndex, zoomer, onViewChange
   });
 
   useImperativeHandle(ref, () => ({
-    turnToView: (index) => scheduleOnUI(turner.turnToView, index),
-    turnByStep: (step) => scheduleOnUI(turner.turnByStep, step),
+    turnToView: (index) => scheduleOnUI(turnControls.turnToView, index),
+    turnByStep: (step) => scheduleOnUI(turnControls.turnByStep, step),
   }));
 
   useAnimatedReaction(
@@ -66,15 +74,17 @@ export default function BookStage({ ref, layout, viewIndex, zoomer, onViewChange
 
   function handleTap(point) {
     // During a turn, `areas` belongs to pages that are leaving.
-    const layer = !turner.state.turn.get() && findTappedLayer(point, areas, resources);
+    const layer = !turnControls.state.turn.get() && findTappedLayer(point, areas, resources);
     const step = zoomScale > 1 ? 0 : getEdgeTapStep(point, layout);
     if (layer) onLayerTap(layer);
-    else if (step !== 0) scheduleOnUI(turner.turnByStep, step);
+    else if (step !== 0) scheduleOnUI(turnControls.turnByStep, step);
     else setHighlightCount((count) => count + 1);
   }
 
   return (
-    <GestureDetector gesture={createStageGesture({ layout, turner, zoomer, onTap: handleTap })}>
+    <GestureDetector
+      gesture={createStageGesture({ layout, turnControls, zoomControls, onTap: handleTap })}
+    >
       <View collapsable={false} className="absolute inset-0 justify-center">
         <View accessible role="img" aria-label={text || 'Book'} className="absolute inset-0">
           <BookCanvas
@@ -82,7 +92,7 @@ export default function BookStage({ ref, layout, viewIndex, zoomer, onViewChange
             isMotionReduced={isMotionReduced}
             textures={textures}
             zoom={zoom}
-            {...turner.state}
+            {...turnControls.state}
           />
         </View>
         <AreaHighlights
@@ -90,7 +100,7 @@ export default function BookStage({ ref, layout, viewIndex, zoomer, onViewChange
           areas={areas}
           layout={layout}
           zoom={zoom}
-          turn={turner.state.turn}
+          turn={turnControls.state.turn}
           onActivate={onLayerTap}
         />
         {!isRendered && <ActivityIndicator aria-label="Opening the book" color={colors.onStage} />}

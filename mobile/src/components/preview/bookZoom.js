@@ -1,4 +1,5 @@
 // A zoom `{ scale, x, y }` scales the book around the center of its area, then moves it, in points.
+import { getRectCenter } from '../../document/transform';
 import { clampToRange } from '../../utils/math';
 
 export const NO_ZOOM = { scale: 1, x: 0, y: 0 };
@@ -7,29 +8,24 @@ const SCALE_RANGE = { min: 1, max: 4 };
 // How far inside the area an edge of the zoomed book can be dragged.
 const PAN_MARGIN = 12;
 
-export function getAreaCenter({ area }) {
-  'worklet';
-  return { x: area.x + area.width / 2, y: area.y + area.height / 2 };
-}
-
 /** Keeps the book on screen, and centered along an axis on which it fits. */
-export function limitZoom({ scale, x, y }, { area, bookSize }) {
+export function clampZoom({ scale, x, y }, { area, bookSize }) {
   'worklet';
-  const limitOffset = (offset, bookSide, areaSide) => {
+  const clampOffset = (offset, bookSide, areaSide) => {
     const overflow = (bookSide * scale - areaSide) / 2 + PAN_MARGIN;
     return scale > 1 && overflow > 0 ? clampToRange(offset, { min: -overflow, max: overflow }) : 0;
   };
   return {
     scale,
-    x: limitOffset(x, bookSize.width, area.width),
-    y: limitOffset(y, bookSize.height, area.height),
+    x: clampOffset(x, bookSize.width, area.width),
+    y: clampOffset(y, bookSize.height, area.height),
   };
 }
 
 /** Returns the position that a point on screen has when the book is not zoomed. */
 export function convertToUnzoomedPoint(point, zoom, layout) {
   'worklet';
-  const center = getAreaCenter(layout);
+  const center = getRectCenter(layout.area);
   return {
     x: center.x + (point.x - center.x - zoom.x) / zoom.scale,
     y: center.y + (point.y - center.y - zoom.y) / zoom.scale,
@@ -39,9 +35,9 @@ export function convertToUnzoomedPoint(point, zoom, layout) {
 /** Returns the zoom that shows `anchor`, an unzoomed point, as near to `focalPoint` as it can. */
 export function createAnchoredZoom(requestedScale, anchor, focalPoint, layout) {
   'worklet';
-  const center = getAreaCenter(layout);
+  const center = getRectCenter(layout.area);
   const scale = clampToRange(requestedScale, SCALE_RANGE);
   const x = focalPoint.x - center.x - (anchor.x - center.x) * scale;
   const y = focalPoint.y - center.y - (anchor.y - center.y) * scale;
-  return limitZoom({ scale, x, y }, layout);
+  return clampZoom({ scale, x, y }, layout);
 }

@@ -10,14 +10,14 @@ const DRAG_THRESHOLD = 8;
  * One finger turns pages, or pans the book while it is zoomed. Two fingers zoom.
  *
  * @param {object} options
- * @param {object} options.turner A result of `usePageTurner`.
- * @param {object} options.zoomer A result of `useBookZoom`.
+ * @param {object} options.turnControls A result of `usePageTurner`.
+ * @param {object} options.zoomControls A result of `useBookZoom`.
  * @param {(point: { x: number, y: number }) => void} options.onTap Receives an unzoomed point.
  */
-export default function createStageGesture({ layout, turner, zoomer, onTap }) {
-  const { updateDrag, finishDrag, cancelDrag } = turner;
-  const { zoom, panZoom, startPinch, updatePinch, finishPinch } = zoomer;
-  const isZoomed = zoomer.restingScale > 1;
+export default function createStageGesture({ layout, turnControls, zoomControls, onTap }) {
+  const { updateDrag, finishDrag, cancelDrag } = turnControls;
+  const { zoom, panZoom, startPinch, updatePinch, finishPinch } = zoomControls;
+  const isZoomed = zoomControls.restingScale > 1;
 
   const pan = Gesture.Pan()
     .withTestId('book-pan')

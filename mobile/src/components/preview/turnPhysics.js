@@ -1,5 +1,6 @@
 // Distances are in points and velocities in points per second. `step` is 1 for a turn toward the
 // end of the book, and -1 for a turn toward the cover.
+import { getRectCenter } from '../../document/transform';
 import { clampToRange } from '../../utils/math';
 
 // A released leaf completes its turn if it would coast past this fraction of a page's width.
@@ -14,7 +15,7 @@ const EDGE_TAP_DISTANCE = 0.28;
 
 /** Returns the step that a tap asks for, or 0 for a tap near the middle of the book. */
 export function getEdgeTapStep(point, { area, direction, pageWidth }) {
-  const offset = (point.x - (area.x + area.width / 2)) / pageWidth;
+  const offset = (point.x - getRectCenter(area).x) / pageWidth;
   return Math.abs(offset) > EDGE_TAP_DISTANCE ? Math.sign(offset) * direction : 0;
 }
 
@@ -38,7 +39,7 @@ export function getTurnTravel({ fromIndex, toIndex }, layout) {
 /** Returns -1 for the top of the page, 0 for its middle and 1 for its bottom. */
 export function getGrabY(y, { area, pageHeight, pageWidth }) {
   'worklet';
-  const offset = y - (area.y + area.height / 2);
+  const offset = y - getRectCenter(area).y;
   return clampToRange(offset / ((pageHeight * pageWidth) / 2), { min: -1, max: 1 });
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { convertToUnzoomedPoint, createAnchoredZoom, limitZoom, NO_ZOOM } from './bookZoom';
+import { convertToUnzoomedPoint, createAnchoredZoom, clampZoom, NO_ZOOM } from './bookZoom';
 
 const BUTTON_ZOOM = { scale: 2, x: 0, y: 0 };
 // A smaller zoom would be hard to notice, yet would stop swipes from turning pages.
@@ -57,7 +57,7 @@ export default function useBookZoom(layout) {
   function panZoom({ changeX, changeY }) {
     'worklet';
     const { scale, x, y } = zoom.get();
-    zoom.set(limitZoom({ scale, x: x + changeX, y: y + changeY }, layout));
+    zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }, layout));
   }
 
   return {

@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
 
 import useProjectThumbnail from '../../hooks/useProjectThumbnail';
-import { shadows } from '../../styles';
 import { fitImageSize } from '../../utils/imageSize';
+import ThumbnailCard from '../thumbnails/ThumbnailCard';
 import BookCover from './BookCover';
 
 const FADE_DURATION_MS = 120;
@@ -24,11 +23,7 @@ export default function ProjectThumbnail({ summary, maxWidth, maxHeight }) {
   );
 
   if (summary.type !== 'book') {
-    return (
-      <View className="rounded" style={shadows.card}>
-        <View className="overflow-hidden rounded">{image}</View>
-      </View>
-    );
+    return <ThumbnailCard>{image}</ThumbnailCard>;
   }
   const { coverStyle, spineColor, readingDirection } = summary;
   return (

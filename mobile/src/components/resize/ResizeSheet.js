@@ -17,12 +17,15 @@ import PageThumbnail from '../thumbnails/PageThumbnail';
 
 const MAX_PREVIEW_WIDTH = 256;
 // A fraction of the window's height.
-const PREVIEW_HEIGHT = 0.28;
+const PREVIEW_HEIGHT_FRACTION = 0.28;
 
 function ResizePreview({ project, preset: { width, height } }) {
   const page = useSelector(selectCurrentPage);
   const resources = useRenderResources(project, page);
-  const box = { width: MAX_PREVIEW_WIDTH, height: PREVIEW_HEIGHT * useWindowDimensions().height };
+  const box = {
+    width: MAX_PREVIEW_WIDTH,
+    height: PREVIEW_HEIGHT_FRACTION * useWindowDimensions().height,
+  };
   const resizedProject = useMemo(() => ({ ...project, width, height }), [project, width, height]);
   const resizedPage = useMemo(() => {
     const getBounds = (layer, pageSize) =>

@@ -1,10 +1,8 @@
-import { View } from 'react-native';
-
-import { shadows } from '../../styles';
 import { buildTemplate } from '../../templates/buildTemplate';
 import { fitImageSize } from '../../utils/imageSize';
 import BookCover from '../projects/BookCover';
 import PageThumbnail from '../thumbnails/PageThumbnail';
+import ThumbnailCard from '../thumbnails/ThumbnailCard';
 
 // Thumbnails are cached by page identity, so each template is built once.
 const contentByTemplate = new WeakMap();
@@ -33,9 +31,5 @@ export default function TemplateThumbnail({
       </BookCover>
     );
   }
-  return (
-    <View className="rounded" style={shadows.card}>
-      <View className="overflow-hidden rounded">{image}</View>
-    </View>
-  );
+  return <ThumbnailCard>{image}</ThumbnailCard>;
 }

@@ -31,7 +31,7 @@ export function getLayerPaintBounds(layer, resources) {
 }
 
 /** Draws in layer space, without the layer's transform and opacity. */
-export function drawLayerContent(canvas, { kind, props }, resources) {
+function drawLayerContent(canvas, { kind, props }, resources) {
   LAYER_KINDS[kind].drawContent(canvas, props, resources);
 }
 

@@ -1,6 +1,7 @@
 import { throwIfCancelled } from '../../utils/errors';
 import { createBookLayout } from './bookLayout';
-import { createTextureCache, listTextureRequests } from './textureCache';
+import { createTextureCache } from './textureCache';
+import { listTextureRequests } from './textureRequests';
 
 jest.useFakeTimers();
 

@@ -2,6 +2,7 @@ import { StrokeJoin } from '@shopify/react-native-skia';
 
 import { getCorners } from '../../document/geometry';
 import { getBorderBounds } from '../../document/photoBorders';
+import { getDistance } from '../../utils/math';
 import { getRoundedOutline } from '../outlines';
 import { drawPathData } from '../skiaObjects';
 import { getMaskOutline, getTornOutline } from './masks';
@@ -13,7 +14,7 @@ const PERFORATION_RADIUS = 0.34;
 const MAX_PERFORATIONS_PER_EDGE = 200;
 
 function formatPerforatedEdge(start, end, borderWidth) {
-  const length = Math.hypot(end.x - start.x, end.y - start.y);
+  const length = getDistance(start, end);
   const radius = PERFORATION_RADIUS * borderWidth;
   const intervalCount = Math.min(
     Math.round(length / (PERFORATION_PITCH * borderWidth)),

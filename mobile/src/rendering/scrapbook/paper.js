@@ -1,6 +1,6 @@
 import { ClipOp } from '@shopify/react-native-skia';
 
-import { getShortSide } from '../../document/placement';
+import { getShortSide } from '../../document/geometry';
 import { renderImage } from '../images';
 import { drawRect, recordPicture, runWithDisposal } from '../skiaObjects';
 import { drawTransformed } from './painting';

@@ -1,5 +1,6 @@
 // The parts of papers that span the whole page instead of repeating. Lengths are in paper units.
 import { getCorners } from '../../document/geometry';
+import { getDistance } from '../../utils/math';
 import { createRandom } from '../../utils/random';
 import { formatPolygon } from '../outlines';
 import { drawRect } from '../skiaObjects';
@@ -22,7 +23,7 @@ function roughenPolygon(points, passCount, random) {
   if (passCount === 0) return points;
   const roughPoints = points.flatMap((start, index) => {
     const end = points[(index + 1) % points.length];
-    const range = 0.55 * Math.hypot(end.x - start.x, end.y - start.y);
+    const range = 0.55 * getDistance(start, end);
     const getMidpoint = (axis) => (start[axis] + end[axis]) / 2 + range * (random() - 0.5);
     return [start, { x: getMidpoint('x'), y: getMidpoint('y') }];
   });

@@ -27,7 +27,7 @@ export function splitIntoClusters(text) {
  *
  * @param {(x: number, baseline: number) => object} getTransform Takes paragraph coordinates.
  */
-export function placeClusters(paragraph, lines, text, getTransform) {
+export function layOutClusters(paragraph, lines, text, getTransform) {
   return splitIntoClusters(text).flatMap((cluster) => {
     const rects = paragraph.getRectsForRange(cluster.index, cluster.index + cluster.text.length);
     if (rects.length === 0) return [];

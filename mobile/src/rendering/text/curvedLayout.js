@@ -6,7 +6,7 @@ import {
 } from '../../document/geometry';
 import { convertToDegrees } from '../../utils/math';
 import { applyTransform, drawPathData } from '../skiaObjects';
-import { placeClusters } from './clusters';
+import { layOutClusters } from './clusters';
 import { getHighlightMetrics } from './highlight';
 
 const UNWRAPPED_WIDTH = 100_000;
@@ -53,7 +53,7 @@ export function layOutCurvedText(props, createParagraph) {
   const paragraph = createParagraph(props, UNWRAPPED_WIDTH, {});
   const lines = paragraph.getLineMetrics();
   const mapToArc = createArcMapping(lines, props);
-  const clusters = placeClusters(paragraph, lines, props.text, mapToArc);
+  const clusters = layOutClusters(paragraph, lines, props.text, mapToArc);
   const corners = clusters.flatMap(({ width, transform }) =>
     getCorners(createCenteredRect(width, 1.2 * props.size)).map((corner) =>
       convertToPageSpace(corner, transform),
@@ -96,7 +96,7 @@ export function layOutCurvedText(props, createParagraph) {
   }
 
   const listClusters = () =>
-    placeClusters(paragraph, lines, props.text, (x, baseline) => {
+    layOutClusters(paragraph, lines, props.text, (x, baseline) => {
       const point = mapToArc(x, baseline);
       return { ...point, x: point.x + bounds.x - extent.x, y: point.y + bounds.y - extent.y };
     });

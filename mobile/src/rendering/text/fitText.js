@@ -1,4 +1,5 @@
 import { FONT_SIZE_RANGE } from '../../constants/limits';
+import { mergeLayerProps } from '../../document/layerOperations';
 import { getLayerBounds } from '../layers';
 
 const SHRINK_FACTOR = 0.92;
@@ -13,8 +14,7 @@ export function findFittingFontSize(layer, maxHeight, resources) {
   const { text, boxWidth, size: maxSize } = layer.props;
   // On a page twice as wide as the box, a word that overflows the box measures wider than it.
   const wideResources = { ...resources, project: { ...resources.project, width: 2 * boxWidth } };
-  const measureText = (changes) =>
-    getLayerBounds({ ...layer, props: { ...layer.props, ...changes } }, wideResources);
+  const measureText = (changes) => getLayerBounds(mergeLayerProps(layer, changes), wideResources);
 
   function isOverflowing(size) {
     const { width, height } = measureText({ size });

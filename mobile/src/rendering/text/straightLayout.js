@@ -1,7 +1,7 @@
 import { createCenteredRect } from '../../document/geometry';
 import { getRoundedOutline } from '../outlines';
 import { drawPathData } from '../skiaObjects';
-import { placeClusters } from './clusters';
+import { layOutClusters } from './clusters';
 import { getHighlightMetrics } from './highlight';
 import { getTrailingSpacing } from './paragraph';
 
@@ -47,7 +47,7 @@ export function layOutStraightText(props, createParagraph, pageWidth) {
   }
 
   const listClusters = () =>
-    placeClusters(paragraph, paragraph.getLineMetrics(), props.text, (x, baseline) => ({
+    layOutClusters(paragraph, paragraph.getLineMetrics(), props.text, (x, baseline) => ({
       x: left + x,
       y: bounds.y + baseline - getHighlightMetrics(props).baselineOffset,
       rotation: 0,

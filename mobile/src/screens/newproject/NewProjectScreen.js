@@ -5,9 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import ColorPicker from '../../components/color/ColorPicker';
-import { BottomBar, Button, Screen, TopBar } from '../../components/common';
-import FormInput from '../../components/newproject/FormInput';
-import FormSection from '../../components/newproject/FormSection';
+import { BottomBar, Button, FormInput, FormSection, Screen, TopBar } from '../../components/common';
 import SizeSection from '../../components/newproject/SizeSection';
 import TemplateSection from '../../components/newproject/TemplateSection';
 import TypePicker from '../../components/newproject/TypePicker';

@@ -4,9 +4,16 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { AppText, BottomBar, Button, Icon, Screen, TopBar } from '../../components/common';
-import FormInput from '../../components/newproject/FormInput';
-import FormSection from '../../components/newproject/FormSection';
+import {
+  AppText,
+  BottomBar,
+  Button,
+  FormInput,
+  FormSection,
+  Icon,
+  Screen,
+  TopBar,
+} from '../../components/common';
 import PickedPhoto from '../../components/photobook/PickedPhoto';
 import ThemePicker from '../../components/photobook/ThemePicker';
 import { newProjectSchema } from '../../document/newProject';
@@ -39,7 +46,7 @@ export default function PhotoBookScreen() {
     createFromPhotos({
       progressTitle: 'Making your book',
       pickedCount: uris.length,
-      createThunk: (task) => createPhotoBook({ title, theme, uris }, task),
+      createThunk: (taskOptions) => createPhotoBook({ title, theme, uris }, taskOptions),
     });
 
   const header = (

@@ -20,7 +20,7 @@ export default function TemplateScreen({ route }) {
     createFromPhotos({
       progressTitle: 'Making your design',
       pickedCount: uris.length,
-      createThunk: (task) => createFromTemplate(template, uris, task),
+      createThunk: (taskOptions) => createFromTemplate(template, uris, taskOptions),
     });
 
   async function createProjectWithPhotos() {

@@ -22,10 +22,11 @@ import {
   getMaskChanges,
   getOutlineChanges,
 } from '../../../src/document/frameFormatting';
+import { getShortSide } from '../../../src/document/geometry';
 import { BORDERS, FILTERS, MASKS } from '../../../src/document/layerSchema';
 import { createNewPhotos } from '../../../src/document/newLayers';
 import { createNewFrame, fillFrames, hasPhoto } from '../../../src/document/photoFrames';
-import { getFillTransform, getShortSide } from '../../../src/document/placement';
+import { getFillTransform } from '../../../src/document/placement';
 import { removeBackground } from '../../../src/store/cutoutThunks';
 import { insertLayers } from '../../../src/store/editThunks';
 

@@ -2,6 +2,7 @@ import { ClipOp, FilterMode, MipmapMode } from '@shopify/react-native-skia';
 
 import { applyTransform, drawStroke } from '../../../rendering';
 import { drawWithPaint } from '../../../rendering/skiaObjects';
+import { getRegionPageRect } from '../scene/regions';
 
 function drawRaster(canvas, { image, region }) {
   'worklet';
@@ -17,9 +18,7 @@ function drawRasters(canvas, [overview, detail]) {
   canvas.save();
   if (detail) {
     drawRaster(canvas, detail);
-    const { x, y, width, height, scale } = detail.region;
-    const rect = { x: x / scale, y: y / scale, width: width / scale, height: height / scale };
-    canvas.clipRect(rect, ClipOp.Difference, false);
+    canvas.clipRect(getRegionPageRect(detail.region), ClipOp.Difference, false);
   }
   if (overview) drawRaster(canvas, overview);
   canvas.restore();

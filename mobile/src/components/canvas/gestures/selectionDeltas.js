@@ -1,12 +1,7 @@
 // Each function takes page points and returns `{ delta, guides?, snapAngle? }` for the selection.
 import { findSnapAngle, snapRect } from '../../../document/snapping';
 import { createDelta, getBoxBounds, getBoxPoint, transformBox } from '../../../document/transform';
-import { clampToRange, convertToDegrees } from '../../../utils/math';
-
-export function getAngle(origin, point) {
-  'worklet';
-  return convertToDegrees(Math.atan2(point.y - origin.y, point.x - origin.x));
-}
+import { clampToRange, getAngle } from '../../../utils/math';
 
 /** Returns the increment that ends on a snap angle, or else on a whole degree. */
 function snapRotation(box, rotation) {

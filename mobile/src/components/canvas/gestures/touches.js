@@ -1,6 +1,5 @@
 // A touch is `{ id, x, y }` in screen points. Lists hold the oldest touch first.
-import { getDistance } from '../../../utils/math';
-import { getAngle } from './selectionDeltas';
+import { getAngle, getDistance } from '../../../utils/math';
 
 export function getCentroid([first, second = first]) {
   'worklet';

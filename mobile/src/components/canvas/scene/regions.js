@@ -15,6 +15,7 @@ export function createRegion(pageRect, scale) {
 }
 
 export function getRegionPageRect({ x, y, width, height, scale }) {
+  'worklet';
   return { x: x / scale, y: y / scale, width: width / scale, height: height / scale };
 }
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { getShortSide } from '../../../document/geometry';
 import { updateLayer } from '../../../document/layerOperations';
 import {
   areLayersAtBack,
@@ -8,7 +9,7 @@ import {
   bringLayersToFront,
   sendLayersToBack,
 } from '../../../document/layerOrder';
-import { getFillTransform, getShortSide } from '../../../document/placement';
+import { getFillTransform } from '../../../document/placement';
 import {
   alignLayers,
   ALIGNMENTS,
@@ -24,8 +25,7 @@ import {
 } from '../../../store/editorSlice';
 import { editPage } from '../../../store/editThunks';
 import { editSelection } from '../../../store/layerThunks';
-import { AppText, Chip, IconButton, ScrollRow } from '../../common';
-import GlyphButton from '../GlyphButton';
+import { AppText, Chip, GlyphButton, IconButton, ScrollRow } from '../../common';
 import ToolSheet from '../ToolSheet';
 import TransformFields from './TransformFields';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { CHARCOAL } from '../../../constants/swatches';
-import { getShortSide } from '../../../document/placement';
+import { getShortSide } from '../../../document/geometry';
 import {
   getFillChanges,
   getShapeChanges,

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useServices } from '../../../context/ServicesContext';
+import { mergeLayerProps } from '../../../document/layerOperations';
 import { findClosestVariant } from '../../../document/textFormatting';
 import useAvailableFonts from '../../../hooks/useAvailableFonts';
 import useLayerEditor from '../../../hooks/useLayerEditor';
@@ -36,7 +37,7 @@ export default function FontTab() {
     rememberFamily(family);
 
     // The renderer shares this download with the canvas.
-    const layers = [{ ...layer, props: { ...layer.props, ...changes } }];
+    const layers = [mergeLayerProps(layer, changes)];
     const resources = renderer.getResources(project);
     setLoadingFamily(family);
     renderer.fonts.clearRetryDelays();

@@ -6,8 +6,7 @@ import { getTextSizeProps, toggleFontTrait } from '../../../document/textFormatt
 import useAvailableFonts from '../../../hooks/useAvailableFonts';
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import { formatPercentage } from '../../../utils/numberText';
-import { SliderRow } from '../../common';
-import GlyphButton from '../GlyphButton';
+import { GlyphButton, SliderRow } from '../../common';
 import NumberField from '../NumberField';
 
 const TRAITS = [

@@ -1,4 +1,5 @@
-import { Glyph, Touchable } from '../common';
+import Glyph from './Glyph';
+import Touchable from './Touchable';
 
 /** An `IconButton` that shows a `Glyph`. */
 export default function GlyphButton({ glyph, isSelected, ...touchableProps }) {

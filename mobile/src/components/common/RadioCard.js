@@ -1,4 +1,5 @@
-import { AppText, Touchable } from '../common';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 /** One choice of a radio group: the children are its picture, above the label. */
 export default function RadioCard({ label, isSelected, onPress, children, ...touchableProps }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText } from '../common';
+import AppText from './AppText';
 
 export default function FormSection({ title, detail, children }) {
   return (

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 
-import { Input } from '../common';
+import Input from './Input';
 
 /** An `Input` for the field `name` of the enclosing form. */
 export default function FormInput({ name, ...inputProps }) {
