@@ -105,7 +105,7 @@ test('a crop keeps the scale of the photo on the page', () => {
   });
 });
 
-test('a crop inside a kept frame leaves the box alone', () => {
+test('a crop inside a kept frame does not change the box', () => {
   const rect = { x: 0, y: 0, width: 400, height: 300 };
 
   expect(getCropChanges(createPhoto(), rect, PAGE_SIZE, FRAME)).toEqual({
@@ -125,7 +125,7 @@ test('resetting a tight crop does not grow the layer past the page', () => {
   expect(getCropResetChanges(photo, PAGE_SIZE, FREE)).toMatchObject({ w: 500, h: 375 });
 });
 
-test('a rotation inside a kept frame leaves the box alone', () => {
+test('a rotation inside a kept frame does not change the box', () => {
   expect(getRotationChanges(createPhoto().props, FRAME)).toEqual({ rotation90: 1 });
 });
 

@@ -87,16 +87,10 @@ export function createNewShape(page, project, shape) {
   );
 }
 
-/** @param {{ width: number, height: number }} [artworkSize] Gives the sticker its aspect ratio. */
-export function createNewSticker(page, project, stickerId, artworkSize = { width: 1, height: 1 }) {
+export function createNewSticker(page, project, stickerId) {
   const side = getShortSide(project) * STICKER_SIZE;
-  const scale = side / Math.sqrt(artworkSize.width * artworkSize.height);
-  const props = { stickerId, w: artworkSize.width * scale, h: artworkSize.height * scale };
-  return createLayer(
-    'sticker',
-    props,
-    findCascadePoint(listLayersOfKind(page, 'sticker'), project),
-  );
+  const point = findCascadePoint(listLayersOfKind(page, 'sticker'), project);
+  return createLayer('sticker', { stickerId, w: side, h: side }, point);
 }
 
 /**

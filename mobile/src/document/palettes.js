@@ -138,8 +138,8 @@ function getReadableTextColors(props, backdropColors, palette) {
 }
 
 /**
- * Gives each text a color that reaches `MIN_TEXT_CONTRAST` on all of its backdrop, or else a highlight.
- * Text whose outline reaches it, such as hollow lettering, is left as it is.
+ * Gives each text a color that reaches `MIN_TEXT_CONTRAST` on all of its backdrop, or else a
+ * highlight. Text whose outline reaches it, such as hollow lettering, is left as it is.
  *
  * @param {Map<string, string[]>} backdrops The colors behind each text layer, by layer id.
  */

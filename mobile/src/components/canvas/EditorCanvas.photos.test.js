@@ -41,7 +41,7 @@ test('a tight crop is drawn from the full-size photo', async () => {
   expect(readFrameColor([200, 200])).toBe(FULL_SIZE_COLOR);
 });
 
-test('live images level off over 50 openings of ten-photo pages', async () => {
+test('the live image count is bounded over 50 openings of ten-photo pages', async () => {
   const app = await createAppWithPhotos();
   const layers = Array.from({ length: 10 }, (_, index) =>
     createPhoto({ path: `assets/${index}.png`, w: 110, h: 110 }),

@@ -72,7 +72,7 @@ describe('a drag', () => {
     expect(readFrameColor([295, 295])).toBe(BLUE);
   });
 
-  test('that the system cancels puts the layer back', async () => {
+  test('that the system cancels restores the layer', async () => {
     await renderSelectedSquare();
     const fingers = await startDrag([100, 100], [280, 280]);
 

@@ -2,6 +2,12 @@ import { isEmptyFrame } from '../../document/photoFrames';
 import { resizeLayerSide } from '../../document/transformSides';
 import { findLayerAtPoint, getLayerBounds } from '../../rendering';
 import {
+  commitStroke,
+  commitTransform,
+  dropCollagePhoto,
+  toggleLayerSelection,
+} from '../../store/canvasThunks';
+import {
   layersSelected,
   selectCurrentPage,
   selectCurrentPageIndex,
@@ -10,12 +16,6 @@ import {
 } from '../../store/editorSlice';
 import { editPage } from '../../store/editThunks';
 import { reportError } from '../../store/toastSlice';
-import {
-  commitStroke,
-  commitTransform,
-  dropCollagePhoto,
-  toggleLayerSelection,
-} from './canvasThunks';
 import { readSceneColor } from './frame/eyedropper';
 import { isTransform } from './gestures/interactions';
 import { buildScene } from './scene/buildScene';

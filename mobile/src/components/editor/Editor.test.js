@@ -8,9 +8,9 @@ import {
 import { renderWithApp } from '../../../test/support/renderWithApp';
 import { createTestApp, openTestProject } from '../../../test/support/testApp';
 import { createPage } from '../../document/factories';
+import { commitStroke } from '../../store/canvasThunks';
 import { layersSelected, selectCurrentPage } from '../../store/editorSlice';
 import { selectRecentItems } from '../../store/settingsSlice';
-import { commitStroke } from '../canvas/canvasThunks';
 import Editor from './Editor';
 
 const STROKE = { tool: 'brush', color: '#000000', size: 10, opacity: 1, points: [0, 0, 50, 50] };

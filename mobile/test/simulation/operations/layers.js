@@ -1,4 +1,3 @@
-import { commitStroke, commitTransform } from '../../../src/components/canvas/canvasThunks';
 import { DECORATIONS } from '../../../src/constants/decorations';
 import { MAX_LAYER_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../src/constants/limits';
 import { createNewDecoration } from '../../../src/document/decorationLayers';
@@ -19,6 +18,7 @@ import {
   getEnclosingBox,
   getScaleFactorRange,
 } from '../../../src/document/transform';
+import { commitStroke, commitTransform } from '../../../src/store/canvasThunks';
 import { selectCanPaste } from '../../../src/store/clipboardSlice';
 import { copySelection, pasteLayers } from '../../../src/store/clipboardThunks';
 import { editRedone, editUndone, layersSelected } from '../../../src/store/editorSlice';

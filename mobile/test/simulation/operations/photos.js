@@ -1,4 +1,3 @@
-import { dropCollagePhoto } from '../../../src/components/canvas/canvasThunks';
 import {
   addCollagePhotos,
   listArrangeableLayers,
@@ -27,6 +26,7 @@ import { BORDERS, FILTERS, MASKS } from '../../../src/document/layerSchema';
 import { createNewPhotos } from '../../../src/document/newLayers';
 import { createNewFrame, fillFrames, hasPhoto } from '../../../src/document/photoFrames';
 import { getFillTransform } from '../../../src/document/placement';
+import { dropCollagePhoto } from '../../../src/store/canvasThunks';
 import { removeBackground } from '../../../src/store/cutoutThunks';
 import { insertLayers } from '../../../src/store/editThunks';
 

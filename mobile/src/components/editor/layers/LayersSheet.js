@@ -6,6 +6,7 @@ import { useEditor } from '../../../context/EditorContext';
 import { getBackgroundColor, getThumbnailBackdrop } from '../../../document/colors';
 import { moveLayer } from '../../../document/layerOperations';
 import useToast from '../../../hooks/useToast';
+import { toggleLayerSelection } from '../../../store/canvasThunks';
 import {
   layersSelected,
   selectCurrentPage,
@@ -13,7 +14,6 @@ import {
   selectSelectedLayerIds,
 } from '../../../store/editorSlice';
 import { editPage } from '../../../store/editThunks';
-import { toggleLayerSelection } from '../../canvas/canvasThunks';
 import ReorderableList from '../../reorder/ReorderableList';
 import SheetMessage from '../SheetMessage';
 import ToolSheet from '../ToolSheet';

@@ -1,13 +1,13 @@
-import { swapCollagePhotos } from '../../document/collage';
-import { addStroke } from '../../document/drawing';
-import { transformLayers } from '../../document/transform';
+import { swapCollagePhotos } from '../document/collage';
+import { addStroke } from '../document/drawing';
+import { transformLayers } from '../document/transform';
 import {
   layersSelected,
   pageEdited,
   selectCurrentPage,
   selectSelectedLayerIds,
-} from '../../store/editorSlice';
-import { editPage } from '../../store/editThunks';
+} from './editorSlice';
+import { editPage } from './editThunks';
 
 export const toggleLayerSelection = (layerId) => (dispatch, getState) => {
   const layerIds = selectSelectedLayerIds(getState());
