@@ -49,6 +49,7 @@ async function removeBackground(page) {
 }
 
 const isGreenish = (red, green, blue) => green - Math.max(red, blue) > 16;
+const isGreen = (red, green, blue) => green - Math.max(red, blue) > 32;
 const isRed = (red, green) => red > 180 && green < 90;
 
 /** Returns the indexes of the pixels that satisfy `predicate(red, green, blue)`. */
@@ -130,6 +131,7 @@ test.describe('with the worker and its model', () => {
     expectColor(pixels, PAGE_CENTER, WHITE);
     // A rim is about 3,000 pixels. The server leaves a tint on about 30, in the notches of the neck.
     expect(findPixels(pixels, isGreenish).length).toBeLessThan(100);
+    expect(findPixels(pixels, isGreen)).toEqual([]);
   });
 
   test('an orientation-6 JPEG on a cropped layer keeps its framing', async ({ page }) => {

@@ -10,9 +10,10 @@ const { expect, test } = require('../support/fixtures');
 const { decodePixels, importAndExportPhoto } = require('../support/photos');
 
 const MIN_PAGE_SIDE = 100;
-// In levels out of 255, as the mean over all channels. Import encodes a JPEG again.
+const IMPORT_JPEG_QUALITY = 90;
+// In levels out of 255, as the mean over all channels.
 const MAX_LOSSLESS_ERROR = 1;
-const MAX_JPEG_ERROR = 4;
+const MAX_EXTRA_JPEG_ERROR = 0.25;
 // Without an embedded profile, each decoder chooses its own conversion from CMYK.
 const MAX_CMYK_ERROR = 12;
 const MAX_ALPHA_ERROR = 1;
@@ -48,12 +49,6 @@ async function decodeReference({ name, buffer }) {
   return { width: pixels.width, height: pixels.height, data };
 }
 
-async function getMaxColorError({ buffer }) {
-  const { format, space, hasProfile } = await sharp(buffer).metadata();
-  if (space === 'cmyk' && !hasProfile) return MAX_CMYK_ERROR;
-  return format === 'jpeg' ? MAX_JPEG_ERROR : MAX_LOSSLESS_ERROR;
-}
-
 /** Compares premultiplied colors, since a transparent pixel has none. `expected` is centered. */
 function measureErrors(actual, expected) {
   const left = (actual.width - expected.width) / 2;
@@ -79,11 +74,21 @@ function measureErrors(actual, expected) {
   return { meanColorError: colorErrorSum / (3 * expected.width * expected.height), maxAlphaError };
 }
 
+/** Import encodes a JPEG again, and may lose only what sharp loses in the same step. */
+async function getMaxColorError({ buffer }, expected) {
+  const { format, space, hasProfile } = await sharp(buffer).metadata();
+  if (format !== 'jpeg') return MAX_LOSSLESS_ERROR;
+  if (space === 'cmyk' && !hasProfile) return MAX_CMYK_ERROR;
+  const encoder = sharp(buffer).autoOrient().jpeg({ quality: IMPORT_JPEG_QUALITY });
+  const reencoded = await decodePixels(await encoder.toBuffer());
+  return measureErrors(reencoded, expected).meanColorError + MAX_EXTRA_JPEG_ERROR;
+}
+
 async function expectFaithfulExports(page, photos) {
   await openApp(page);
   for (const photo of photos) {
     const expected = await decodeReference(photo);
-    const maxColorError = await getMaxColorError(photo);
+    const maxColorError = await getMaxColorError(photo, expected);
     const actual = await importAndExportPhoto(page, photo, {
       width: Math.max(MIN_PAGE_SIDE, expected.width),
       height: Math.max(MIN_PAGE_SIDE, expected.height),
