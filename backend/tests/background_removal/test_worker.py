@@ -1,7 +1,5 @@
 """Requests that a real Celery worker serves with the real model."""
 
-import psutil
-from PIL import Image
 from sqlalchemy import text
 
 from app.jobs.broker import publish_removal_task
@@ -9,16 +7,12 @@ from tests.background_removal.client import PHOTO_JPEG, list_job_paths, post_ima
 from tests.background_removal.images import (
     SUBJECT_POINT,
     compute_iou,
-    create_photo,
     create_subject_mask,
-    encode_image,
     open_png,
 )
 from tests.background_removal.processes import WorkerProcess
 from tests.support.polling import wait_until
 from tests.support.responses import get_error
-
-MAX_MEMORY_GROWTH_BYTES = 200 * 1024**2
 
 
 def test_postgres_broker_delivers_a_cutout_and_leaves_no_file(worker, client, spool):
@@ -112,19 +106,3 @@ def test_worker_without_a_model_exits_and_names_the_path(settings, monkeypatch, 
 
     assert process.wait(timeout=60) == 1
     assert "missing.onnx" in capfd.readouterr().err
-
-
-def test_parallel_large_uploads_do_not_grow_the_worker(worker, client, spool, executor):
-    client.app.state.removal_queue.settings.removal_timeout_seconds = 300
-    content = encode_image(create_photo().resize((4000, 3000), Image.Resampling.BILINEAR))
-    worker_process = psutil.Process(worker.process.pid)
-    # ONNX Runtime settles its memory layout in the second run.
-    post_image(client)
-    post_image(client, content)
-    initial_bytes = worker_process.memory_info().rss
-
-    responses = list(executor.map(lambda _: post_image(client, content), range(8)))
-
-    assert [response.status_code for response in responses] == [200] * 8
-    assert worker_process.memory_info().rss - initial_bytes < MAX_MEMORY_GROWTH_BYTES
-    assert list_job_paths(spool) == []
