@@ -1,10 +1,19 @@
-// The page is stretched to its new size, and so are the panels on it. Every other layer is scaled
-// uniformly and spaced out, so it cannot leave the page or its panel, or run into another layer.
+// The page is stretched to its new size, and so are its panels and bands. Every other layer is
+// scaled uniformly and spaced out, so it cannot leave the page or its panel, or overlap another.
 import { LAYER_SCALE_RANGE } from '../constants/limits';
-import { clampToRange } from '../utils/math';
+import { clampToRange, convertToDegrees } from '../utils/math';
 import { arrangeCollage, isCollageIntact, restyleCollage } from './collage';
 import { getCropFraction, isInReadingOrder } from './collageLayouts';
-import { getContainScale, getCorners, getEnclosingRect, getPageBounds } from './geometry';
+import {
+  convertToPageSpace,
+  createCenteredRect,
+  getContainScale,
+  getCorners,
+  getEnclosingRect,
+  getOverlapArea,
+  getPageBounds,
+  rotatePoint,
+} from './geometry';
 import { replaceLayers } from './layerOperations';
 import { distributeSpareLength } from './resizeSpacing';
 
@@ -16,6 +25,9 @@ const PAGE_BORDER_SPAN = 0.82;
 const MAX_KEPT_LAYOUT_CROP = 0.1;
 const PANEL_SHAPES = ['rectangle', 'rounded-rectangle', 'line'];
 const PANEL_MASKS = ['none', 'rounded'];
+const BAND_MASKS = [...PANEL_MASKS, 'torn'];
+const BAND_BORDERS = ['none', 'plain'];
+const MAX_BAND_SLANT_DEGREES = 20;
 const HORIZONTAL_AXIS = { position: 'x', length: 'width' };
 const VERTICAL_AXIS = { position: 'y', length: 'height' };
 
@@ -65,6 +77,44 @@ function stretchPanel({ layer, rect }, mapping) {
   const h = layer.props.shape === 'line' ? layer.props.h : height / scale;
   const props = { ...layer.props, w: width / scale, h };
   return { ...layer, x: x + width / 2, y: y + height / 2, scale, props };
+}
+
+/** A band runs across the page like a panel, but is slanted or has a torn or bordered edge. */
+function isBand({ layer: { kind, props, rotation }, rect }, pageSize) {
+  const spans = [rect.width / pageSize.width, rect.height / pageSize.height];
+  const slant = Math.abs(rotation - 90 * Math.round(rotation / 90));
+  if (slant > MAX_BAND_SLANT_DEGREES || spans.includes(0) || Math.max(...spans) < BLEED_SPAN) {
+    return false;
+  }
+  return kind === 'image'
+    ? BAND_MASKS.includes(props.mask) && BAND_BORDERS.includes(props.border) && !props.bgRemoved
+    : PANEL_SHAPES.includes(props.shape);
+}
+
+/** Stretching makes a slanted box a parallelogram. The new box encloses it along its long sides. */
+function stretchBand(layer, mapping) {
+  const { w, h, shape } = layer.props;
+  const stretchPoint = ({ x, y }) => ({ x: x * mapping.stretchX, y: y * mapping.stretchY });
+  const getAngle = ({ x, y }) => convertToDegrees(Math.atan2(y, x));
+  const longSide = rotatePoint(w >= h ? { x: 1, y: 0 } : { x: 0, y: 1 }, layer.rotation);
+  const rotation = layer.rotation + (getAngle(stretchPoint(longSide)) - getAngle(longSide));
+  const { width, height } = getEnclosingRect(
+    getCorners(createCenteredRect(w, h)).map((corner) =>
+      rotatePoint(stretchPoint(convertToPageSpace(corner, layer)), -rotation),
+    ),
+  );
+  const scale = clampToRange(layer.scale * mapping.scale, LAYER_SCALE_RANGE);
+  const props = { ...layer.props, w: width / scale, h: shape === 'line' ? h : height / scale };
+  return { ...layer, ...stretchPoint(layer), rotation, scale, props };
+}
+
+/** A layer that lies along a band, such as its caption, takes the band's new angle. */
+function alignWithBand({ layer, rect }, bands, mapping) {
+  const band = bands.find(
+    (other) => other.layer.rotation === layer.rotation && getOverlapArea(other.rect, rect) > 0,
+  );
+  const { rotation } = band ? stretchBand(band.layer, mapping) : layer;
+  return { layer: { ...layer, rotation }, rect };
 }
 
 function moveLayers(items, panels, { sourceSize, targetSize, scale, stretchX, stretchY }) {
@@ -124,10 +174,15 @@ export function resizePage(page, sourceSize, targetSize, getBounds) {
     rect: clipToPage(getPageBounds(getBounds(layer, sourceSize), layer), sourceSize),
   }));
   const panels = items.filter((item) => isPanel(item, sourceSize));
-  const otherItems = items.filter((item) => !panels.includes(item));
+  const bands = items.filter((item) => !panels.includes(item) && isBand(item, sourceSize));
+  const stretchedItems = [...panels, ...bands];
+  const otherItems = items
+    .filter((item) => !stretchedItems.includes(item))
+    .map((item) => alignWithBand(item, bands, mapping));
   const layers = [
     ...panels.map((panel) => stretchPanel(panel, mapping)),
-    ...moveLayers(otherItems, panels, mapping),
+    ...bands.map(({ layer }) => stretchBand(layer, mapping)),
+    ...moveLayers(otherItems, stretchedItems, mapping),
   ].sort((first, second) => first.z - second.z);
 
   const resizedPage = replaceLayers(page, layers);

@@ -81,6 +81,27 @@ test('a band across the bottom still runs across the bottom', () => {
   ]);
 });
 
+test.each([
+  ['a slanted band', createShapeLayer({ w: 1100, h: 100 }, { x: 500, y: 500, rotation: 354 })],
+  [
+    'a torn photo',
+    createImageLayer({ w: 1100, h: 600, mask: 'torn', border: 'plain' }, { x: 500, y: 250 }),
+  ],
+])('%s across the page still reaches both edges', (name, layer) => {
+  const [{ x, width }] = resizeLayers([layer], WIDE).map(getRect);
+
+  expect(x).toBeLessThan(0);
+  expect(x + width).toBeGreaterThan(WIDE.width);
+});
+
+test('a caption stays parallel to its slanted band', () => {
+  const layers = [1100, 400].map((w) => createShapeLayer({ w }, { x: 500, y: 500, rotation: 6 }));
+
+  const [band, caption] = resizeLayers(layers, WIDE);
+
+  expect(caption.rotation).toBe(band.rotation);
+});
+
 test('a layer in a corner stays in that corner', () => {
   const layer = createShapeLayer({}, { x: 950, y: 950 });
 
