@@ -27,15 +27,17 @@ export const manifestSchema = z.object({
 export const summarySchema = projectSchema.extend({
   ...coverSchema.shape,
   share: shareSchema,
+  revision: z.int().default(0),
   pageCount: z.int(),
   lastOpenedAt: z.string(),
 });
 
-export function summarizeManifest({ project, cover, share, pages }, lastOpenedAt) {
+export function summarizeManifest({ project, cover, share, revision, pages }, lastOpenedAt) {
   return {
     ...project,
     ...cover,
     share,
+    revision,
     pageCount: pages.length,
     lastOpenedAt: lastOpenedAt ?? project.updatedAt,
   };

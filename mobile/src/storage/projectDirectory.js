@@ -5,6 +5,7 @@ import { manifestSchema } from './manifest';
 import { getProjectsUri } from './uris';
 
 const MANIFEST_NAME_PATTERN = /^manifest-(\d+)\.json$/;
+const STAGED_MANIFEST_NAME = 'staged-manifest.json';
 
 const getManifestName = (revision) => `manifest-${revision}.json`;
 
@@ -48,7 +49,19 @@ export function createProjectDirectory(fileSystem, projectId) {
     await discardFiles(unusedNames.map((name) => getUri(directoryName, name)));
   }
 
+  /**
+   * Revision 1 has none to fall back on, so its manifest is renamed into place. An interrupted write
+   * then leaves a directory without a manifest, which the next launch deletes.
+   */
+  async function writeManifest(manifest) {
+    const uri = getManifestUri(manifest.revision);
+    if (manifest.revision > 1) return writeJsonFile(fileSystem, uri, manifest);
+    await writeJsonFile(fileSystem, getUri(STAGED_MANIFEST_NAME), manifest);
+    return fileSystem.moveFile(getUri(STAGED_MANIFEST_NAME), uri);
+  }
+
   return {
+    listRevisions,
     readPage,
 
     /** Resolves to the newest intact manifest, the one before it, and the last revision number. */
@@ -77,7 +90,7 @@ export function createProjectDirectory(fileSystem, projectId) {
           for (const [fileName, page] of pagesByFileName) {
             await writeJsonFile(fileSystem, getPageUri(fileName), page);
           }
-          await writeJsonFile(fileSystem, manifestUri, manifest);
+          await writeManifest(manifest);
         });
       } catch (error) {
         await discardFiles([manifestUri, ...[...pagesByFileName.keys()].map(getPageUri)]);

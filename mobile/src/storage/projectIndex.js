@@ -15,19 +15,13 @@ export function createProjectIndex(keyValueStore) {
     return indexKeys.length > 0 ? keyValueStore.multiGet(indexKeys) : [];
   }
 
-  const deleteSummary = (projectId) =>
-    keyValueStore.removeItem(KEY_PREFIX + projectId).catch(() => {});
-
   return {
-    deleteSummary,
+    deleteSummary: (projectId) => keyValueStore.removeItem(KEY_PREFIX + projectId).catch(() => {}),
     async readSummaries() {
       const entries = await readEntries().catch(() => []);
       return entries.map(([, text]) => parseStoredJson(text, summarySchema)).filter(Boolean);
     },
     writeSummary: (summary) =>
-      keyValueStore
-        .setItem(KEY_PREFIX + summary.id, JSON.stringify(summary))
-        // A missing entry is rebuilt at the next launch; an outdated one would not be.
-        .catch(() => deleteSummary(summary.id)),
+      keyValueStore.setItem(KEY_PREFIX + summary.id, JSON.stringify(summary)).catch(() => {}),
   };
 }

@@ -81,6 +81,7 @@ export function createProjectRepository(fileSystem) {
   return {
     readManifest,
     deleteProject,
+    listRevisions: (projectId) => getDirectory(projectId).listRevisions(),
 
     /** Includes the directories that an interrupted creation or deletion left without a manifest. */
     async listProjectIds() {

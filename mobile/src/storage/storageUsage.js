@@ -1,10 +1,11 @@
 import { getImageCacheUri } from './uris';
 
-/** Resolves to the bytes used by projects with their fonts, and by the image cache. */
-export async function measureStorageUsage(fileSystem) {
+/** Resolves to the bytes used by projects with their fonts, the image cache and temporary files. */
+export async function measureStorageUsage(fileSystem, temporaryFiles) {
   return {
     projectBytes: await fileSystem.getDirectorySize(fileSystem.documentDirectory),
     imageCacheBytes: await fileSystem.getDirectorySize(getImageCacheUri(fileSystem)),
+    temporaryBytes: await temporaryFiles.measureBytes(),
   };
 }
 

@@ -107,7 +107,9 @@ export const exportFile =
   async (dispatch, getState, services) => {
     const source = await dispatch(readExportSource(projectId, settings));
     const output = OUTPUT_FACTORIES[settings.format](services, source, settings, taskOptions);
+    await services.temporaryFiles.deleteExportedFiles();
     const uri = await writeOutput(services, output, taskOptions.signal);
+    services.temporaryFiles.markExported(uri);
     return { uri, mimeType: output.mimeType };
   };
 

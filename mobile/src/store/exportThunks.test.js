@@ -194,3 +194,16 @@ test('findUnavailableFonts lists the missing fonts of visible layers', async () 
 
   expect(await app.store.dispatch(findUnavailableFonts(id, {}))).toEqual(['Unknown Sans']);
 });
+
+test.each([
+  ['keeps', 1, 2],
+  ['deletes', 11, 1],
+])('an export %s a file that was exported %i min before', async (name, minutes, expectedCount) => {
+  const { id } = await addTestProject(app);
+  await app.store.dispatch(exportFile(id, { format: 'lambook' }));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + minutes * 60_000);
+
+  await app.store.dispatch(exportFile(id, { format: 'lambook' }));
+
+  expect(listTemporaryFiles()).toHaveLength(expectedCount);
+});

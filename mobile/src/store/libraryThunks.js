@@ -32,7 +32,7 @@ const indexProject =
     }
   };
 
-/** Makes the index list exactly the projects that are on disk. */
+/** Makes the index list exactly the projects that are on disk, each at its newest revision. */
 const repairIndex =
   (summaries) =>
   async (dispatch, getState, { projects }) => {
@@ -43,6 +43,10 @@ const repairIndex =
     }
     for (const projectId of storedIds) {
       if (!indexedIds.has(projectId)) await dispatch(indexProject(projectId));
+    }
+    for (const { id, revision } of summaries) {
+      const [newestRevision] = await projects.listRevisions(id);
+      if (newestRevision > revision) await dispatch(indexProject(id));
     }
   };
 

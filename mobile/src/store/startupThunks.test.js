@@ -64,6 +64,32 @@ test('the assets of a project whose creation was interrupted are deleted', async
   expect(app.device.disk.listFiles()).toEqual([]);
 });
 
+test('a summary that is older than its manifest is rebuilt', async () => {
+  const { id } = await addTestProject(app);
+
+  await app.services.projects.saveShareInfo(id, { status: 'shared' });
+
+  expect(await listSummariesAfterRestart()).toMatchObject([{ share: { status: 'shared' } }]);
+});
+
+test('a project whose first manifest write was interrupted is deleted', async () => {
+  const { disk, fileSystem } = app.device;
+  const { writeFile } = fileSystem;
+  await new Promise((onInterrupted) => {
+    jest.spyOn(fileSystem, 'writeFile').mockImplementation(async (uri, content) => {
+      if (!uri.includes('manifest')) return writeFile(uri, content);
+      await writeFile(uri, '{');
+      onInterrupted();
+      return new Promise(() => {});
+    });
+    addTestProject(app);
+  });
+
+  await app.restart();
+
+  expect(disk.listFiles()).toEqual([]);
+});
+
 test('the files of a project whose only manifest is corrupt are kept', async () => {
   const { id } = await addTestProject(app);
   const { disk, fileSystem, keyValueStore } = app.device;

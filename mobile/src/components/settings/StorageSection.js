@@ -1,21 +1,23 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { useDevice } from '../../context/ServicesContext';
+import { useServices } from '../../context/ServicesContext';
 import useToast from '../../hooks/useToast';
 import { clearImageCache, measureStorageUsage } from '../../storage/storageUsage';
 import { formatBytes } from '../../utils/formatBytes';
 import { AppText, ListRow, Skeleton } from '../common';
 import SettingsSection from './SettingsSection';
 
-function UsageChart({ projectBytes, imageCacheBytes }) {
+function UsageChart({ projectBytes, imageCacheBytes, temporaryBytes }) {
   const segments = [
     { label: 'Projects and fonts', byteCount: projectBytes, colorClass: 'bg-primary' },
     { label: 'Image cache', byteCount: imageCacheBytes, colorClass: 'bg-accent' },
+    { label: 'Temporary files', byteCount: temporaryBytes, colorClass: 'bg-textMuted' },
   ];
+  const totalBytes = projectBytes + imageCacheBytes + temporaryBytes;
   return (
     <View className="gap-2">
-      <AppText variant="heading">{`${formatBytes(projectBytes + imageCacheBytes)} used`}</AppText>
+      <AppText variant="heading">{`${formatBytes(totalBytes)} used`}</AppText>
       <View className="mb-1 h-2 flex-row overflow-hidden rounded-full bg-border">
         {segments.map(({ label, byteCount, colorClass }) => (
           <View key={label} className={colorClass} style={{ flexGrow: byteCount }} />
@@ -33,17 +35,19 @@ function UsageChart({ projectBytes, imageCacheBytes }) {
 }
 
 export default function StorageSection() {
-  const { fileSystem } = useDevice();
+  const { device, temporaryFiles } = useServices();
+  const { fileSystem } = device;
   const { runWithErrorToast, showError, showToast } = useToast();
   const [usage, setUsage] = useState(null);
 
   useEffect(() => {
-    measureStorageUsage(fileSystem).then(setUsage, showError);
-  }, [fileSystem, showError]);
+    measureStorageUsage(fileSystem, temporaryFiles).then(setUsage, showError);
+  }, [fileSystem, temporaryFiles, showError]);
 
   async function clearCache() {
     await clearImageCache(fileSystem);
-    setUsage(await measureStorageUsage(fileSystem));
+    await temporaryFiles.deleteExportedFiles({ minAgeMs: 0 });
+    setUsage(await measureStorageUsage(fileSystem, temporaryFiles));
     showToast({ tone: 'success', title: 'Image cache cleared' });
   }
 
@@ -55,7 +59,7 @@ export default function StorageSection() {
       <ListRow
         icon="trash-outline"
         label="Clear image cache"
-        description="Removes previews only. Your projects and photos stay."
+        description="Removes previews and leftover exports. Your projects and photos stay."
         color="primary"
         onPress={() => runWithErrorToast(clearCache)}
       />

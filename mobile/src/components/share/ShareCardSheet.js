@@ -21,6 +21,7 @@ export default function ShareCardSheet({ summary, onClose }) {
   async function captureCard() {
     const uri = await temporaryFiles.createUri(createFileName(summary.title, 'png'));
     await fileSystem.moveFile(await viewCapture.captureView(cardRef), uri);
+    temporaryFiles.markExported(uri);
     return uri;
   }
 
