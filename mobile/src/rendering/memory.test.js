@@ -69,6 +69,16 @@ test('a magnified photo outside the view is not requested at full size', () => {
   expect(listFullSizeRequests(createPhotoPage(1), project, view)).toEqual([]);
 });
 
+test.each([
+  [1, []],
+  [4, [{ path: 'assets/background.jpg', side: FULL_SIDE }]],
+])('at pixelScale %i, a background photo has the full-size requests %j', (pixelScale, expected) => {
+  const background = { type: 'photo', color: '#FFFFFF', path: 'assets/background.jpg' };
+  const view = { pixelScale, visibleRect: { x: 0, y: 0, width: 270, height: 350 } };
+
+  expect(listFullSizeRequests(createPage({ background }), project, view)).toEqual(expected);
+});
+
 test('a released photo that exceeds the idle budget is disposed', async () => {
   const { photos } = createRendererWithPhoto({ width: 3000, height: 2100 });
   const lease = photos.leasePhotos(project.id, [{ path: 'assets/large.jpg', side: FULL_SIDE }]);

@@ -1,4 +1,5 @@
 // A request is `{ path, side }`: an asset and the long side, in pixels, to decode it at.
+import { MAX_PHOTO_SIDE } from '../../constants/limits';
 import { createCenteredRect, getOverlapArea, getPageBounds } from '../../document/geometry';
 import { getSourceScale } from './sourceMatrix';
 
@@ -80,9 +81,15 @@ function isProxyTooSmall(layer, pixelScale) {
   return usefulSide > MAX_PROXY_SIDE * MAX_PROXY_MAGNIFICATION;
 }
 
+function isBackgroundProxyTooSmall({ background }, project, pixelScale) {
+  const pageSide = Math.max(project.width, project.height) * pixelScale;
+  return background?.type === 'photo' && pageSide > MAX_PROXY_SIDE * MAX_PROXY_MAGNIFICATION;
+}
+
 /**
  * Returns the full-size requests that add to `listScreenRequests`: the photos that a crop or a zoom
  * magnifies past their proxies, as many as fit the budget, those that fill most of the view first.
+ * The background comes last, and counts as the largest photo because its size is not stored.
  *
  * @param {{ pixelScale: number, visibleRect: object }} view `visibleRect` is in page pixels.
  */
@@ -106,6 +113,12 @@ export function listFullSizeRequests(page, project, { pixelScale, visibleRect })
     if (paths.has(props.currentPath) || byteCount > remainingBytes) continue;
     paths.add(props.currentPath);
     remainingBytes -= byteCount;
+  }
+  if (
+    isBackgroundProxyTooSmall(page, project, pixelScale) &&
+    4 * MAX_PHOTO_SIDE ** 2 <= remainingBytes
+  ) {
+    paths.add(page.background.path);
   }
   return [...paths].map((path) => ({ path, side: FULL_SIDE }));
 }
