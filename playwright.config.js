@@ -16,7 +16,7 @@ module.exports = defineConfig({
   retries: 0,
   reporter: 'list',
   timeout: 120_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: 15_000, toPass: { timeout: 15_000 } },
   use: {
     ...PHONE_CONTEXT_OPTIONS,
     launchOptions: getLaunchOptions(),

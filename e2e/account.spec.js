@@ -1,13 +1,6 @@
 const { createEmailAddress, createSessionToken, readSignInCode } = require('./support/accounts');
-const { getButton, openApp } = require('./support/app');
-const {
-  answerDialog,
-  expect,
-  getCodeField,
-  signIn,
-  submitEmail,
-  test,
-} = require('./support/sharing');
+const { answerDialog, getButton, openApp } = require('./support/app');
+const { expect, getCodeField, signIn, submitEmail, test } = require('./support/sharing');
 const { publishBook } = require('./support/viewerBooks');
 
 /** Creates an account with a shared book, as another phone would. */
@@ -42,7 +35,7 @@ test('a malformed email gets an inline error', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('That email doesn’t look right');
 });
 
-test('a wrong code gets an inline error, and the right one still works', async ({
+test('an incorrect code gets an inline error, and the correct one still works', async ({
   page,
   services,
 }) => {

@@ -1,4 +1,5 @@
 const {
+  answerDialog,
   createTestPhoto,
   getButton,
   openProject,
@@ -9,8 +10,8 @@ const {
 const {
   BOOK_TITLE,
   createColoredPages,
-  expectPosition,
-  expectScreenColor,
+  expectExactScreenColor,
+  expectPreviewPosition,
   openBook,
   openPreview,
   PAGE_COLORS,
@@ -24,8 +25,6 @@ const { exportFile, importFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
 const { getCenter } = require('./support/touch');
 
-const LONG_PRESS_MS = 600;
-
 function expectPageOrder(page, seededIndexes) {
   const expectedIds = seededIndexes.map((index) => `page-${index}`);
   return expect.poll(() => readPageIds(page)).toEqual(expectedIds);
@@ -36,20 +35,20 @@ async function runPageAction(page, pageIndex, actionLabel) {
   await tapButton(page, actionLabel);
 }
 
-test('acceptance 10: swipes turn the pages in order, starting from the cover', async ({ page }) => {
+test('swipes turn the pages in order, starting from the cover', async ({ page }) => {
   await openBook(page);
 
   await openPreview(page);
 
-  await expectScreenColor(page, SCREEN_CENTER, PAGE_COLORS[0]);
+  await expectExactScreenColor(page, SCREEN_CENTER, PAGE_COLORS[0]);
   for (const pageIndex of [1, 2, 3]) {
     await swipeHorizontally(page, 350, 100);
-    await expectPosition(page, `${pageIndex} of 3`);
-    await expectScreenColor(page, SCREEN_CENTER, PAGE_COLORS[pageIndex]);
+    await expectPreviewPosition(page, `${pageIndex} of 3`);
+    await expectExactScreenColor(page, SCREEN_CENTER, PAGE_COLORS[pageIndex]);
   }
 });
 
-test('acceptance 11: a deleted book is restored from its exported file', async ({ page }) => {
+test('a deleted book is restored from its exported file', async ({ page }) => {
   const photoColor = '#7B4B94';
   const photoCenter = { x: 540, y: 675 };
   const pages = createColoredPages();
@@ -61,7 +60,7 @@ test('acceptance 11: a deleted book is restored from its exported file', async (
   await tapButton(page, 'Back');
   await tapButton(page, `Options for ${BOOK_TITLE}`);
   await tapButton(page, 'Delete');
-  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await answerDialog(page, 'Delete');
   await expect(page.getByText('Create your first design')).toBeVisible();
 
   await importFile(page, file);
@@ -110,7 +109,7 @@ test('a page that is dragged onto the cover becomes page 1', async ({ page }) =>
   const start = await getCenter(getButton(page, 'Page 3'));
   const end = await getCenter(getButton(page, 'Edit cover'));
 
-  await dragWithMouse(page, start, end, { holdMs: LONG_PRESS_MS });
+  await dragWithMouse(page, start, end, { isLongPress: true });
 
   await expectPageOrder(page, [0, 3, 1, 2]);
 });
@@ -167,7 +166,7 @@ test.describe('a 200-page book', () => {
       page,
       start,
       { x: start.x, y: 765 },
-      { holdMs: LONG_PRESS_MS, beforeRelease: () => getButton(page, 'Page 40').waitFor() },
+      { isLongPress: true, beforeRelease: () => getButton(page, 'Page 40').waitFor() },
     );
 
     await expect.poll(async () => (await readPageIds(page)).indexOf('page-1')).toBeGreaterThan(20);

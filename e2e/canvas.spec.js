@@ -1,11 +1,4 @@
-const {
-  createTestPhoto,
-  getButton,
-  openApp,
-  openProject,
-  readCurrentPage,
-  seedProject,
-} = require('./support/app');
+const { createTestPhoto, getButton, readCurrentPage } = require('./support/app');
 const {
   convertToViewportPoint,
   doubleTapCanvas,
@@ -15,6 +8,7 @@ const {
   readPagePlacement,
   tapCanvas,
 } = require('./support/canvas');
+const { openEditor } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
 
 const RED = '#D62828';
@@ -28,12 +22,6 @@ const SQUARE = {
   props: { shape: 'rectangle', w: 300, h: 300, fill: RED },
 };
 
-async function openLayers(page, layers) {
-  await openApp(page);
-  const { title } = await seedProject(page, { pages: [{ layers }] });
-  await openProject(page, title);
-}
-
 function expectTopLayer(page, expected) {
   return expect
     .poll(async () => (await readCurrentPage(page)).layers.at(-1))
@@ -41,7 +29,7 @@ function expectTopLayer(page, expected) {
 }
 
 test('a drag moves a layer and snaps it to the page center', async ({ page }) => {
-  await openLayers(page, [SQUARE]);
+  await openEditor(page, { layers: [SQUARE] });
 
   await dragOnCanvas(page, SQUARE, { x: 548, y: 668 });
 
@@ -51,7 +39,7 @@ test('a drag moves a layer and snaps it to the page center', async ({ page }) =>
 });
 
 test('two fingers scale and rotate a layer, and both values show beside them', async ({ page }) => {
-  await openLayers(page, [SQUARE]);
+  await openEditor(page, { layers: [SQUARE] });
   await tapCanvas(page, SQUARE);
   const label = page.getByRole('group', { name: 'Canvas' }).locator('input');
 
@@ -66,7 +54,7 @@ test('two fingers scale and rotate a layer, and both values show beside them', a
 
 test('a side handle sets the wrap width of a text', async ({ page }) => {
   const props = { text: 'Summer fair in the park', size: 96, boxWidth: 800 };
-  await openLayers(page, [{ kind: 'text', ...PAGE_CENTER, props }]);
+  await openEditor(page, { layers: [{ kind: 'text', ...PAGE_CENTER, props }] });
   await tapCanvas(page, PAGE_CENTER);
 
   await dragOnCanvas(page, { x: 940, y: 675 }, { x: 640, y: 675 });
@@ -76,7 +64,7 @@ test('a side handle sets the wrap width of a text', async ({ page }) => {
 
 test('a double tap opens a text at the bottom of the page above its sheet', async ({ page }) => {
   const text = { kind: 'text', x: 540, y: 1280, props: { text: 'Free entry' } };
-  await openLayers(page, [text]);
+  await openEditor(page, { layers: [text] });
 
   await doubleTapCanvas(page, text);
 
@@ -87,7 +75,7 @@ test('a double tap opens a text at the bottom of the page above its sheet', asyn
 });
 
 test('a pinch zooms the page, and "Fit to screen" returns to the whole page', async ({ page }) => {
-  await openLayers(page, [SQUARE]);
+  await openEditor(page, { layers: [SQUARE] });
   const { scale: fitScale } = await readPagePlacement(page);
   const readZoom = async () => (await readPagePlacement(page)).scale / fitScale;
 
@@ -100,7 +88,7 @@ test('a pinch zooms the page, and "Fit to screen" returns to the whole page', as
 
 test('at zoom 3 the eraser removes ink and leaves the photo under it', async ({ page }) => {
   const photo = await createTestPhoto({ color: TEAL });
-  await openLayers(page, [{ kind: 'image', ...PAGE_CENTER, photo }]);
+  await openEditor(page, { layers: [{ kind: 'image', ...PAGE_CENTER, photo }] });
   await getButton(page, 'Draw').click();
   await pinchOnCanvas(page, PAGE_CENTER, { scale: 3 });
   await dragOnCanvas(page, { x: 420, y: 675 }, { x: 660, y: 675 });

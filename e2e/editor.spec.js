@@ -40,7 +40,7 @@ const TITLE = { kind: 'text', ...CENTER, props: { text: 'Bake sale', size: 140 }
 const expectLayers = (page, expected) =>
   expect.poll(() => readLayers(page)).toMatchObject(expected);
 
-test('acceptance check 9: one undo restores the erased half of a red stroke', async ({ page }) => {
+test('one undo restores the erased half of a red stroke', async ({ page }) => {
   const keptPoint = { x: 300, y: 400 };
   const erasedPoint = { x: 750, y: 400 };
   await openEditor(page);

@@ -4,15 +4,9 @@ const { PDFDocument } = require('@cantoo/pdf-lib');
 const JSZip = require('jszip');
 const sharp = require('sharp');
 
-const {
-  createTestPhoto,
-  getButton,
-  openApp,
-  openProject,
-  readState,
-  seedProject,
-} = require('./support/app');
+const { createTestPhoto, getButton, openApp, readState } = require('./support/app');
 const { convertToViewportPoint, pinchOnCanvas, tapCanvas } = require('./support/canvas');
+const { openEditor } = require('./support/editor');
 const { exportFile, getExportSheet, importFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
 
@@ -23,10 +17,8 @@ const STAR = {
   ...CENTER,
 };
 
-async function openPoster(page, { project, layers = [STAR] } = {}) {
-  await openApp(page);
-  await seedProject(page, { project: { title: 'Été 50/50', ...project }, pages: [{ layers }] });
-  await openProject(page, 'Été 50/50');
+function openPoster(page, { project, layers = [STAR] } = {}) {
+  return openEditor(page, { project: { title: 'Été 50/50', ...project }, layers });
 }
 
 async function exportProject(page, options) {

@@ -11,7 +11,6 @@ const {
 const { expect, test } = require('./support/fixtures');
 const {
   closeImageEditor,
-  expectColor,
   exportPixels,
   measureStage,
   openPhoto,
@@ -19,6 +18,7 @@ const {
   QUADRANTS,
   readPhotoProps,
 } = require('./support/photos');
+const { expectColor } = require('./support/pixels');
 const { performDrag, performPinch } = require('./support/touch');
 
 const WHITE = '#FFFFFF';
@@ -51,7 +51,7 @@ test('a circle with a plain border is exported round', async ({ page }) => {
   expectColor(pixels, { x: 220, y: 220 }, BLACK);
 });
 
-test('trying a circle and then a rectangle gives the photo its size back', async ({ page }) => {
+test('trying a circle and then a rectangle restores the size of the photo', async ({ page }) => {
   await openPhoto(page);
   await tapLayerAction(page, 'Frame');
 

@@ -1,4 +1,5 @@
 const {
+  answerDialog,
   createProject,
   createTestPhoto,
   getButton,
@@ -76,7 +77,7 @@ test('Delete removes a project only after confirmation', async ({ page }) => {
   async function answerDeleteDialog(buttonName) {
     await getMenuButton(page, 'Old').click();
     await tapButton(page, 'Delete');
-    await tapButton(page.getByRole('alertdialog'), buttonName);
+    await answerDialog(page, buttonName);
   }
 
   await answerDeleteDialog('Cancel');
@@ -110,7 +111,7 @@ test('leaving New project asks before it discards a typed title', async ({ page 
   await page.getByRole('textbox', { name: 'Title' }).fill('School play');
 
   await tapButton(page, 'Back');
-  await tapButton(page.getByRole('alertdialog'), 'Discard');
+  await answerDialog(page, 'Discard');
 
   await expect(getButton(page, 'New project')).toBeVisible();
 });

@@ -1,11 +1,11 @@
 const decodeQrCode = require('jsqr');
 const sharp = require('sharp');
 
-const { createProject, getButton, restartApp } = require('./support/app');
+const { createProject, getButton, openProject, restartApp } = require('./support/app');
 const { tapCanvas } = require('./support/canvas');
 const { closeSheet, readLayers, selectTab, tapLayerAction, tapTool } = require('./support/editor');
 const { exportFile, readDownload } = require('./support/export');
-const { expect, openSeededBook, setPasscode, shareOpenBook, test } = require('./support/sharing');
+const { expect, openSmallBook, setPasscode, shareOpenBook, test } = require('./support/sharing');
 const { expectPosition } = require('./support/viewerFixtures');
 
 const POINTS = {
@@ -36,14 +36,14 @@ async function openLinkSheet(page, text) {
 // The share card is captured at the screen's pixel ratio.
 test.use({ deviceScaleFactor: 2 });
 
-test.beforeEach(({ page }) => openSeededBook(page, [{ layers: COVER_LAYERS }, {}, {}, {}], TITLE));
+test.beforeEach(({ page }) => openSmallBook(page, [{ layers: COVER_LAYERS }, {}, {}, {}], TITLE));
 
 test('two readers follow a presenter until the presentation stops', async ({
   page,
   services,
   openReader,
 }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
   const readers = [await openReader(webLink), await openReader(webLink)];
 
   await getButton(page, 'Present').click();
@@ -63,8 +63,8 @@ test('the presenter of a protected book reconnects after a dropped connection', 
   const sockets = [];
   await page.routeWebSocket(/\/events/, (socket) => sockets.push(socket, socket.connectToServer()));
   await restartApp(page);
-  await getButton(page, TITLE).first().click();
-  const { webLink } = await shareOpenBook(page, services);
+  await openProject(page, TITLE);
+  const webLink = await shareOpenBook(page, services);
   await setPasscode(page, 'tiles');
   const reader = await openReader(webLink);
   await reader.getByLabel('Passcode').fill('tiles');
@@ -97,7 +97,7 @@ test('links and a note made in the app work in the viewer', async ({
   await closeSheet(page);
   await getButton(page, 'Back').click();
 
-  const reader = await openReader((await shareOpenBook(page, services)).webLink);
+  const reader = await openReader(await shareOpenBook(page, services));
 
   const getLink = (name) => reader.getByRole('link', { name });
   await expect(getLink('Website')).toHaveAttribute('href', 'https://example.com/');
@@ -120,7 +120,7 @@ test('a javascript: link is refused', async ({ page }) => {
 });
 
 test('a poster’s exported QR code decodes to a shared book’s link', async ({ page, services }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
   await restartApp(page);
   await createProject(page);
 
@@ -133,7 +133,7 @@ test('a poster’s exported QR code decodes to a shared book’s link', async ({
 });
 
 test('the saved share card’s QR code decodes to the link', async ({ page, services }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
   await getButton(page, 'QR card').click();
 
   const [download] = await Promise.all([

@@ -11,7 +11,6 @@ const { expect, test } = require('./support/fixtures');
 const { performDrag } = require('./support/touch');
 
 const CENTER = { x: 540, y: 675 };
-const LONG_PRESS_MS = 600;
 const HANDLE_X = 365;
 
 /** Opens the panel on a page whose layers are named "Layer 1" and so on, from the bottom. */
@@ -51,7 +50,7 @@ test('a row held at the bottom edge scrolls a list of 100 layers', async ({ page
   const end = { ...start, y: page.viewportSize().height - 2 };
 
   await dragWithMouse(page, start, end, {
-    holdMs: LONG_PRESS_MS,
+    isLongPress: true,
     beforeRelease: () => expect(getButton(page, 'Layer 98')).toBeHidden(),
   });
 

@@ -5,6 +5,7 @@ const {
   readCurrentPage,
   readState,
   seedProject,
+  setDiskCapacity,
 } = require('./support/app');
 const { exportFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
@@ -59,9 +60,7 @@ test('a link to another project saves the open one first', async ({ page }) => {
 
 test('a link leaves the open project on screen when it cannot be saved', async ({ page }) => {
   const { second } = await openFirstOfTwoPosters(page);
-  await page.evaluate(() => {
-    globalThis.snipfold.device.disk.capacityBytes = 0;
-  });
+  await setDiskCapacity(page, 0);
   await addUnsavedLayer(page);
 
   await receiveUrl(page, `app://open?project=${second.id}`);
@@ -81,7 +80,7 @@ test('a link to the open project keeps its undo history', async ({ page }) => {
   await expect(getButton(page, 'Undo')).toBeEnabled();
 });
 
-test('a link to an unknown project offers the way Home', async ({ page }) => {
+test('a link to an unknown project offers a Home button', async ({ page }) => {
   await openApp(page, { link: 'app://open?project=../unknown' });
   await expect(page.getByText('Project not found')).toBeVisible();
 

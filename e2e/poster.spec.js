@@ -9,6 +9,7 @@ const {
   readState,
   restartApp,
   seedProject,
+  setDiskCapacity,
   setOffline,
 } = require('./support/app');
 const {
@@ -178,18 +179,14 @@ test('a poster with a photo, a shape and text survives a restart and exports', a
   expect(await sharp(file.buffer).metadata()).toMatchObject({ format: 'png', ...PAGE_SIZE });
 });
 
-test('edits that meet a full disk are saved once there is space', async ({ page }) => {
-  const setDiskCapacity = (capacityBytes) =>
-    page.evaluate((value) => {
-      globalThis.snipfold.device.disk.capacityBytes = value;
-    }, capacityBytes);
+test('edits made on a full disk are saved once there is space', async ({ page }) => {
   await openEditor(page, { project: { title: 'Full' } });
-  await setDiskCapacity(0);
+  await setDiskCapacity(page, 0);
   await addShape(page, 'Star');
   await tapButton(page, 'Back');
   await expect(page.getByRole('alert').first()).toContainText('Not enough space');
 
-  await setDiskCapacity(Infinity);
+  await setDiskCapacity(page, Infinity);
   await restartApp(page);
   await openProject(page, 'Full');
 

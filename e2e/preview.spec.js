@@ -1,8 +1,8 @@
 const { getButton } = require('./support/app');
 const {
   createColoredPages,
-  expectPosition,
-  expectScreenColor,
+  expectPreviewPosition,
+  expectExactScreenColor,
   openBook,
   openPreview,
   PAGE_COLORS,
@@ -17,12 +17,12 @@ test('a held page shows its own front and the next page', async ({ page }) => {
   await openBook(page);
   await tapButton(page, 'Options for page 1');
   await tapButton(page, 'Preview from here');
-  await expectScreenColor(page, SCREEN_CENTER, PAGE_COLORS[1]);
+  await expectExactScreenColor(page, SCREEN_CENTER, PAGE_COLORS[1]);
 
   await swipeHorizontally(page, 350, 110, {
     async beforeRelease() {
-      await expectScreenColor(page, { x: 80, y: SCREEN_CENTER.y }, PAGE_COLORS[1]);
-      await expectScreenColor(page, { x: 364, y: SCREEN_CENTER.y }, PAGE_COLORS[2]);
+      await expectExactScreenColor(page, { x: 80, y: SCREEN_CENTER.y }, PAGE_COLORS[1]);
+      await expectExactScreenColor(page, { x: 364, y: SCREEN_CENTER.y }, PAGE_COLORS[2]);
     },
   });
 });
@@ -36,20 +36,20 @@ test('a right-to-left book advances with a swipe to the right', async ({ page })
 
   await swipeHorizontally(page, 60, 330);
 
-  await expectPosition(page, '1 of 3');
+  await expectPreviewPosition(page, '1 of 3');
 });
 
 test('an edge tap in landscape opens a spread', async ({ page }) => {
   await openBook(page);
   await openPreview(page);
   await page.setViewportSize({ width: 844, height: 390 });
-  await expectScreenColor(page, { x: 450, y: 200 }, PAGE_COLORS[0]);
+  await expectExactScreenColor(page, { x: 450, y: 200 }, PAGE_COLORS[0]);
 
   await page.touchscreen.tap(700, 200);
 
-  await expectPosition(page, '1–2 of 3');
-  await expectScreenColor(page, { x: 300, y: 200 }, PAGE_COLORS[1]);
-  await expectScreenColor(page, { x: 540, y: 200 }, PAGE_COLORS[2]);
+  await expectPreviewPosition(page, '1–2 of 3');
+  await expectExactScreenColor(page, { x: 300, y: 200 }, PAGE_COLORS[1]);
+  await expectExactScreenColor(page, { x: 540, y: 200 }, PAGE_COLORS[2]);
 });
 
 test('a pinch enlarges the page', async ({ page }) => {
@@ -59,7 +59,7 @@ test('a pinch enlarges the page', async ({ page }) => {
   await performPinch(page, SCREEN_CENTER, { scale: 3 });
 
   await expect(getButton(page, 'Zoom out')).toBeVisible();
-  await expectScreenColor(page, { x: SCREEN_CENTER.x, y: 140 }, PAGE_COLORS[0]);
+  await expectExactScreenColor(page, { x: SCREEN_CENTER.x, y: 140 }, PAGE_COLORS[0]);
 });
 
 test('the scrubber reaches the end of a 200-page book', async ({ page }) => {
@@ -68,8 +68,8 @@ test('the scrubber reaches the end of a 200-page book', async ({ page }) => {
 
   await dragSlider(page, 'Page', 1);
 
-  await expectPosition(page, '199 of 199');
-  await expectScreenColor(page, SCREEN_CENTER, PAGE_COLORS[3]);
+  await expectPreviewPosition(page, '199 of 199');
+  await expectExactScreenColor(page, SCREEN_CENTER, PAGE_COLORS[3]);
 });
 
 test('a note offers the page link of its layer', async ({ page }) => {
@@ -86,5 +86,5 @@ test('a note offers the page link of its layer', async ({ page }) => {
   await expect(page.getByRole('dialog', { name: 'Note' })).toContainText('Lisbon');
   await tapButton(page, 'Open link');
 
-  await expectPosition(page, '3 of 3');
+  await expectPreviewPosition(page, '3 of 3');
 });

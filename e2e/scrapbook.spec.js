@@ -1,5 +1,3 @@
-const sharp = require('sharp');
-
 const {
   chooseFiles,
   createProject,
@@ -10,8 +8,8 @@ const {
   readCurrentPage,
   readState,
   restartApp,
-  seedProject,
 } = require('./support/app');
+const { openBook } = require('./support/book');
 const { dragOnCanvas, expectCanvasColor, tapCanvas } = require('./support/canvas');
 const {
   closeSheet,
@@ -23,8 +21,8 @@ const {
   tapLayerAction,
   tapTool,
 } = require('./support/editor');
-const { exportFile } = require('./support/export');
-const { test, expect } = require('./support/fixtures');
+const { expect, test } = require('./support/fixtures');
+const { exportPixels } = require('./support/photos');
 
 const CENTER = { x: 540, y: 675 };
 const [RED, GREEN, BLUE] = ['#FF0000', '#00FF00', '#0000FF'];
@@ -70,12 +68,10 @@ test('a recolored paper and decoration are exported', async ({ page }) => {
   await tapButton(page, 'Red');
   await closeSheet(page);
 
-  await tapButton(page, 'Export');
-  const { buffer } = await exportFile(page);
+  const pixels = await exportPixels(page);
 
-  const pixels = await sharp(buffer).removeAlpha().raw().toBuffer();
   function getStrongestChannel({ x, y }) {
-    const channels = [...pixels.subarray(3 * (y * 1080 + x)).subarray(0, 3)];
+    const channels = pixels.getChannels(x, y).slice(0, 3);
     return ['red', 'green', 'blue'][channels.indexOf(Math.max(...channels))];
   }
   expect([{ x: 5, y: 5 }, CENTER].map(getStrongestChannel)).toEqual(['green', 'red']);
@@ -175,9 +171,7 @@ test('Resize opens a copy and keeps the original', async ({ page }) => {
 });
 
 test('Resize copies every page of a book', async ({ page }) => {
-  await openApp(page);
-  await seedProject(page, { project: { type: 'book' }, pages: [{}, {}, {}] });
-  await openProject(page, 'Seeded');
+  await openBook(page, { project: { title: 'Seeded' }, pages: [{}, {}, {}] });
 
   await tapButton(page, 'Book settings');
   await tapButton(page, 'Resize');

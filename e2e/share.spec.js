@@ -1,12 +1,19 @@
-const { getButton, openApp, openProject, readState, restartApp } = require('./support/app');
 const {
   answerDialog,
+  getButton,
+  openApp,
+  openProject,
+  readState,
+  restartApp,
+} = require('./support/app');
+const {
   expect,
-  openSeededBook,
+  openSmallBook,
   readWebLink,
   setPasscode,
   shareOpenBook,
   signIn,
+  startSharing,
   test,
 } = require('./support/sharing');
 const { PAGE_COLORS } = require('./support/viewerBooks');
@@ -29,12 +36,6 @@ async function expectLinkStatus(webLink, status) {
   await expect.poll(async () => (await fetch(webLink)).status).toBe(status);
 }
 
-async function startSharing(page, services) {
-  await getButton(page, 'Share').click();
-  await getButton(page, 'Create link').click();
-  await signIn(page, services);
-}
-
 /** Resolves to the cover of the copy that a link has imported and opened. */
 async function readImportedCover(page) {
   await getButton(page, 'Edit cover').waitFor();
@@ -43,14 +44,14 @@ async function readImportedCover(page) {
   return editor.pagesById[editor.pageIds[0]];
 }
 
-test.beforeEach(({ page }) => openSeededBook(page, PAGES));
+test.beforeEach(({ page }) => openSmallBook(page, PAGES));
 
-test('acceptance check 12: sharing signs in, and the link shows the pages in a browser', async ({
+test('sharing signs in, and the link shows the pages in a browser', async ({
   page,
   services,
   openReader,
 }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
 
   const reader = await openReader(webLink);
 
@@ -65,7 +66,7 @@ test('an update after a change keeps the link and reaches an open reader', async
   services,
   openReader,
 }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
   const reader = await openReader(`${webLink}?page=1`);
   await getButton(page, 'Back').click();
   await getButton(page, 'Add page').first().click();
@@ -129,7 +130,7 @@ test('a 401 returns to sign-in and then resumes the share', async ({ page, servi
 });
 
 test('Stop sharing closes the link', async ({ page, services }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
 
   await getButton(page, 'Stop sharing').click();
   await answerDialog(page, 'Stop sharing');
@@ -139,7 +140,7 @@ test('Stop sharing closes the link', async ({ page, services }) => {
 });
 
 test('Reset link replaces the link', async ({ page, services }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
 
   await getButton(page, 'Reset link').click();
   await answerDialog(page, 'Reset link');
@@ -150,10 +151,10 @@ test('Reset link replaces the link', async ({ page, services }) => {
 });
 
 test('deleting a shared project offers to stop sharing', async ({ page, services }) => {
-  const { webLink } = await shareOpenBook(page, services);
+  const webLink = await shareOpenBook(page, services);
   await restartApp(page);
 
-  await getButton(page, 'Summer').last().click({ delay: 700 });
+  await getButton(page, 'Options for Summer').click();
   await getButton(page, 'Delete').click();
   await answerDialog(page, 'Delete and stop sharing');
 
@@ -162,7 +163,7 @@ test('deleting a shared project offers to stop sharing', async ({ page, services
 });
 
 test('the viewer’s app link imports a flattened copy', async ({ page, services, openReader }) => {
-  const reader = await openReader((await shareOpenBook(page, services)).webLink);
+  const reader = await openReader(await shareOpenBook(page, services));
   const link = await reader.locator('a[href^="snipfold:"]').first().getAttribute('href');
 
   await openApp(page, { link });
@@ -170,8 +171,11 @@ test('the viewer’s app link imports a flattened copy', async ({ page, services
   expect((await readImportedCover(page)).layers).toMatchObject([{ kind: 'image' }]);
 });
 
-test('a protected web link asks for the passcode until it is right', async ({ page, services }) => {
-  const { webLink } = await shareOpenBook(page, services, { includesLayers: true });
+test('a protected web link asks for the passcode until it is correct', async ({
+  page,
+  services,
+}) => {
+  const webLink = await shareOpenBook(page, services, { includesLayers: true });
   await setPasscode(page, 'tiles');
 
   await openApp(page, { link: webLink });

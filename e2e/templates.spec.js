@@ -8,11 +8,11 @@ const {
   readState,
   setOffline,
 } = require('./support/app');
-const { expectPosition } = require('./support/book');
+const { expectPreviewPosition } = require('./support/book');
 const { tapButton } = require('./support/editor');
 const { exportFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
-const { decodePixels, expectColor } = require('./support/photos');
+const { decodePixels, expectColor } = require('./support/pixels');
 
 const PHOTO_COLOR = '#2A9D8F';
 const DAMAGED_PHOTO = {
@@ -72,7 +72,7 @@ test('a book of 30 photos plays in Preview in at most 6 taps', async ({ page }) 
   await page.getByLabel('Opening the book').waitFor({ state: 'detached' });
   await tapButton(page, 'Next page');
 
-  await expectPosition(page, '1 of 11');
+  await expectPreviewPosition(page, '1 of 11');
   expect(await readTapCount(page)).toBeLessThanOrEqual(6);
 });
 

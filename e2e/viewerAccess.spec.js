@@ -1,8 +1,9 @@
 const { once } = require('node:events');
 const http = require('node:http');
 
+const { getButton } = require('./support/app');
 const { performDrag } = require('./support/touch');
-const { expect, expectPosition, getButton, test: viewerTest } = require('./support/viewerFixtures');
+const { expect, expectPosition, test: viewerTest } = require('./support/viewerFixtures');
 
 const PASSCODE = 'tiles 28';
 /** Leaves the top of the frame above the viewport, where a call to focus would reveal it. */
@@ -53,7 +54,7 @@ test.describe('a passcode', () => {
     await expect(page).toHaveURL(`${lockedShare.webLink}?page=3`);
   });
 
-  test('that is wrong gets an error beside the field', async ({ page, lockedShare }) => {
+  test('that is incorrect gets an error beside the field', async ({ page, lockedShare }) => {
     await page.goto(lockedShare.webLink);
 
     await submitPasscode(page, 'trams');

@@ -1,7 +1,8 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 
+const { getButton } = require('./support/app');
 const { createArea } = require('./support/viewerBooks');
-const { expect, expectPosition, getButton, test } = require('./support/viewerFixtures');
+const { expect, expectPosition, test } = require('./support/viewerFixtures');
 
 const annotations = [
   {

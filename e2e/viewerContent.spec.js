@@ -1,12 +1,7 @@
+const { getButton } = require('./support/app');
 const { performDrag } = require('./support/touch');
 const { createArea } = require('./support/viewerBooks');
-const {
-  expect,
-  expectPosition,
-  getButton,
-  getPagePoint,
-  test,
-} = require('./support/viewerFixtures');
+const { expect, expectPosition, getPagePoint, test } = require('./support/viewerFixtures');
 
 const MARKUP = '</title></script><script>window.isInjected = true</script>';
 
@@ -70,10 +65,16 @@ test.describe('links', () => {
   test('a link is highlighted briefly when its page opens', async ({ page, openBook }) => {
     await openBook({ ...createBookWithArea({ pageIndex: 4 }), query: '?page=1' });
     const link = page.getByRole('link', { name: 'Map' });
+    const seekAnimation = (timeMs) =>
+      link.evaluate((element, time) => (element.getAnimations()[0].currentTime = time), timeMs);
+    await page.locator('.area').evaluate(({ style }) => (style.animationPlayState = 'paused'));
 
     await getButton(page, 'Previous page').tap();
+    await expectPosition(page, 'Cover');
 
+    await seekAnimation(700);
     await expect(link).toHaveCSS('background-color', /255, 183, 3/);
+    await seekAnimation(2000);
     await expect(link).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
   });
 

@@ -1,4 +1,5 @@
-const { expect, expectPosition, getButton, test } = require('./support/viewerFixtures');
+const { getButton } = require('./support/app');
+const { expect, expectPosition, test } = require('./support/viewerFixtures');
 
 /** Passes the viewer's WebSocket through a proxy that a test can take offline. */
 async function createSocketProxy(page) {

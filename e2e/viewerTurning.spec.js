@@ -1,15 +1,17 @@
+const { getButton } = require('./support/app');
 const { performDrag } = require('./support/touch');
 const {
   DESKTOP_CONTEXT_OPTIONS,
   expect,
   expectPosition,
-  getButton,
   getPagePoint,
   readPageIndexAt,
   test,
 } = require('./support/viewerFixtures');
 
-const PAGE_IMAGES = /\/pages\/\d+/;
+const PAGE_IMAGE_URL_PATTERN = /\/pages\/\d+/;
+// Longer than the viewer's flick timeout.
+const RELEASE_DELAY_MS = 200;
 
 async function swipePage(page, startX, endX, options) {
   const [start, end] = [await getPagePoint(page, startX, 0.5), await getPagePoint(page, endX, 0.5)];
@@ -65,7 +67,9 @@ test.describe('on a phone', () => {
   test('a short, slow drag falls back', async ({ page, openBook }) => {
     await openBook();
 
-    await swipePage(page, 0.9, 0.75, { beforeRelease: () => page.waitForTimeout(200) });
+    await swipePage(page, 0.9, 0.75, {
+      beforeRelease: () => page.waitForTimeout(RELEASE_DELAY_MS),
+    });
 
     await expectPosition(page, 'Cover');
   });
@@ -138,10 +142,10 @@ test.describe('on a phone', () => {
   });
 
   test('"Try again" loads a page that failed', async ({ page, openBook }) => {
-    await page.route(PAGE_IMAGES, (route) => route.abort());
+    await page.route(PAGE_IMAGE_URL_PATTERN, (route) => route.abort());
     await openBook({ query: '?page=2' });
     await expect(page.getByRole('alert')).toContainText('This page didn’t load.');
-    await page.unroute(PAGE_IMAGES);
+    await page.unroute(PAGE_IMAGE_URL_PATTERN);
 
     await getButton(page, 'Try again').tap();
 
@@ -294,6 +298,8 @@ for (const [layout, viewport] of [
     await page.waitForLoadState('networkidle');
 
     await expect(page.getByRole('img', { name: 'Page 150' })).toBeVisible();
-    expect(requestedUrls.filter((url) => PAGE_IMAGES.test(url)).length).toBeLessThanOrEqual(6);
+    expect(
+      requestedUrls.filter((url) => PAGE_IMAGE_URL_PATTERN.test(url)).length,
+    ).toBeLessThanOrEqual(6);
   });
 }

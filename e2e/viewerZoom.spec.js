@@ -1,13 +1,8 @@
 const sharp = require('sharp');
 
+const { getButton } = require('./support/app');
 const { performDrag, performPinch } = require('./support/touch');
-const {
-  expect,
-  expectPosition,
-  getButton,
-  getPagePoint,
-  test,
-} = require('./support/viewerFixtures');
+const { expect, expectPosition, getPagePoint, test } = require('./support/viewerFixtures');
 
 const PAGE_SIZE = { width: 1080, height: 1350 };
 const PIXEL_RATIO = 3;

@@ -1,4 +1,4 @@
-const { randomUUID } = require('node:crypto');
+const { randomInt, randomUUID } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -8,9 +8,14 @@ const { getMessageSuffix, parseSignInCode } = require('../../dev/mailSink');
 
 const MAIL_TIMEOUT_MS = 15_000;
 
-/** Code requests are rate-limited per address, so each test takes its own. */
+/** Code requests are rate-limited per email address, so each test takes its own. */
 function createEmailAddress() {
   return `creator-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** They are also limited per client address, which uvicorn accepts from a proxy on the loopback. */
+function createClientAddress() {
+  return `192.0.2.${randomInt(1, 255)}`;
 }
 
 /** Waits for the oldest unread message to `email`, deletes it, and returns its code. */
@@ -33,7 +38,7 @@ async function readSignInCode({ mailDirectory }, email) {
 async function postJson(url, body) {
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
+    headers: { 'Content-Type': 'application/json', 'X-Forwarded-For': createClientAddress() },
     body: JSON.stringify(body),
   });
   if (!response.ok) {

@@ -8,6 +8,13 @@ function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+/** Taps a button of the top dialog, after typing `text` into its field. */
+async function answerDialog(page, buttonName, text) {
+  const dialog = page.getByRole('alertdialog');
+  if (text) await dialog.locator('input').fill(text);
+  await getButton(dialog, buttonName).click();
+}
+
 function waitForLaunch(page) {
   return page.waitForFunction(() => globalThis.snipfold?.store.getState().library.isLoaded, null, {
     timeout: LAUNCH_TIMEOUT_MS,
@@ -25,6 +32,12 @@ async function openApp(page, { link } = {}) {
 async function restartApp(page) {
   await page.evaluate(() => globalThis.snipfold.device.appState.moveToBackground());
   await openApp(page);
+}
+
+function setDiskCapacity(page, capacityBytes) {
+  return page.evaluate((value) => {
+    globalThis.snipfold.device.disk.capacityBytes = value;
+  }, capacityBytes);
 }
 
 function readState(page) {
@@ -153,6 +166,7 @@ async function chooseFiles(page, locator, files) {
 }
 
 module.exports = {
+  answerDialog,
   chooseFiles,
   createProject,
   createTestPhoto,
@@ -163,5 +177,6 @@ module.exports = {
   readState,
   restartApp,
   seedProject,
+  setDiskCapacity,
   setOffline,
 };

@@ -1,8 +1,8 @@
 /** Steps for the Book overview and the Preview. */
 const { expect } = require('@playwright/test');
-const sharp = require('sharp');
 
 const { getButton, openApp, openProject, seedProject } = require('./app');
+const { expectScreenColor } = require('./pixels');
 const { performDrag } = require('./touch');
 
 const BOOK_TITLE = 'Trip';
@@ -20,8 +20,11 @@ function createColoredPages(pageCount = PAGE_COLORS.length) {
 /** Launches the app, and opens a new book in the Book overview. See `seedProject` for `pages`. */
 async function openBook(page, { project, pages = createColoredPages() } = {}) {
   await openApp(page);
-  await seedProject(page, { project: { type: 'book', title: BOOK_TITLE, ...project }, pages });
-  await openProject(page, BOOK_TITLE);
+  const { title } = await seedProject(page, {
+    project: { type: 'book', title: BOOK_TITLE, ...project },
+    pages,
+  });
+  await openProject(page, title);
   await getButton(page, 'Edit cover').waitFor();
 }
 
@@ -38,7 +41,7 @@ function swipeHorizontally(page, startX, endX, options) {
 }
 
 /** Waits until the Preview rests on the view with this label, such as `1 of 3`. */
-function expectPosition(page, label) {
+function expectPreviewPosition(page, label) {
   return expect(page.getByRole('status')).toHaveText(label);
 }
 
@@ -46,24 +49,15 @@ function readPageIds(page) {
   return page.evaluate(() => globalThis.snipfold.store.getState().editor.pageIds);
 }
 
-/** Returns the color on screen as `#RRGGBB`. `point` is in CSS pixels. */
-async function readScreenColor(page, point) {
-  const clip = { ...point, width: 1, height: 1 };
-  const pixel = await sharp(await page.screenshot({ clip, scale: 'css' }))
-    .raw()
-    .toBuffer();
-  return `#${pixel.toString('hex', 0, 3).toUpperCase()}`;
-}
-
-function expectScreenColor(page, point, expectedColor) {
-  return expect.poll(() => readScreenColor(page, point)).toBe(expectedColor);
+function expectExactScreenColor(page, point, expectedColor) {
+  return expectScreenColor(page, point, expectedColor, { tolerance: 0 });
 }
 
 module.exports = {
   BOOK_TITLE,
   createColoredPages,
-  expectPosition,
-  expectScreenColor,
+  expectExactScreenColor,
+  expectPreviewPosition,
   openBook,
   openPreview,
   PAGE_COLORS,

@@ -1,11 +1,10 @@
 /** Touches and pixel reads on the Editor's canvas. Points are `{ x, y }` in page pixels. */
 const { expect } = require('@playwright/test');
-const sharp = require('sharp');
 
+const { expectColor, readScreenPixels } = require('./pixels');
 const { performDrag, performPinch } = require('./touch');
 
 const COLOR_TOLERANCE = 12;
-const DOUBLE_TAP_TIMEOUT_MS = 450;
 
 /** Returns the page's position in the viewport, and its scale, once it has stopped moving. */
 async function readPagePlacement(page) {
@@ -29,12 +28,22 @@ async function tapCanvas(page, point) {
   await page.touchscreen.tap(x, y);
 }
 
+/** Runs in the page. Returns the function that restores `Date.now`. */
+function freezeClock() {
+  const { now } = Date;
+  const frozenTime = now();
+  Date.now = () => frozenTime;
+  return () => {
+    Date.now = now;
+  };
+}
+
+/** The page's clock is frozen meanwhile, so that a slow render cannot separate the two taps. */
 async function doubleTapCanvas(page, point) {
-  // The browser has one thread, so the render after a selection would delay the second tap.
-  await tapCanvas(page, point);
-  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   const { x, y } = await convertToViewportPoint(page, point);
+  const restoreHandle = await page.evaluateHandle(freezeClock);
   await page.mouse.dblclick(x, y);
+  await restoreHandle.evaluate((restoreClock) => restoreClock());
 }
 
 /** `options` are those of `performTouch`. */
@@ -52,28 +61,12 @@ async function pinchOnCanvas(page, center, options) {
   await performPinch(page, viewportCenter, { stepCount: 6, ...options });
 }
 
-async function readChannels(page, point) {
-  const { x, y } = await convertToViewportPoint(page, point);
-  const pixel = await sharp(await page.screenshot({ scale: 'css' }))
-    .extract({ left: Math.floor(x), top: Math.floor(y), width: 1, height: 1 })
-    .raw()
-    .toBuffer();
-  return pixel.subarray(0, 3);
-}
-
-/** Returns the color on screen as `#RRGGBB`. */
-async function readCanvasPixel(page, point) {
-  return `#${(await readChannels(page, point)).toString('hex').toUpperCase()}`;
-}
-
-async function expectCanvasColor(page, point, expectedColor) {
-  const expectedChannels = Buffer.from(expectedColor.slice(1), 'hex');
-  await expect(async () => {
-    const channels = await readChannels(page, point);
-    const differences = channels.map((value, index) => Math.abs(value - expectedChannels[index]));
-    const message = `Expected ${expectedColor} at ${point.x},${point.y}, got #${channels.toString('hex')}`;
-    expect(Math.max(...differences), message).toBeLessThanOrEqual(COLOR_TOLERANCE);
-  }).toPass({ timeout: 15_000 });
+function expectCanvasColor(page, point, expectedColor) {
+  return expect(async () => {
+    const viewportPoint = await convertToViewportPoint(page, point);
+    const pixels = await readScreenPixels(page);
+    expectColor(pixels, viewportPoint, expectedColor, { tolerance: COLOR_TOLERANCE });
+  }).toPass();
 }
 
 module.exports = {
@@ -82,7 +75,6 @@ module.exports = {
   dragOnCanvas,
   expectCanvasColor,
   pinchOnCanvas,
-  readCanvasPixel,
   readPagePlacement,
   tapCanvas,
 };

@@ -9,6 +9,7 @@ const {
 } = require('./app');
 
 const DRAG_STEP_COUNT = 8;
+const LONG_PRESS_MS = 600;
 
 /** Launches the app and opens a seeded poster. `layers` are those of `seedProject`. */
 async function openEditor(page, { project, layers = [] } = {}) {
@@ -48,15 +49,23 @@ async function readSettledBox(locator) {
   return locator.boundingBox();
 }
 
+/** A timer in the page fires after the app's shorter long-press timer, however slow the page is. */
+function waitForLongPress(page) {
+  return page.evaluate(
+    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+    LONG_PRESS_MS,
+  );
+}
+
 /**
  * Drags inside a scrolling view, where the browser would take a touch drag for a scroll.
  *
- * @param {{ holdMs?: number, beforeRelease?: Function }} [options] `holdMs` makes it a long press.
+ * @param {{ isLongPress?: boolean, beforeRelease?: Function }} [options]
  */
-async function dragWithMouse(page, start, end, { holdMs = 0, beforeRelease } = {}) {
+async function dragWithMouse(page, start, end, { isLongPress = false, beforeRelease } = {}) {
   await page.mouse.move(start.x, start.y);
   await page.mouse.down();
-  await page.waitForTimeout(holdMs);
+  if (isLongPress) await waitForLongPress(page);
   await page.mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
   await beforeRelease?.();
   await page.mouse.up();
@@ -91,18 +100,17 @@ async function addText(page, text, { fontFamily } = {}) {
   await closeSheet(page);
 }
 
-/** `shapeName` and `colorName` are the labels of the buttons, such as "Ellipse" and "Red". */
-async function addShape(page, shapeName, { colorName } = {}) {
+/** `shapeName` is the label of a button, such as "Ellipse". */
+async function addShape(page, shapeName) {
   await tapTool(page, 'Shape');
   await tapButton(page, shapeName);
-  if (colorName) await tapButton(page, colorName);
   await closeSheet(page);
 }
 
-/** `photos` come from `createTestPhoto`. `source` is "Photo library" or "Camera". */
-async function addPhotos(page, photos, { source = 'Photo library' } = {}) {
+/** `photos` come from `createTestPhoto`. */
+async function addPhotos(page, photos) {
   await tapTool(page, 'Image');
-  await chooseFiles(page, getButton(page, source), photos);
+  await chooseFiles(page, getButton(page, 'Photo library'), photos);
   await page.getByRole('toolbar', { name: 'Layer actions' }).waitFor();
 }
 

@@ -1,13 +1,12 @@
 /** Photos that the tests draw, the Image editor's steps, and the pixels of an export. */
-const { expect } = require('@playwright/test');
 const sharp = require('sharp');
 
 const { seedProject } = require('./app');
 const { tapCanvas } = require('./canvas');
 const { openEditor, readLayers, readSettledBox, tapButton, tapLayerAction } = require('./editor');
 const { exportFile, getExportSheet } = require('./export');
+const { decodePixels, expectColor, expectScreenColor } = require('./pixels');
 
-const COLOR_TOLERANCE = 14;
 const QUADRANTS = { red: '#E03030', green: '#30A040', blue: '#3050E0', yellow: '#F0D020' };
 const PAGE_CENTER = { x: 500, y: 500 };
 
@@ -87,22 +86,6 @@ async function readPhotoProps(page) {
   return (await readLayers(page))[0].props;
 }
 
-/** Resolves to upright 8-bit sRGB pixels with alpha. */
-async function decodePixels(buffer) {
-  const { data, info } = await sharp(buffer)
-    .autoOrient()
-    .toColourspace('srgb')
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height } = info;
-  function getChannels(x, y) {
-    const offset = 4 * (Math.floor(y) * width + Math.floor(x));
-    return [...data.subarray(offset, offset + 4)];
-  }
-  return { data, width, height, getChannels };
-}
-
 async function exportPixels(page, { isTransparent = false } = {}) {
   await tapButton(page, 'Export');
   if (isTransparent) await getExportSheet(page).getByRole('switch').check();
@@ -128,22 +111,6 @@ async function importAndExportPhoto(page, photo, { width, height }, props) {
     pages: [{ layers: [layer] }],
   });
   return decodePixels(await page.evaluate(encodeProjectInPage, id));
-}
-
-function expectColor(pixels, { x, y }, expectedColor) {
-  const channels = pixels.getChannels(x, y);
-  const differences = [...Buffer.from(expectedColor.slice(1), 'hex')].map((value, index) =>
-    Math.abs(value - channels[index]),
-  );
-  const message = `Expected ${expectedColor} at ${x},${y}, got rgba(${channels})`;
-  expect(Math.max(...differences), message).toBeLessThanOrEqual(COLOR_TOLERANCE);
-}
-
-/** `point` is in the viewport. */
-function expectScreenColor(page, point, expectedColor) {
-  return expect(async () =>
-    expectColor(await decodePixels(await page.screenshot({ scale: 'css' })), point, expectedColor),
-  ).toPass({ timeout: 15_000 });
 }
 
 module.exports = {

@@ -1,6 +1,7 @@
 /** Steps on the app's Sign in and Share screens, and readers in browser contexts of their own. */
 const { createEmailAddress, readSignInCode } = require('./accounts');
-const { getButton, openApp, openProject, seedProject } = require('./app');
+const { answerDialog, getButton } = require('./app');
+const { openBook } = require('./book');
 const { PHONE_CONTEXT_OPTIONS } = require('./chromium');
 const { expect, test: baseTest } = require('./fixtures');
 
@@ -19,11 +20,9 @@ const test = baseTest.extend({
   },
 });
 
-/** Launches the app and opens the overview of a seeded book. `pages` are those of `seedProject`. */
-async function openSeededBook(page, pages, title = 'Summer') {
-  await openApp(page);
-  await seedProject(page, { project: { type: 'book', title, width: 540, height: 675 }, pages });
-  await openProject(page, title);
+/** Opens a book whose small pages render quickly. `pages` are those of `seedProject`. */
+function openSmallBook(page, pages, title = 'Summer') {
+  return openBook(page, { project: { title, width: 540, height: 675 }, pages });
 }
 
 const getCodeField = (page) => page.getByRole('textbox', { name: '6-digit code' });
@@ -33,30 +32,28 @@ async function submitEmail(page, email) {
   await getButton(page, 'Send code').click();
 }
 
-/** Completes the open Sign in screen, and resolves to the email address. */
+/** Completes the open Sign in screen. */
 async function signIn(page, services, email = createEmailAddress()) {
   await submitEmail(page, email);
   await getCodeField(page).fill(await readSignInCode(services, email));
-  return email;
 }
 
 const readWebLink = (page) => page.getByText(/\/v\/[\w-]+$/).textContent();
 
-/** Shares from the Book overview with a new account, and resolves to `{ webLink, email }`. */
-async function shareOpenBook(page, services, { includesLayers = false } = {}) {
+/** Starts the upload from the Book overview, with a new account. */
+async function startSharing(page, services, { includesLayers = false } = {}) {
   await getButton(page, 'Share').click();
-  if (includesLayers)
+  if (includesLayers) {
     await page.getByRole('switch', { name: 'Let people edit their copy' }).click();
+  }
   await getButton(page, 'Create link').click();
-  const email = await signIn(page, services);
-  return { webLink: await readWebLink(page), email };
+  await signIn(page, services);
 }
 
-/** Taps a button of the top dialog, after typing `text` into its field. */
-async function answerDialog(page, buttonName, text) {
-  const dialog = page.getByRole('alertdialog');
-  if (text) await dialog.locator('input').fill(text);
-  await getButton(dialog, buttonName).click();
+/** Resolves to the web link. `options` are those of `startSharing`. */
+async function shareOpenBook(page, services, options) {
+  await startSharing(page, services, options);
+  return readWebLink(page);
 }
 
 async function setPasscode(page, passcode) {
@@ -66,14 +63,14 @@ async function setPasscode(page, passcode) {
 }
 
 module.exports = {
-  answerDialog,
   expect,
   getCodeField,
-  openSeededBook,
+  openSmallBook,
   readWebLink,
   setPasscode,
   shareOpenBook,
   signIn,
+  startSharing,
   submitEmail,
   test,
 };

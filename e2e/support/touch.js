@@ -9,11 +9,10 @@ function waitForFrame(page) {
  *
  * @param {(progress: number) => { x: number, y: number }[]} getTouchPoints One point per finger,
  *   for a `progress` from 0 to 1.
- * @param {{ stepCount?: number, holdMs?: number, beforeRelease?: Function }} [options] `holdMs` is
- *   the delay before the first move, for a long press.
+ * @param {{ stepCount?: number, beforeRelease?: Function }} [options]
  */
 async function performTouch(page, getTouchPoints, options = {}) {
-  const { stepCount = 12, holdMs = 0, beforeRelease } = options;
+  const { stepCount = 12, beforeRelease } = options;
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, points) =>
     session.send('Input.dispatchTouchEvent', {
@@ -22,7 +21,6 @@ async function performTouch(page, getTouchPoints, options = {}) {
     });
 
   await dispatchTouch('touchStart', getTouchPoints(0));
-  await page.waitForTimeout(holdMs);
   for (let step = 1; step <= stepCount; step += 1) {
     await dispatchTouch('touchMove', getTouchPoints(step / stepCount));
     await waitForFrame(page);
@@ -57,4 +55,4 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-module.exports = { getCenter, performDrag, performPinch, performTouch };
+module.exports = { getCenter, performDrag, performPinch };

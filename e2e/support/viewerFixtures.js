@@ -12,14 +12,12 @@ const DESKTOP_CONTEXT_OPTIONS = {
   hasTouch: false,
   isMobile: false,
 };
-/** Below this spread between its channels, a pixel is grey or paper white. */
-const MINIMUM_CHROMA = 50;
+/** Below this spread between its channels, a pixel is gray or paper white. */
+const MIN_CHROMA = 50;
 
 const test = baseTest.extend({
-  sessionToken: [
-    async ({ services }, use) => use(await createSessionToken(services)),
-    { scope: 'worker' },
-  ],
+  // Uploads are rate-limited per account, so each test has its own.
+  sessionToken: async ({ services }, use) => use(await createSessionToken(services)),
 
   /** Publishes a book. */
   shareBook: ({ services, sessionToken }, use) =>
@@ -51,10 +49,6 @@ const test = baseTest.extend({
   },
 });
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Waits until the viewer shows `position`, such as "2 of 5", and no leaf is moving. */
 async function expectPosition(page, position) {
   await expect(page.getByRole('status', { name: 'Current page' })).toHaveText(position);
@@ -72,7 +66,7 @@ async function readPageIndexAt(page, point) {
   const screenshot = await page.screenshot({ clip: { ...point, width: 2, height: 2 } });
   const channels = [...(await sharp(screenshot).raw().toBuffer()).subarray(0, 3)];
   const [minimum, maximum] = [Math.min(...channels), Math.max(...channels)];
-  if (maximum - minimum < MINIMUM_CHROMA) return null;
+  if (maximum - minimum < MIN_CHROMA) return null;
   const isHigh = channels.map((value) => value > (minimum + maximum) / 2);
   return PAGE_COLORS.findIndex((color) =>
     color.every((value, channel) => isHigh[channel] === value > 127),
@@ -83,7 +77,6 @@ module.exports = {
   DESKTOP_CONTEXT_OPTIONS,
   expect,
   expectPosition,
-  getButton,
   getPagePoint,
   readPageIndexAt,
   test,
