@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetView } from '@gorhom/bottom-sheet';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useBackButton from '../../hooks/useBackButton';
@@ -9,8 +10,20 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 const TOOL_HEIGHT_FRACTION = 0.45;
+const SIDE_HEIGHT_FRACTION = 0.82;
 const MODAL_HEIGHT_FRACTION = 0.88;
+// On a tablet, a taller sheet would cover the page with empty space.
+const MAX_TOOL_HEIGHT = 420;
 const HANDLE_HEIGHT = 20;
+
+function useMaxSheetHeight({ isModal, isAtSide }) {
+  const { height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isModal) return height * MODAL_HEIGHT_FRACTION;
+  // Only the shorter sheet fits above the keyboard.
+  const fraction = isAtSide && !isKeyboardVisible ? SIDE_HEIGHT_FRACTION : TOOL_HEIGHT_FRACTION;
+  return Math.min(height * fraction, MAX_TOOL_HEIGHT);
+}
 
 function renderBackdrop(props) {
   return (
@@ -30,6 +43,8 @@ function renderBackdrop(props) {
  * @param {boolean} [props.isModal] Dims the screen and allows a taller sheet. A tool's sheet is not modal.
  * @param {boolean} [props.hasFixedHeight] Gives the children the full height, with no padding or
  *   scrolling, for a sheet that has its own list.
+ * @param {number} [props.sideWidth] Above 0, the sheet has this width and is at the right edge.
+ * @param {React.ReactNode} [props.footer] Stays visible below the scrolling children.
  * @param {() => void} [props.onBack] Shows a back button, for a second level inside the sheet.
  * @param {object} [props.animatedPosition] A shared value that receives the y of the top edge.
  */
@@ -40,14 +55,16 @@ export default function Sheet({
   headerActions,
   isModal = false,
   hasFixedHeight = false,
+  sideWidth = 0,
   animatedPosition,
+  footer,
   children,
 }) {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
-  const maxHeight =
-    windowHeight * (isModal ? MODAL_HEIGHT_FRACTION : TOOL_HEIGHT_FRACTION) - HANDLE_HEIGHT;
+  const { width: windowWidth } = useWindowDimensions();
+  const isAtSide = sideWidth > 0;
+  const maxHeight = useMaxSheetHeight({ isModal, isAtSide }) - HANDLE_HEIGHT;
   useBackButton(onBack ?? onClose);
 
   return (
@@ -64,6 +81,7 @@ export default function Sheet({
       topInset={insets.top}
       animatedPosition={animatedPosition}
       backdropComponent={isModal ? renderBackdrop : undefined}
+      style={{ marginLeft: isAtSide ? windowWidth - insets.right - sideWidth : 0 }}
       backgroundStyle={[
         shadows.floating,
         {
@@ -87,6 +105,7 @@ export default function Sheet({
             maxHeight,
             height: hasFixedHeight ? maxHeight : undefined,
             paddingBottom: insets.bottom,
+            paddingRight: isAtSide ? insets.right : 0,
           }}
         >
           <View className={`flex-row items-center pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}>
@@ -112,6 +131,7 @@ export default function Sheet({
               {children}
             </ScrollView>
           )}
+          {footer && <View className="border-t border-border px-4 py-3">{footer}</View>}
         </View>
       </BottomSheetView>
     </BottomSheet>

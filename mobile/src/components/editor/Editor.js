@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 
@@ -8,6 +8,7 @@ import { EditorContext } from '../../context/EditorContext';
 import { listPageColors } from '../../document/colors';
 import useEditorController from '../../hooks/useEditorController';
 import useEyedropper from '../../hooks/useEyedropper';
+import useSideSheetWidth from '../../hooks/useSideSheetWidth';
 import { selectCurrentPage, selectOpenProject } from '../../store/editorSlice';
 import EditorCanvas from '../canvas/EditorCanvas';
 import { Screen } from '../common';
@@ -34,6 +35,8 @@ export default function Editor() {
   const sheetTop = useSharedValue(useWindowDimensions().height);
 
   const isToolSheetOpen = panel !== null && !MODAL_PANELS.includes(panel.Component);
+  const sideSheetWidth = useSideSheetWidth();
+  const isSideSheetOpen = isToolSheetOpen && sideSheetWidth > 0;
 
   const canvasBrush = useMemo(() => {
     if (!brush) return undefined;
@@ -52,20 +55,24 @@ export default function Editor() {
       <ColorSourceContext value={colorSource}>
         <Screen className="bg-canvasBackdrop">
           <EditorTopBar eyedropper={eyedropper} />
-          <EditorCanvas
-            mode={getCanvasMode(controller, eyedropper)}
-            brush={canvasBrush}
-            sheetTop={sheetTop}
-            isSheetOpen={isToolSheetOpen}
-            onLayerDoubleTap={controller.runDefaultAction}
-            onEmptyFrameTap={controller.runDefaultAction}
-            onColorPicked={eyedropper.finish}
-          />
-          <EditorBottomBars
-            isHidden={panel !== null}
-            onRunTool={controller.runTool}
-            onRunAction={controller.runCommand}
-          />
+          <View className="flex-1" style={{ marginRight: isSideSheetOpen ? sideSheetWidth : 0 }}>
+            <EditorCanvas
+              mode={getCanvasMode(controller, eyedropper)}
+              brush={canvasBrush}
+              sheetTop={sheetTop}
+              isSheetOpen={isToolSheetOpen && !isSideSheetOpen}
+              onLayerDoubleTap={controller.runDefaultAction}
+              onEmptyFrameTap={controller.runDefaultAction}
+              onColorPicked={eyedropper.finish}
+            />
+          </View>
+          {!isSideSheetOpen && (
+            <EditorBottomBars
+              isHidden={panel !== null}
+              onRunTool={controller.runTool}
+              onRunAction={controller.runCommand}
+            />
+          )}
           {panel && <panel.Component {...panel.props} onClose={closePanel} />}
         </Screen>
       </ColorSourceContext>

@@ -13,10 +13,10 @@ function Bars({ onRunTool, onRunAction }) {
   const target = useSelector(selectCommandTarget);
   return (
     <>
-      <View className="w-full max-w-2xl flex-1 justify-center self-center px-2">
+      <View className="w-full max-w-5xl flex-1 justify-center self-center px-2">
         <ContextBar target={target} onRun={onRunAction} />
       </View>
-      <BottomBar className="py-0.5">
+      <BottomBar isWide className="py-0.5">
         <CommandRow label="Tools" commands={listTools(target)} target={target} onRun={onRunTool} />
       </BottomBar>
     </>

@@ -58,8 +58,25 @@ export default function ExportSheet({ defaultScope = 'current', onClose }) {
     onPress: () => runExport(sendOutput),
   });
 
+  const actions = (
+    <View className="flex-row flex-wrap gap-2">
+      {isImage && (
+        <Button label="Save to Photos" variant="secondary" {...getButtonProps(saveImages)} />
+      )}
+      {format === 'pdf' && (
+        <Button
+          label="Print"
+          icon="print-outline"
+          variant="secondary"
+          {...getButtonProps(printPages)}
+        />
+      )}
+      <Button label="Share" icon="share-outline" variant="accent" {...getButtonProps(shareFile)} />
+    </View>
+  );
+
   return (
-    <Sheet title="Export" isModal onClose={onClose}>
+    <Sheet title="Export" isModal footer={actions} onClose={onClose}>
       <SegmentedControl
         label="Format"
         options={FORMAT_OPTIONS}
@@ -79,25 +96,6 @@ export default function ExportSheet({ defaultScope = 'current', onClose }) {
         />
       )}
       {isImage && <ImageOptions settings={settings} onChange={updateChoices} />}
-      <View className="mt-2 flex-row flex-wrap gap-2">
-        {isImage && (
-          <Button label="Save to Photos" variant="secondary" {...getButtonProps(saveImages)} />
-        )}
-        {format === 'pdf' && (
-          <Button
-            label="Print"
-            icon="print-outline"
-            variant="secondary"
-            {...getButtonProps(printPages)}
-          />
-        )}
-        <Button
-          label="Share"
-          icon="share-outline"
-          variant="accent"
-          {...getButtonProps(shareFile)}
-        />
-      </View>
     </Sheet>
   );
 }

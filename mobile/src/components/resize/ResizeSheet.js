@@ -67,17 +67,20 @@ export default function ResizeSheet({ onClose }) {
     showToast({ tone: 'success', title: `Created “${copy.title}”` });
   }
 
+  const createButton = (
+    <Button label="Create copy" variant="accent" onPress={() => runWithErrorToast(createCopy)} />
+  );
+
   return (
-    <Sheet title="Resize" isModal onClose={onClose}>
+    <Sheet title="Resize" isModal footer={createButton} onClose={onClose}>
       <ResizePreview key={preset.id} project={project} preset={preset} />
       <View className="-mx-4">
         <ChipRow options={options} value={preset} onChange={setPreset} />
       </View>
-      <AppText color="textMuted" className="mb-2">
+      <AppText color="textMuted">
         Copies {project.type === 'book' ? 'every page' : 'this design'} to {preset.width} ×{' '}
         {preset.height} px. The original stays as it is.
       </AppText>
-      <Button label="Create copy" variant="accent" onPress={() => runWithErrorToast(createCopy)} />
     </Sheet>
   );
 }

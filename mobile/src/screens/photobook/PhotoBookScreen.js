@@ -26,10 +26,12 @@ import { DEFAULT_PHOTO_BOOK_TITLE, MAX_BOOK_PHOTOS } from '../../templates/build
 import BOOK_THEMES from '../../templates/themes';
 
 const PHOTO_COLUMN_WIDTH = 90;
+// The width of `BottomBar`'s content.
+const MAX_FORM_WIDTH = 672;
 const titleSchema = newProjectSchema.pick({ title: true });
 
 export default function PhotoBookScreen() {
-  const { columnCount, cardWidth } = useGridLayout(PHOTO_COLUMN_WIDTH);
+  const { columnCount, cardWidth } = useGridLayout(PHOTO_COLUMN_WIDTH, MAX_FORM_WIDTH);
   const { uris, isPicking, addPhotos, removePhoto } = usePhotoSelection(MAX_BOOK_PHOTOS);
   const createFromPhotos = useCreateFromPhotos();
   const [theme, setTheme] = useState(BOOK_THEMES[0]);
@@ -80,18 +82,20 @@ export default function PhotoBookScreen() {
   return (
     <Screen>
       <TopBar title="Book from photos" />
-      <FlashList
-        data={uris}
-        numColumns={columnCount}
-        keyExtractor={(uri) => uri}
-        renderItem={renderPhoto}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyMessage}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: GRID_PADDING }}
-      />
+      <View className="w-full flex-1 self-center" style={{ maxWidth: MAX_FORM_WIDTH }}>
+        <FlashList
+          data={uris}
+          numColumns={columnCount}
+          keyExtractor={(uri) => uri}
+          renderItem={renderPhoto}
+          ListHeaderComponent={header}
+          ListEmptyComponent={emptyMessage}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingHorizontal: GRID_PADDING }}
+        />
+      </View>
       <BottomBar className="flex-row gap-2 px-4 py-3">
         <Button
           label={hasPhotos ? 'Add more' : 'Choose photos'}

@@ -7,6 +7,7 @@ import { createLayer } from '../../../document/factories';
 import { createNewSticker } from '../../../document/newLayers';
 import { STICKER_CATEGORIES } from '../../../generated/stickers';
 import useRecentItems from '../../../hooks/useRecentItems';
+import useSideSheetWidth from '../../../hooks/useSideSheetWidth';
 import useToast from '../../../hooks/useToast';
 import { selectOpenProject } from '../../../store/editorSlice';
 import { insertNewLayers } from '../../../store/layerThunks';
@@ -38,6 +39,7 @@ export default function StickerSheet({ onClose }) {
   const dispatch = useDispatch();
   const { runWithErrorToast } = useToast();
   const { width: windowWidth } = useWindowDimensions();
+  const sheetWidth = useSideSheetWidth() || windowWidth;
   const [recentIds, rememberSticker] = useRecentItems('stickers');
   const [query, setQuery] = useState(null);
   // The sheet reopens at the category of the last sticker that was used.
@@ -67,7 +69,7 @@ export default function StickerSheet({ onClose }) {
           key={`${categoryId}/${query}`}
           data={filterStickers({ categoryId, query, recentIds })}
           keyExtractor={(sticker) => sticker.id}
-          numColumns={Math.min(MAX_COLUMN_COUNT, Math.floor(windowWidth / MIN_CELL_WIDTH))}
+          numColumns={Math.min(MAX_COLUMN_COUNT, Math.floor(sheetWidth / MIN_CELL_WIDTH))}
           keyboardShouldPersistTaps="handled"
           ListEmptyComponent={
             <SheetMessage>No stickers match. Try one word, like “star”.</SheetMessage>
