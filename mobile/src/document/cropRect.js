@@ -1,7 +1,6 @@
 // Each operation returns a crop rectangle that lies inside `photoSize`. See crop.js for the units.
 import { clampToRange } from '../utils/math';
-import { getContainScale } from './geometry';
-import { getRectCenter } from './transform';
+import { getContainScale, getRectCenter } from './geometry';
 
 // A fraction of the photo's short side.
 const MIN_SIDE_FRACTION = 0.1;

@@ -1,8 +1,7 @@
 // A page stroke is a stroke whose `points` and `size` are in page pixels.
 import { createLayer } from './factories';
-import { convertToLayerSpace, getEnclosingRect } from './geometry';
+import { convertToLayerSpace, getEnclosingRect, getRectCenter } from './geometry';
 import { addLayers, updateLayerProps } from './layerOperations';
-import { getRectCenter } from './transform';
 
 /**
  * Returns the layer that a stroke of `tool` goes onto: the selected drawing, or for the eraser the

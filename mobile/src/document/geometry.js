@@ -87,3 +87,8 @@ export function getCoverScale(size, container) {
 export function getShortSide({ width, height }) {
   return Math.min(width, height);
 }
+
+export function getRectCenter(rect) {
+  'worklet';
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}

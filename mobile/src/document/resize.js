@@ -15,6 +15,7 @@ import {
   rotatePoint,
 } from './geometry';
 import { replaceLayers } from './layerOperations';
+import { RECTANGULAR_MASKS } from './layerSchema';
 import { distributeSpareLength } from './resizeSpacing';
 
 // Fractions of a side of the page.
@@ -24,8 +25,7 @@ const PAGE_BORDER_SPAN = 0.82;
 // A collage keeps its layout when the new proportions crop at most this much more.
 const MAX_KEPT_LAYOUT_CROP = 0.1;
 const PANEL_SHAPES = ['rectangle', 'rounded-rectangle', 'line'];
-const PANEL_MASKS = ['none', 'rounded'];
-const BAND_MASKS = [...PANEL_MASKS, 'torn'];
+const BAND_MASKS = [...RECTANGULAR_MASKS, 'torn'];
 const BAND_BORDERS = ['none', 'plain'];
 const MAX_BAND_SLANT_DEGREES = 20;
 const HORIZONTAL_AXIS = { position: 'x', length: 'width' };
@@ -62,7 +62,8 @@ function isPanel({ layer: { kind, props, rotation }, rect }, pageSize) {
   const spans = [rect.width / pageSize.width, rect.height / pageSize.height];
   if (rotation % 180 !== 0 || spans.includes(0)) return false;
   if (kind === 'image') {
-    const isPlain = PANEL_MASKS.includes(props.mask) && props.border === 'none' && !props.bgRemoved;
+    const isPlain =
+      RECTANGULAR_MASKS.includes(props.mask) && props.border === 'none' && !props.bgRemoved;
     return isPlain && countBleedingEdges(rect, pageSize) >= 2;
   }
   return (

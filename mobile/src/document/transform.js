@@ -9,6 +9,7 @@ import {
   getCorners,
   getEnclosingRect,
   getPageBounds,
+  getRectCenter,
   isPointInRect,
   rotatePoint,
 } from './geometry';
@@ -30,11 +31,6 @@ export const ALIGNMENTS = Object.keys(ALIGNMENT_LINES);
 export function normalizeAngle(degrees) {
   'worklet';
   return degrees - 360 * Math.ceil((degrees - 180) / 360);
-}
-
-export function getRectCenter(rect) {
-  'worklet';
-  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
 /** Returns the delta that scales and rotates around `pivot`, then moves `pivot` to `target`. */

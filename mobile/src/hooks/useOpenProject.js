@@ -2,12 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import {
-  openProject,
-  releaseProject,
-  retainProject,
-  selectIsProjectOpen,
-} from '../store/openProjectThunks';
+import { selectIsProjectOpen } from '../store/editorSlice';
+import { openProject, releaseProject, retainProject } from '../store/openProjectThunks';
 import { reportError } from '../store/toastSlice';
 
 function getStatus(isOpen, error) {

@@ -2,8 +2,7 @@ import { useStore } from 'react-redux';
 
 import { useDialog } from '../context/DialogContext';
 import { useDevice } from '../context/ServicesContext';
-import { selectOpenProject } from '../store/editorSlice';
-import { selectIsProjectOpen } from '../store/openProjectThunks';
+import { selectIsProjectOpen, selectOpenProject } from '../store/editorSlice';
 import { importPhotos } from '../store/photoImportThunks';
 import { describeSkippedPhotos } from '../utils/photoLabels';
 import usePermissionDialog from './usePermissionDialog';

@@ -121,7 +121,7 @@ test('exporting 200 photo pages holds one photo at a time', async () => {
   expect([...liveCountsBeforeRead]).toEqual([0]);
 }, 30_000);
 
-test('live pictures level off while a text is edited', async () => {
+test('the live picture count is bounded while a text is edited', async () => {
   const resources = createTestRenderer().getResources(project);
   await loadFonts([createTextLayer()], resources);
   const countLivePictures = trackLiveObjects(Skia.PictureRecorder(), 'finishRecordingAsPicture');

@@ -2,9 +2,13 @@ import { listAssetPaths, rewriteLayerAssetPaths } from '../document/assetPaths';
 import { copyLayersOntoPage, fitLayerToPage, removeDanglingLink } from '../document/layerCopies';
 import { runStorageWrite } from '../storage/errors';
 import { layersCopied, selectClipboard } from './clipboardSlice';
-import { selectOpenProject, selectPageIds, selectSelectedLayers } from './editorSlice';
+import {
+  selectIsProjectOpen,
+  selectOpenProject,
+  selectPageIds,
+  selectSelectedLayers,
+} from './editorSlice';
 import { insertNewLayers } from './layerThunks';
-import { selectIsProjectOpen } from './openProjectThunks';
 
 function deleteAssetCopies(assetUris, temporaryFiles) {
   return Promise.all(Object.values(assetUris).map((uri) => temporaryFiles.deleteUri(uri)));

@@ -7,9 +7,8 @@ import { decodeImage } from '../rendering';
 import { encodeCutout, encodeCutoutUpload, preloadPhoto } from '../rendering/photo/cutout';
 import { runStorageWrite } from '../storage/errors';
 import { CancellationError, throwIfCancelled } from '../utils/errors';
-import { selectCurrentPage, selectOpenProject } from './editorSlice';
+import { selectCurrentPage, selectIsProjectOpen, selectOpenProject } from './editorSlice';
 import { editPage } from './editThunks';
-import { selectIsProjectOpen } from './openProjectThunks';
 
 /** Resolves to an SkImage, which the caller disposes. */
 async function requestEdges(uploadBytes, { apiClient, device, temporaryFiles }, options) {

@@ -124,6 +124,7 @@ export const {
 } = editorSlice.actions;
 
 export const selectOpenProject = (state) => state.editor.project;
+export const selectIsProjectOpen = (state, projectId) => selectOpenProject(state)?.id === projectId;
 export const selectPageIds = (state) => state.editor.pageIds;
 export const selectPage = (state, pageId) => state.editor.pagesById[pageId];
 export const selectCurrentPage = (state) => selectPage(state, state.editor.currentPageId);

@@ -6,13 +6,12 @@ import {
   pagesLoaded,
   projectClosed,
   projectOpened,
+  selectIsProjectOpen,
   selectOpenProject,
   selectPage,
 } from './editorSlice';
 import { storeSummary } from './libraryThunks';
 import { saveFailed, saveSucceeded, selectSaveFailure } from './saveFailureSlice';
-
-export const selectIsProjectOpen = (state, projectId) => selectOpenProject(state)?.id === projectId;
 
 const writeOpenProject =
   () =>

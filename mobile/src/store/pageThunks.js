@@ -10,11 +10,12 @@ import { createPage } from '../document/factories';
 import {
   pageEdited,
   pageOrderChanged,
+  selectIsProjectOpen,
   selectOpenProject,
   selectPage,
   selectPageIds,
 } from './editorSlice';
-import { loadPages, selectIsProjectOpen } from './openProjectThunks';
+import { loadPages } from './openProjectThunks';
 
 /** Without `index`, the pages go at the end. */
 const insertPages = (pages, index) => (dispatch, getState) => {

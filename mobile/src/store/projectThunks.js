@@ -1,9 +1,9 @@
 import { MAX_TITLE_LENGTH } from '../constants/limits';
 import { listAssetPaths } from '../document/assetPaths';
 import { throwIfCancelled } from '../utils/errors';
-import { projectChanged, projectClosed } from './editorSlice';
+import { projectChanged, projectClosed, selectIsProjectOpen } from './editorSlice';
 import { removeSummary, storeSummary } from './libraryThunks';
-import { saveOpenProject, selectIsProjectOpen } from './openProjectThunks';
+import { saveOpenProject } from './openProjectThunks';
 
 /**
  * Creates a project with a new id, and resolves to its summary. A failure leaves nothing on disk.

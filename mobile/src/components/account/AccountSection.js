@@ -7,8 +7,7 @@ import { useDialog } from '../../context/DialogContext';
 import useToast from '../../hooks/useToast';
 import { disconnectAccount, selectDriveAccount } from '../../store/accountThunks';
 import { deleteDriveAccount } from '../../store/shareThunks';
-import { AppText, Icon, ListRow } from '../common';
-import SettingsSection from '../settings/SettingsSection';
+import { AppText, CardSection, Icon, ListRow } from '../common';
 import ServerRow from './ServerRow';
 import SharedBooksSection from './SharedBooksSection';
 
@@ -91,9 +90,9 @@ export default function AccountSection() {
   const account = useSelector(selectDriveAccount);
   return (
     <>
-      <SettingsSection title="Drive account">
+      <CardSection title="Drive account">
         {account ? <ConnectedRows account={account} /> : <DisconnectedRows />}
-      </SettingsSection>
+      </CardSection>
       {account && <SharedBooksSection key={account.connectedAt} />}
     </>
   );

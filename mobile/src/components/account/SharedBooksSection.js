@@ -7,8 +7,16 @@ import useToast from '../../hooks/useToast';
 import { describeError } from '../../utils/errors';
 import { formatBytes } from '../../utils/formatBytes';
 import { formatPageCount } from '../../utils/projectLabels';
-import { AppText, Button, IconButton, ListRow, Notice, ProgressBar, Skeleton } from '../common';
-import SettingsSection from '../settings/SettingsSection';
+import {
+  AppText,
+  Button,
+  CardSection,
+  IconButton,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Skeleton,
+} from '../common';
 
 function SharedBookRow({ share, onChange }) {
   const { links } = useDevice();
@@ -62,7 +70,7 @@ function ShareList({ shareList: { shares, usedBytes, quotaBytes }, onChange }) {
 export default function SharedBooksSection() {
   const { shareList, error, reloadShares, retryLoading } = useShareList();
   return (
-    <SettingsSection title="Shared books">
+    <CardSection title="Shared books">
       {shareList && <ShareList shareList={shareList} onChange={reloadShares} />}
       {error && (
         <View className="gap-1 pt-2">
@@ -71,6 +79,6 @@ export default function SharedBooksSection() {
         </View>
       )}
       {!shareList && !error && <Skeleton className="my-2 h-16" />}
-    </SettingsSection>
+    </CardSection>
   );
 }

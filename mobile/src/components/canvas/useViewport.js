@@ -8,7 +8,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getBoxBounds, getRectCenter } from '../../document/transform';
+import { getRectCenter } from '../../document/geometry';
+import { getBoxBounds } from '../../document/transform';
 import { clampViewport, createViewport, getFitViewport, revealRect } from './viewport';
 
 const ANIMATION_DURATION_MS = 180;

@@ -1,7 +1,6 @@
 // A viewport is `{ x, y, scale }`: the screen position of the page's top left, and the number of
 // screen points per page pixel. An area is the `{ width, height }` that shows the page, in points.
-import { getContainScale } from '../../document/geometry';
-import { getRectCenter } from '../../document/transform';
+import { getContainScale, getRectCenter } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
 
 const MARGIN = 16;

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { getCellRects, listCollageLayouts } from '../../document/collageLayouts';
 import { fitImageSize } from '../../utils/imageSize';
-import { ScrollRow } from '../common';
-import OptionTile from '../editor/OptionTile';
+import { OptionTile, ScrollRow } from '../common';
 
 const DIAGRAM_BOX = { width: 50, height: 50 };
 const DIAGRAM_GAP = 2;

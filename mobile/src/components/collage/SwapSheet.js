@@ -4,8 +4,7 @@ import { listSwapTargets, swapCollagePhotos } from '../../document/collage';
 import useLayerEditor from '../../hooks/useLayerEditor';
 import { selectCurrentPage } from '../../store/editorSlice';
 import { editPage } from '../../store/editThunks';
-import { ScrollRow } from '../common';
-import OptionTile from '../editor/OptionTile';
+import { OptionTile, ScrollRow } from '../common';
 import ToolSheet from '../editor/ToolSheet';
 import PhotoSquare from './PhotoSquare';
 

@@ -1,6 +1,7 @@
 export { default as AppText } from './AppText';
 export { default as BottomBar } from './BottomBar';
 export { default as Button } from './Button';
+export { default as CardSection } from './CardSection';
 export { default as Chip } from './Chip';
 export { default as ChipRow } from './ChipRow';
 export { default as EmptyState } from './EmptyState';
@@ -15,7 +16,10 @@ export { default as IconCircle } from './IconCircle';
 export { default as Input } from './Input';
 export { default as ListRow } from './ListRow';
 export { default as Notice } from './Notice';
+export { default as NudgeButtons } from './NudgeButtons';
 export { default as OfflineBar } from './OfflineBar';
+export { default as OptionTile } from './OptionTile';
+export { default as PercentageSlider } from './PercentageSlider';
 export { default as ProgressBar } from './ProgressBar';
 export { default as RadioCard } from './RadioCard';
 export { default as Screen } from './Screen';

@@ -7,8 +7,7 @@ import { useEditor } from '../../context/EditorContext';
 import useToast from '../../hooks/useToast';
 import { layersSelected, selectSelectedLayers } from '../../store/editorSlice';
 import ColorPicker from '../color/ColorPicker';
-import { GlyphButton, IconButton, SliderRow } from '../common';
-import OpacitySlider from './OpacitySlider';
+import { GlyphButton, IconButton, PercentageSlider, SliderRow } from '../common';
 import ToolSheet from './ToolSheet';
 
 const selectIsDrawingSelected = (state) => selectSelectedLayers(state)[0]?.kind === 'drawing';
@@ -69,7 +68,8 @@ export default function DrawSheet() {
           />
           {/* These stay for the eraser, or the canvas would move between strokes. Both select the brush. */}
           <View className={isEraser ? 'opacity-40' : 'opacity-100'}>
-            <OpacitySlider
+            <PercentageSlider
+              label="Opacity"
               value={brush.opacity}
               min={0.05}
               onChange={(opacity) => changeBrush({ tool: 'brush', opacity })}

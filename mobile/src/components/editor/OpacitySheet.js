@@ -4,7 +4,7 @@ import { updateLayers } from '../../document/layerOperations';
 import useLayerEditor from '../../hooks/useLayerEditor';
 import { selectSelectedLayerIds } from '../../store/editorSlice';
 import { previewPage } from '../../store/editThunks';
-import OpacitySlider from './OpacitySlider';
+import { PercentageSlider } from '../common';
 import ToolSheet from './ToolSheet';
 
 export default function OpacitySheet() {
@@ -18,7 +18,12 @@ export default function OpacitySheet() {
 
   return (
     <ToolSheet title="Opacity">
-      <OpacitySlider value={layer.opacity} onChange={previewOpacity} onCommit={commitPreview} />
+      <PercentageSlider
+        label="Opacity"
+        value={layer.opacity}
+        onChange={previewOpacity}
+        onCommit={commitPreview}
+      />
     </ToolSheet>
   );
 }

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import useLayerEditor from '../../hooks/useLayerEditor';
-import { IconButton } from '../common';
-import PercentageSlider from './PercentageSlider';
+import { IconButton, PercentageSlider } from '../common';
 
 const ADJUSTMENT_LABELS = {
   brightness: 'Brightness',
@@ -13,7 +12,7 @@ const ADJUSTMENT_LABELS = {
 const formatSigned = (value) => (value > 0 ? `+${value}` : String(value));
 
 export default function AdjustControls() {
-  const { layer, editProps } = useLayerEditor();
+  const { layer, editProps, previewProps, commitPreview } = useLayerEditor();
   return (
     <View className="gap-1 pt-1">
       {Object.entries(ADJUSTMENT_LABELS).map(([propName, label]) => (
@@ -21,9 +20,11 @@ export default function AdjustControls() {
           <View className="flex-1">
             <PercentageSlider
               label={label}
-              propName={propName}
-              min={-100}
+              value={layer.props[propName]}
+              min={-1}
               formatValue={formatSigned}
+              onChange={(value) => previewProps({ [propName]: value })}
+              onCommit={commitPreview}
             />
           </View>
           <IconButton

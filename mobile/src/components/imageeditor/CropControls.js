@@ -16,18 +16,12 @@ import {
 } from '../../document/cropRect';
 import useLayerEditor from '../../hooks/useLayerEditor';
 import { selectOpenProject } from '../../store/editorSlice';
-import { Chip, IconButton, ScrollRow, SliderRow, ToolButton } from '../common';
+import { Chip, NudgeButtons, PercentageSlider, ScrollRow, ToolButton } from '../common';
 import { CROP_MODES, FRAME_MODE } from './cropModes';
 
-const ZOOM_PERCENTAGE_RANGE = { min: 100, max: 500 };
+const ZOOM_RANGE = { min: 1, max: 5 };
 // A fraction of the crop rectangle.
 const NUDGE_STEP = 0.05;
-const NUDGES = [
-  { label: 'Move left', icon: 'arrow-back', x: -1, y: 0 },
-  { label: 'Move up', icon: 'arrow-up', x: 0, y: -1 },
-  { label: 'Move down', icon: 'arrow-down', x: 0, y: 1 },
-  { label: 'Move right', icon: 'arrow-forward', x: 1, y: 0 },
-];
 
 export default function CropControls({ settings: { cropMode }, onSettingsChange }) {
   const project = useSelector(selectOpenProject);
@@ -43,8 +37,8 @@ export default function CropControls({ settings: { cropMode }, onSettingsChange 
     editProps(getCropChanges(layer, newRect, project, mode));
   }
 
-  function previewZoom(percentage) {
-    const newRect = zoomCropRect(rect, percentage / 100, photoSize);
+  function previewZoom(zoom) {
+    const newRect = zoomCropRect(rect, zoom, photoSize);
     previewProps(getCropChanges(layer, newRect, project, FRAME_MODE));
   }
 
@@ -67,11 +61,10 @@ export default function CropControls({ settings: { cropMode }, onSettingsChange 
           />
         ))}
       </ScrollRow>
-      <SliderRow
+      <PercentageSlider
         label="Zoom"
-        value={Math.round(100 * getCropZoom(rect, photoSize))}
-        {...ZOOM_PERCENTAGE_RANGE}
-        formatValue={(percentage) => `${percentage}%`}
+        value={getCropZoom(rect, photoSize)}
+        {...ZOOM_RANGE}
         onChange={previewZoom}
         onCommit={commitPreview}
       />
@@ -92,9 +85,7 @@ export default function CropControls({ settings: { cropMode }, onSettingsChange 
           onPress={() => editProps(getCropResetChanges(layer, project, cropMode))}
         />
         <View className="h-6 w-px bg-border" />
-        {NUDGES.map(({ label, icon, ...direction }) => (
-          <IconButton key={label} label={label} icon={icon} onPress={() => nudgeCrop(direction)} />
-        ))}
+        <NudgeButtons labelPrefix="Move" onNudge={nudgeCrop} />
       </ScrollRow>
     </View>
   );

@@ -2,10 +2,8 @@ import { View } from 'react-native';
 
 import { FILTERS } from '../../document/layerSchema';
 import useLayerEditor from '../../hooks/useLayerEditor';
-import { ScrollRow } from '../common';
-import OptionTile from '../editor/OptionTile';
+import { OptionTile, PercentageSlider, ScrollRow } from '../common';
 import PhotoSample from '../photo/PhotoSample';
-import PercentageSlider from './PercentageSlider';
 
 // Larger than the tile, which clips the thumbnail's margin.
 const SAMPLE_SIZE = 70;
@@ -21,7 +19,7 @@ const FILTER_LABELS = {
 };
 
 export default function FilterControls() {
-  const { layer, editProps } = useLayerEditor();
+  const { layer, editProps, previewProps, commitPreview } = useLayerEditor();
   const { props } = layer;
   return (
     <View className="gap-2 pt-2">
@@ -40,9 +38,9 @@ export default function FilterControls() {
       {props.filter !== 'none' && (
         <PercentageSlider
           label="Strength"
-          propName="filterStrength"
-          min={0}
-          formatValue={(percentage) => `${percentage}%`}
+          value={props.filterStrength}
+          onChange={(filterStrength) => previewProps({ filterStrength })}
+          onCommit={commitPreview}
         />
       )}
     </View>

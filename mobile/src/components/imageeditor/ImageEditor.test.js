@@ -94,7 +94,7 @@ test('Undo stops at the state in which the screen opened', async () => {
   expect(screen.getByLabelText('Undo')).toBeDisabled();
 });
 
-test('one Undo takes back a whole slider drag', async () => {
+test('one Undo reverts a whole slider drag', async () => {
   await renderImageEditor();
   await pressButtons('Adjust');
   for (let value = 1; value <= 20; value += 1) {

@@ -1,10 +1,9 @@
-import { Canvas, Picture } from '@shopify/react-native-skia';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import usePictureDisposal from '../../hooks/usePictureDisposal';
 import { recordPicture } from '../../rendering/skiaObjects';
+import PictureCanvas from '../canvas/PictureCanvas';
 
 /**
  * Calls the worklet `drawFrame(canvas, frame)` on the UI thread whenever the shared value `frame`
@@ -17,13 +16,10 @@ function StageCanvas({ area, frame, drawFrame }) {
       if (currentFrame.scene) drawFrame(canvas, { ...currentFrame, area });
     });
   });
-  usePictureDisposal(picture);
 
   return (
     <View className="flex-1" style={{ pointerEvents: 'none' }}>
-      <Canvas style={StyleSheet.absoluteFill} colorSpace="srgb">
-        <Picture picture={picture} />
-      </Canvas>
+      <PictureCanvas picture={picture} />
     </View>
   );
 }

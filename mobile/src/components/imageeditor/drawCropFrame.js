@@ -1,7 +1,7 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 
 import { CANVAS_COLORS } from '../../constants/canvasColors';
-import { getRectCenter } from '../../document/transform';
+import { getRectCenter } from '../../document/geometry';
 import { applyTransform } from '../../rendering';
 import { drawRect, drawWithPaint } from '../../rendering/skiaObjects';
 import { convertToScreenBox } from '../canvas/viewport';

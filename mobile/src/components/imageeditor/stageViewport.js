@@ -1,6 +1,5 @@
 // See canvas/viewport.js. Here the photo takes the role of the page.
-import { getContainScale } from '../../document/geometry';
-import { getRectCenter } from '../../document/transform';
+import { getContainScale, getRectCenter } from '../../document/geometry';
 import { createViewport } from '../canvas/viewport';
 
 // Keeps the crop handles clear of the system's edge gestures.

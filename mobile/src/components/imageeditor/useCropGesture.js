@@ -4,7 +4,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { resizeCropRect, transformCropRect } from '../../document/cropRect';
-import { getCentroid, measurePinch, updateTouches } from '../canvas/gestures/touches';
+import {
+  getCentroid,
+  measurePinch,
+  removeTouches,
+  updateTouches,
+} from '../canvas/gestures/touches';
 import { convertToPagePoint, convertToScreenBox } from '../canvas/viewport';
 import { findCropHandle } from './cropHandles';
 import { getCropViewport } from './stageViewport';
@@ -78,8 +83,7 @@ export default function useCropGesture({ scene, cropRect, area, onCommit }) {
       'worklet';
       const current = drag.get();
       if (!current) return;
-      const liftedIds = changedTouches.map(({ id }) => id);
-      const touches = current.touches.filter(({ id }) => !liftedIds.includes(id));
+      const touches = removeTouches(current.touches, changedTouches);
       if (touches.length > 0) drag.set({ ...current, touches });
       else endDrag();
     }

@@ -1,5 +1,5 @@
 import { CANVAS_COLORS } from '../../constants/canvasColors';
-import OptionTile from '../editor/OptionTile';
+import { OptionTile } from '../common';
 import PhotoSample from './PhotoSample';
 
 const SAMPLE_SIZE = 56;

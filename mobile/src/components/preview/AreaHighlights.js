@@ -9,8 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
-import { convertToPageSpace } from '../../document/geometry';
-import { getRectCenter } from '../../document/transform';
+import { convertToPageSpace, getRectCenter } from '../../document/geometry';
 import { selectPageIds } from '../../store/editorSlice';
 import { formatAreaLabel } from './viewAreas';
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 
-import { getRectCenter } from '../../document/transform';
+import { getRectCenter } from '../../document/geometry';
 import { getCurlEffect } from '../../rendering/pagecurl/curlShader';
 import { drawFade, drawTurn, drawView, prepareTurn } from '../../rendering/pagecurl/drawBook';
 import { isViewRendered } from '../../rendering/pagecurl/textureCache';

@@ -1,5 +1,5 @@
 // A zoom `{ scale, x, y }` scales the book around the center of its area, then moves it, in points.
-import { getRectCenter } from '../../document/transform';
+import { getRectCenter } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
 
 export const NO_ZOOM = { scale: 1, x: 0, y: 0 };

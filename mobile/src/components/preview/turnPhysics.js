@@ -1,6 +1,6 @@
 // Distances are in points and velocities in points per second. `step` is 1 for a turn toward the
 // end of the book, and -1 for a turn toward the cover.
-import { getRectCenter } from '../../document/transform';
+import { getRectCenter } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
 
 // A released leaf completes its turn if it would coast past this fraction of a page's width.

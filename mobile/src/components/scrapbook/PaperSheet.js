@@ -5,8 +5,7 @@ import { createPage } from '../../document/factories';
 import { previewCommitted, selectCurrentPage } from '../../store/editorSlice';
 import { editPage, previewPage } from '../../store/editThunks';
 import ColorPicker from '../color/ColorPicker';
-import { ScrollRow } from '../common';
-import OptionTile from '../editor/OptionTile';
+import { OptionTile, ScrollRow } from '../common';
 import ToolSheet from '../editor/ToolSheet';
 import PageThumbnail from '../thumbnails/PageThumbnail';
 

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import appConfig from '../../../app.json';
-import { AppText, Icon, ListRow } from '../common';
+import { AppText, CardSection, Icon, ListRow } from '../common';
 import BrandMark from '../illustrations/BrandMark';
-import SettingsSection from './SettingsSection';
 
 export default function AboutSection() {
   const navigation = useNavigation();
   return (
-    <SettingsSection title="About">
+    <CardSection title="About">
       <View className="mb-1 flex-row items-center gap-3 border-b border-border pb-3 pt-2">
         <BrandMark size={40} />
         <View>
@@ -25,6 +24,6 @@ export default function AboutSection() {
         trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
         onPress={() => navigation.navigate('Licenses')}
       />
-    </SettingsSection>
+    </CardSection>
   );
 }

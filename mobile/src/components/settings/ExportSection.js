@@ -5,8 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import useThemeColors from '../../hooks/useThemeColors';
 import { selectSettings, settingsChanged } from '../../store/settingsSlice';
 import { fontFamilies } from '../../styles';
-import { AppText } from '../common';
-import SettingsSection from './SettingsSection';
+import { AppText, CardSection } from '../common';
 
 const FORMAT_DESCRIPTIONS = {
   png: 'Sharpest, and can be transparent',
@@ -27,7 +26,7 @@ export default function ExportSection() {
   const textStyle = { ...styles.text, color: colors.primary, backgroundColor: colors.surface };
 
   return (
-    <SettingsSection title="Export">
+    <CardSection title="Export">
       <View className="flex-row items-center gap-2 py-1">
         <View className="flex-1">
           <AppText>Default format</AppText>
@@ -48,6 +47,6 @@ export default function ExportSection() {
           <Picker.Item label="JPEG" value="jpeg" />
         </Picker>
       </View>
-    </SettingsSection>
+    </CardSection>
   );
 }

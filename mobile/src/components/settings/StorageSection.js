@@ -5,8 +5,7 @@ import { useServices } from '../../context/ServicesContext';
 import useToast from '../../hooks/useToast';
 import { clearImageCache, measureStorageUsage } from '../../storage/storageUsage';
 import { formatBytes } from '../../utils/formatBytes';
-import { AppText, ListRow, Skeleton } from '../common';
-import SettingsSection from './SettingsSection';
+import { AppText, CardSection, ListRow, Skeleton } from '../common';
 
 function UsageChart({ projectBytes, imageCacheBytes, temporaryBytes }) {
   const segments = [
@@ -52,7 +51,7 @@ export default function StorageSection() {
   }
 
   return (
-    <SettingsSection title="Storage">
+    <CardSection title="Storage">
       <View className="mb-1 border-b border-border pb-4 pt-2">
         {usage ? <UsageChart {...usage} /> : <Skeleton className="h-24" />}
       </View>
@@ -63,6 +62,6 @@ export default function StorageSection() {
         color="primary"
         onPress={() => runWithErrorToast(clearCache)}
       />
-    </SettingsSection>
+    </CardSection>
   );
 }

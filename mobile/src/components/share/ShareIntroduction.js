@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Icon } from '../common';
-import SettingsSection from '../settings/SettingsSection';
+import { AppText, CardSection, Icon } from '../common';
 
 const BENEFITS = [
   { icon: 'globe-outline', text: 'Anyone with the link can turn its pages in a browser.' },
@@ -11,7 +10,7 @@ const BENEFITS = [
 
 export default function ShareIntroduction() {
   return (
-    <SettingsSection title="Share it with a link">
+    <CardSection title="Share it with a link">
       {BENEFITS.map(({ icon, text }) => (
         <View key={icon} className="flex-row items-center gap-3 py-2">
           <View className="h-10 w-10 items-center justify-center rounded-full bg-primaryTint">
@@ -20,6 +19,6 @@ export default function ShareIntroduction() {
           <AppText className="flex-1">{text}</AppText>
         </View>
       ))}
-    </SettingsSection>
+    </CardSection>
   );
 }

@@ -6,13 +6,13 @@ import {
   AppText,
   BottomBar,
   Button,
+  CardSection,
   Notice,
   OfflineBar,
   Screen,
   SwitchRow,
   TopBar,
 } from '../../components/common';
-import SettingsSection from '../../components/settings/SettingsSection';
 import AccessRows from '../../components/share/AccessRows';
 import LinkSection from '../../components/share/LinkSection';
 import { getPendingUpload } from '../../components/share/pendingUpload';
@@ -52,7 +52,7 @@ function ShareContent({ summary }) {
           ) : (
             <ShareIntroduction />
           )}
-          <SettingsSection title="Access">
+          <CardSection title="Access">
             <SwitchRow
               label="Let people edit their copy"
               description={includesLayers ? LAYERED_DESCRIPTION : FLATTENED_DESCRIPTION}
@@ -65,7 +65,7 @@ function ShareContent({ summary }) {
               </AppText>
             )}
             {isShared && <AccessRows summary={summary} />}
-          </SettingsSection>
+          </CardSection>
         </View>
       </ScrollView>
       <BottomBar className="px-4 py-3">

@@ -22,3 +22,8 @@ export function updateTouches(knownTouches, allTouches) {
   'worklet';
   return knownTouches.map((touch) => allTouches.find(({ id }) => id === touch.id) ?? touch);
 }
+
+export function removeTouches(touches, liftedTouches) {
+  'worklet';
+  return touches.filter((touch) => liftedTouches.every(({ id }) => id !== touch.id));
+}

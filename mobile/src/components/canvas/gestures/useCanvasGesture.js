@@ -11,7 +11,7 @@ import {
   moveTouches,
   startInteraction,
 } from './interactions';
-import { updateTouches } from './touches';
+import { removeTouches, updateTouches } from './touches';
 
 /**
  * Runs the interactions on the UI thread, and hands each to `controller` when it ends.
@@ -107,8 +107,7 @@ export default function useCanvasGesture({
       'worklet';
       const current = interaction.get();
       if (!current) return;
-      const liftedIds = changedTouches.map(({ id }) => id);
-      const touches = current.touches.filter(({ id }) => !liftedIds.includes(id));
+      const touches = removeTouches(current.touches, changedTouches);
       if (continuesWithTouches(current, touches)) {
         interaction.set(changeTouches(current, touches, getContext()));
       } else {

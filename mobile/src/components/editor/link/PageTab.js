@@ -8,8 +8,7 @@ import useThemeColors from '../../../hooks/useThemeColors';
 import { selectOpenProject, selectPageIds } from '../../../store/editorSlice';
 import { fitImageSize } from '../../../utils/imageSize';
 import BookPageThumbnail from '../../book/BookPageThumbnail';
-import { Icon } from '../../common';
-import OptionTile from '../OptionTile';
+import { Icon, OptionTile } from '../../common';
 
 const CELL_WIDTH = 76;
 const THUMBNAIL_BOX = { width: 52, height: 52 };

@@ -25,19 +25,12 @@ import {
 } from '../../../store/editorSlice';
 import { editPage } from '../../../store/editThunks';
 import { editSelection } from '../../../store/layerThunks';
-import { AppText, Chip, GlyphButton, IconButton, ScrollRow } from '../../common';
+import { AppText, Chip, GlyphButton, NudgeButtons, ScrollRow } from '../../common';
 import ToolSheet from '../ToolSheet';
 import TransformFields from './TransformFields';
 
 // A fraction of the page's short side: about one point on a phone that shows the whole page.
 const NUDGE_STEP = 0.004;
-
-const NUDGES = [
-  { label: 'Nudge left', icon: 'arrow-back', x: -1, y: 0 },
-  { label: 'Nudge up', icon: 'arrow-up', x: 0, y: -1 },
-  { label: 'Nudge down', icon: 'arrow-down', x: 0, y: 1 },
-  { label: 'Nudge right', icon: 'arrow-forward', x: 1, y: 0 },
-];
 
 // Several layers have no single scale or angle, so they change in steps.
 const GROUP_TRANSFORMS = [
@@ -111,14 +104,7 @@ export default function PositionSheet() {
         onAlign={(alignment) => alignSelection(alignment, project)}
       />
       <ButtonGroup label="Nudge">
-        {NUDGES.map(({ label, icon, ...direction }) => (
-          <IconButton
-            key={label}
-            label={label}
-            icon={icon}
-            onPress={() => nudgeSelection(direction)}
-          />
-        ))}
+        <NudgeButtons labelPrefix="Nudge" onNudge={nudgeSelection} />
       </ButtonGroup>
       {!isGroup && <TransformFields key={layers[0].id} />}
       <ScrollRow className="gap-2">

@@ -8,8 +8,8 @@ import { SHAPES } from '../../../document/layerSchema';
 import { getDefaultShapeSize } from '../../../document/newLayers';
 import useThemeColors from '../../../hooks/useThemeColors';
 import { selectOpenProject } from '../../../store/editorSlice';
+import { OptionTile } from '../../common';
 import LayerThumbnail from '../../thumbnails/LayerThumbnail';
-import OptionTile from '../OptionTile';
 
 // Keeps the line visible at thumbnail size.
 const MIN_SAMPLE_ASPECT = 0.08;

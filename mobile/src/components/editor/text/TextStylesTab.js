@@ -10,8 +10,8 @@ import { getColorAtPoint } from '../../../document/placement';
 import { getTextStyleProps } from '../../../document/textFormatting';
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import { selectCurrentPage, selectOpenProject } from '../../../store/editorSlice';
+import { OptionTile } from '../../common';
 import LayerThumbnail from '../../thumbnails/LayerThumbnail';
-import OptionTile from '../OptionTile';
 
 // Small enough not to wrap on the narrowest page.
 const SAMPLE_FONT_SIZE = 40;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { AppText } from '../common';
+import AppText from './AppText';
 
-/** A titled card of settings. */
-export default function SettingsSection({ title, children }) {
+/** A card under a heading. */
+export default function CardSection({ title, children }) {
   return (
     <View role="region" aria-label={title} className="gap-2">
       <AppText variant="subheading" role="heading">

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { AppText, Touchable } from '../common';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 /** One choice of a visual picker: the children on a 64 pt tile, over a caption. */
 export default function OptionTile({
