@@ -65,7 +65,7 @@ function mapLayerColors(layer, mapColor) {
 function listReplaceableColors(page) {
   const colors = new Set();
   for (const layer of page.layers) {
-    mapLayerColors(layer, (color) => colors.add(normalizeColor(color)));
+    mapLayerColors(layer, (color) => colors.add(color));
   }
   return [...colors];
 }
@@ -107,16 +107,20 @@ function recolorBackground(background, palette) {
 
 /** Layers that shared a color still do. Follow it with `ensureReadableText`. */
 export function recolorPage(page, project, palette) {
+  const sourceColors = listReplaceableColors(page);
   const matches = matchColors(
-    listReplaceableColors(page),
+    [...new Set(sourceColors.map(normalizeColor))],
     getBackgroundColor(page, project),
     palette,
   );
-  const mapColor = (color) =>
+  const getNewColor = (color) =>
     colord(matches.get(normalizeColor(color)))
       .alpha(colord(color).alpha())
       .toHex()
       .toUpperCase();
+  // A drawing repeats a few colors over thousands of strokes, so each is converted once.
+  const newColors = new Map(sourceColors.map((color) => [color, getNewColor(color)]));
+  const mapColor = (color) => newColors.get(color);
   return replaceLayers(
     { ...page, background: recolorBackground(page.background, palette) },
     page.layers.map((layer) => applyChanges(layer, { props: mapLayerColors(layer, mapColor) })),

@@ -6,9 +6,9 @@ import usePhotoPicker from '../../hooks/usePhotoPicker';
 import useToast from '../../hooks/useToast';
 import { selectCurrentPage } from '../../store/editorSlice';
 import { insertNewLayers } from '../../store/layerThunks';
+import { SheetMessage } from '../common';
 import EmptyFrameRow from '../photo/EmptyFrameRow';
 import PhotoSourceButtons from './PhotoSourceButtons';
-import SheetMessage from './SheetMessage';
 import ToolSheet from './ToolSheet';
 
 export default function ImageSheet({ onClose }) {

@@ -14,8 +14,8 @@ import {
   selectSelectedLayerIds,
 } from '../../../store/editorSlice';
 import { editPage } from '../../../store/editThunks';
+import { SheetMessage } from '../../common';
 import ReorderableList from '../../reorder/ReorderableList';
-import SheetMessage from '../SheetMessage';
 import ToolSheet from '../ToolSheet';
 import LayerRow, { HANDLE_WIDTH, ROW_HEIGHT } from './LayerRow';
 import LayersHeaderActions from './LayersHeaderActions';

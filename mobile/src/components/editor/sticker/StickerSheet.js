@@ -11,10 +11,9 @@ import useSideSheetWidth from '../../../hooks/useSideSheetWidth';
 import useToast from '../../../hooks/useToast';
 import { selectOpenProject } from '../../../store/editorSlice';
 import { insertNewLayers } from '../../../store/layerThunks';
-import { Touchable } from '../../common';
+import { SheetMessage, Touchable } from '../../common';
 import LayerThumbnail from '../../thumbnails/LayerThumbnail';
 import CatalogFilter from '../CatalogFilter';
-import SheetMessage from '../SheetMessage';
 import ToolSheet from '../ToolSheet';
 import { filterStickers, listStickerCategories } from './stickerCatalog';
 

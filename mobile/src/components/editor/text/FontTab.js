@@ -12,9 +12,8 @@ import useRecentItems from '../../../hooks/useRecentItems';
 import useToast from '../../../hooks/useToast';
 import { listMissingFonts, loadFonts } from '../../../rendering';
 import { selectOpenProject } from '../../../store/editorSlice';
-import { OfflineBar } from '../../common';
+import { OfflineBar, SheetMessage } from '../../common';
 import CatalogFilter from '../CatalogFilter';
-import SheetMessage from '../SheetMessage';
 import { filterFonts, listFontCategories } from './fontCatalog';
 import FontOption from './FontOption';
 

@@ -1,4 +1,4 @@
-import { AppText } from '../common';
+import AppText from './AppText';
 
 /** The empty state of a list in a tool's sheet, which is too short for `EmptyState`. */
 export default function SheetMessage({ children }) {
