@@ -1,5 +1,6 @@
 const { createEmailAddress, createSessionToken, readSignInCode } = require('./support/accounts');
-const { answerDialog, getButton, openApp } = require('./support/app');
+const { openApp } = require('./support/app');
+const { answerDialog, getButton } = require('./support/controls');
 const { expect, getCodeField, signIn, submitEmail, test } = require('./support/sharing');
 const { publishBook } = require('./support/viewerBooks');
 

@@ -1,16 +1,17 @@
-const { createTestPhoto, getButton, setOffline } = require('./support/app');
-const { closeSheet, dragSlider, tapButton, tapLayerAction } = require('./support/editor');
+const { setOffline } = require('./support/app');
+const { dragSlider, getButton, tapButton } = require('./support/controls');
+const { closeSheet, tapLayerAction } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
 const {
   closeImageEditor,
-  createSvgPhoto,
-  expectColor,
   exportPixels,
   openImageEditor,
   openPhoto,
   PAGE_CENTER,
   readPhotoProps,
 } = require('./support/photos');
+const { expectColor } = require('./support/pixels');
+const { createSvgPhoto, createTestPhoto } = require('./support/testPhotos');
 
 const REMOVAL_URL_PATTERN = /remove-background/;
 const REMOVAL_TIMEOUT_MS = 45_000;
@@ -61,9 +62,7 @@ function findPixels({ data }, predicate) {
   return indexes;
 }
 
-test('acceptance check 7: offline, Remove background is disabled and shows "Needs internet"', async ({
-  page,
-}) => {
+test('offline, Remove background is disabled and shows "Needs internet"', async ({ page }) => {
   await openImageEditor(page);
 
   await setOffline(page, true);
@@ -92,9 +91,7 @@ test('Cancel aborts the request and leaves the photo unchanged', async ({ page }
 test.describe('with the worker and its model', () => {
   test.beforeAll(({ removalWorker }) => removalWorker);
 
-  test('acceptance check 8: the background turns transparent, and Revert restores it', async ({
-    page,
-  }) => {
+  test('the background turns transparent, and Revert restores it', async ({ page }) => {
     await openImageEditor(page, { photo: await createSvgPhoto(SNOWMAN_SVG) });
     const initialProps = await readPhotoProps(page);
 

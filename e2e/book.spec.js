@@ -1,12 +1,4 @@
-const {
-  answerDialog,
-  createTestPhoto,
-  getButton,
-  openProject,
-  readCurrentPage,
-  readState,
-  restartApp,
-} = require('./support/app');
+const { openProject, readCurrentPage, readState, restartApp } = require('./support/app');
 const {
   BOOK_TITLE,
   createColoredPages,
@@ -20,9 +12,11 @@ const {
   swipeHorizontally,
 } = require('./support/book');
 const { expectCanvasColor } = require('./support/canvas');
-const { closeSheet, dragWithMouse, tapButton, tapTool } = require('./support/editor');
+const { answerDialog, dragWithMouse, getButton, tapButton } = require('./support/controls');
+const { closeSheet, tapTool } = require('./support/editor');
 const { exportFile, importFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
+const { createTestPhoto } = require('./support/testPhotos');
 const { getCenter } = require('./support/touch');
 
 function expectPageOrder(page, seededIndexes) {

@@ -1,4 +1,4 @@
-const { createTestPhoto, getButton, readCurrentPage } = require('./support/app');
+const { readCurrentPage } = require('./support/app');
 const {
   convertToViewportPoint,
   doubleTapCanvas,
@@ -8,8 +8,10 @@ const {
   readPagePlacement,
   tapCanvas,
 } = require('./support/canvas');
+const { getButton } = require('./support/controls');
 const { openEditor } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
+const { createTestPhoto } = require('./support/testPhotos');
 
 const RED = '#D62828';
 const TEAL = '#2A9D8F';

@@ -1,26 +1,18 @@
-const {
-  chooseFiles,
-  createTestPhoto,
-  getButton,
-  openProject,
-  seedProject,
-  setOffline,
-} = require('./support/app');
+const { openProject, seedProject, setOffline } = require('./support/app');
 const { doubleTapCanvas, dragOnCanvas, expectCanvasColor, tapCanvas } = require('./support/canvas');
+const { chooseFiles, dragSlider, getButton, selectTab, tapButton } = require('./support/controls');
 const {
   addPhotos,
   addText,
   chooseFont,
-  dragSlider,
   enterHexColor,
   openEditor,
   readLayers,
-  selectTab,
-  tapButton,
   tapLayerAction,
   tapTool,
 } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
+const { createTestPhoto } = require('./support/testPhotos');
 
 const CENTER = { x: 540, y: 675 };
 const RED_SQUARE = {

@@ -4,11 +4,13 @@ const { PDFDocument } = require('@cantoo/pdf-lib');
 const JSZip = require('jszip');
 const sharp = require('sharp');
 
-const { createTestPhoto, getButton, openApp, readState } = require('./support/app');
+const { openApp, readState } = require('./support/app');
 const { convertToViewportPoint, pinchOnCanvas, tapCanvas } = require('./support/canvas');
+const { getButton } = require('./support/controls');
 const { openEditor } = require('./support/editor');
 const { exportFile, getExportSheet, importFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
+const { createTestPhoto } = require('./support/testPhotos');
 
 const CENTER = { x: 540, y: 675 };
 const STAR = {

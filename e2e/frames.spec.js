@@ -1,13 +1,6 @@
-const { chooseFiles, createTestPhoto, getButton } = require('./support/app');
 const { tapCanvas } = require('./support/canvas');
-const {
-  closeSheet,
-  openEditor,
-  selectTab,
-  tapButton,
-  tapLayerAction,
-  tapTool,
-} = require('./support/editor');
+const { chooseFiles, getButton, selectTab, tapButton } = require('./support/controls');
+const { closeSheet, openEditor, tapLayerAction, tapTool } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
 const {
   closeImageEditor,
@@ -15,10 +8,10 @@ const {
   measureStage,
   openPhoto,
   PAGE_CENTER,
-  QUADRANTS,
   readPhotoProps,
 } = require('./support/photos');
 const { expectColor } = require('./support/pixels');
+const { createTestPhoto, QUADRANTS } = require('./support/testPhotos');
 const { performDrag, performPinch } = require('./support/touch');
 
 const WHITE = '#FFFFFF';

@@ -1,8 +1,5 @@
 const {
-  answerDialog,
   createProject,
-  createTestPhoto,
-  getButton,
   openApp,
   openProject,
   readState,
@@ -10,8 +7,9 @@ const {
   seedProject,
 } = require('./support/app');
 const { expectCanvasColor } = require('./support/canvas');
-const { tapButton } = require('./support/editor');
+const { answerDialog, getButton, tapButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
+const { createTestPhoto } = require('./support/testPhotos');
 
 test.beforeEach(({ page }) => openApp(page));
 

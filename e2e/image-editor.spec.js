@@ -1,28 +1,20 @@
-const {
-  createTestPhoto,
-  getButton,
-  openApp,
-  openProject,
-  restartApp,
-  setOffline,
-} = require('./support/app');
+const { openApp, openProject, restartApp, setOffline } = require('./support/app');
 const { doubleTapCanvas } = require('./support/canvas');
-const { dragSlider, openEditor, tapButton } = require('./support/editor');
+const { dragSlider, getButton, tapButton } = require('./support/controls');
+const { openEditor } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
 const {
   closeImageEditor,
-  createQuadrantPhoto,
-  expectColor,
-  expectScreenColor,
   exportPixels,
   importAndExportPhoto,
   measureStage,
   openImageEditor,
   PAGE_CENTER,
-  QUADRANTS,
   readPhotoProps,
   tapPhotoTool,
 } = require('./support/photos');
+const { expectColor, expectScreenColor } = require('./support/pixels');
+const { createQuadrantPhoto, createTestPhoto, QUADRANTS } = require('./support/testPhotos');
 const { performDrag, performPinch } = require('./support/touch');
 
 const CROP_STAGE = { margin: 28 };

@@ -1,9 +1,10 @@
 const decodeQrCode = require('jsqr');
 const sharp = require('sharp');
 
-const { createProject, getButton, openProject, restartApp } = require('./support/app');
+const { createProject, openProject, restartApp } = require('./support/app');
 const { tapCanvas } = require('./support/canvas');
-const { closeSheet, readLayers, selectTab, tapLayerAction, tapTool } = require('./support/editor');
+const { getButton, selectTab } = require('./support/controls');
+const { closeSheet, readLayers, tapLayerAction, tapTool } = require('./support/editor');
 const { exportFile, readDownload } = require('./support/export');
 const { expect, openSmallBook, setPasscode, shareOpenBook, test } = require('./support/sharing');
 const { expectPosition } = require('./support/viewerFixtures');

@@ -1,12 +1,6 @@
-const { getButton } = require('./support/app');
 const { expectCanvasColor } = require('./support/canvas');
-const {
-  dragWithMouse,
-  openEditor,
-  readLayers,
-  readSettledBox,
-  tapButton,
-} = require('./support/editor');
+const { dragWithMouse, getButton, readSettledBox, tapButton } = require('./support/controls');
+const { openEditor, readLayers } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
 const { performDrag } = require('./support/touch');
 

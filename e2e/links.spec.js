@@ -1,5 +1,4 @@
 const {
-  getButton,
   openApp,
   openProject,
   readCurrentPage,
@@ -7,6 +6,7 @@ const {
   seedProject,
   setDiskCapacity,
 } = require('./support/app');
+const { getButton } = require('./support/controls');
 const { exportFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
 

@@ -2,8 +2,6 @@ const sharp = require('sharp');
 
 const {
   createProject,
-  createTestPhoto,
-  getButton,
   openApp,
   openProject,
   readState,
@@ -19,16 +17,11 @@ const {
   readPagePlacement,
   tapCanvas,
 } = require('./support/canvas');
-const {
-  addPhotos,
-  addShape,
-  addText,
-  openEditor,
-  readLayers,
-  tapButton,
-} = require('./support/editor');
+const { getButton, tapButton } = require('./support/controls');
+const { addPhotos, addShape, addText, openEditor, readLayers } = require('./support/editor');
 const { exportFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
+const { createTestPhoto } = require('./support/testPhotos');
 
 const PAGE_SIZE = { width: 1080, height: 1350 };
 const PAGE_CENTER = { x: 540, y: 675 };

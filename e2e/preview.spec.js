@@ -1,15 +1,14 @@
-const { getButton } = require('./support/app');
 const {
   createColoredPages,
-  expectPreviewPosition,
   expectExactScreenColor,
+  expectPreviewPosition,
   openBook,
   openPreview,
   PAGE_COLORS,
   SCREEN_CENTER,
   swipeHorizontally,
 } = require('./support/book');
-const { dragSlider, tapButton } = require('./support/editor');
+const { dragSlider, getButton, tapButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { getCenter, performPinch } = require('./support/touch');
 

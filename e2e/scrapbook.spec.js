@@ -1,8 +1,5 @@
 const {
-  chooseFiles,
   createProject,
-  createTestPhoto,
-  getButton,
   openApp,
   openProject,
   readCurrentPage,
@@ -11,18 +8,11 @@ const {
 } = require('./support/app');
 const { openBook } = require('./support/book');
 const { dragOnCanvas, expectCanvasColor, tapCanvas } = require('./support/canvas');
-const {
-  closeSheet,
-  dragSlider,
-  openEditor,
-  readLayers,
-  selectTab,
-  tapButton,
-  tapLayerAction,
-  tapTool,
-} = require('./support/editor');
+const { chooseFiles, dragSlider, getButton, selectTab, tapButton } = require('./support/controls');
+const { closeSheet, openEditor, readLayers, tapLayerAction, tapTool } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
 const { exportPixels } = require('./support/photos');
+const { createTestPhoto } = require('./support/testPhotos');
 
 const CENTER = { x: 540, y: 675 };
 const [RED, GREEN, BLUE] = ['#FF0000', '#00FF00', '#0000FF'];

@@ -1,11 +1,5 @@
-const {
-  answerDialog,
-  getButton,
-  openApp,
-  openProject,
-  readState,
-  restartApp,
-} = require('./support/app');
+const { openApp, openProject, readState, restartApp } = require('./support/app');
+const { answerDialog, getButton } = require('./support/controls');
 const {
   expect,
   openSmallBook,

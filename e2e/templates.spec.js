@@ -1,18 +1,10 @@
-const {
-  chooseFiles,
-  createProject,
-  createTestPhoto,
-  getButton,
-  openApp,
-  readCurrentPage,
-  readState,
-  setOffline,
-} = require('./support/app');
+const { createProject, openApp, readCurrentPage, readState, setOffline } = require('./support/app');
 const { expectPreviewPosition } = require('./support/book');
-const { tapButton } = require('./support/editor');
+const { chooseFiles, getButton, tapButton } = require('./support/controls');
 const { exportFile } = require('./support/export');
 const { expect, test } = require('./support/fixtures');
 const { decodePixels, expectColor } = require('./support/pixels');
+const { createTestPhoto } = require('./support/testPhotos');
 
 const PHOTO_COLOR = '#2A9D8F';
 const DAMAGED_PHOTO = {

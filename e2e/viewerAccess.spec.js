@@ -1,7 +1,7 @@
 const { once } = require('node:events');
 const http = require('node:http');
 
-const { getButton } = require('./support/app');
+const { getButton } = require('./support/controls');
 const { performDrag } = require('./support/touch');
 const { expect, expectPosition, test: viewerTest } = require('./support/viewerFixtures');
 

@@ -1,6 +1,6 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 
-const { getButton } = require('./support/app');
+const { getButton } = require('./support/controls');
 const { createArea } = require('./support/viewerBooks');
 const { expect, expectPosition, test } = require('./support/viewerFixtures');
 

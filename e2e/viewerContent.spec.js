@@ -1,4 +1,4 @@
-const { getButton } = require('./support/app');
+const { getButton } = require('./support/controls');
 const { performDrag } = require('./support/touch');
 const { createArea } = require('./support/viewerBooks');
 const { expect, expectPosition, getPagePoint, test } = require('./support/viewerFixtures');

@@ -1,4 +1,4 @@
-const { getButton } = require('./support/app');
+const { getButton } = require('./support/controls');
 const { expect, expectPosition, test } = require('./support/viewerFixtures');
 
 /** Passes the viewer's WebSocket through a proxy that a test can take offline. */

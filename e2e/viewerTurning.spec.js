@@ -1,4 +1,4 @@
-const { getButton } = require('./support/app');
+const { getButton } = require('./support/controls');
 const { performDrag } = require('./support/touch');
 const {
   DESKTOP_CONTEXT_OPTIONS,

@@ -1,6 +1,6 @@
 const sharp = require('sharp');
 
-const { getButton } = require('./support/app');
+const { getButton } = require('./support/controls');
 const { performDrag, performPinch } = require('./support/touch');
 const { expect, expectPosition, getPagePoint, test } = require('./support/viewerFixtures');
 

@@ -4,10 +4,12 @@ const path = require('node:path');
 
 const sharp = require('sharp');
 
-const { chooseFiles, getButton, openApp } = require('../support/app');
+const { openApp } = require('../support/app');
+const { chooseFiles, getButton } = require('../support/controls');
 const { openEditor, readLayers, tapTool } = require('../support/editor');
 const { expect, test } = require('../support/fixtures');
-const { decodePixels, importAndExportPhoto } = require('../support/photos');
+const { importAndExportPhoto } = require('../support/photos');
+const { decodePixels } = require('../support/pixels');
 
 const MIN_PAGE_SIDE = 100;
 const IMPORT_JPEG_QUALITY = 90;

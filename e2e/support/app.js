@@ -1,19 +1,7 @@
 /** Steps that most specs of the app need. They use the preview's `globalThis.snipfold`. */
-const sharp = require('sharp');
+const { getButton } = require('./controls');
 
 const LAUNCH_TIMEOUT_MS = 90_000;
-
-/** Returns the visible button with exactly this name. Screens under the top one are hidden. */
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-/** Taps a button of the top dialog, after typing `text` into its field. */
-async function answerDialog(page, buttonName, text) {
-  const dialog = page.getByRole('alertdialog');
-  if (text) await dialog.locator('input').fill(text);
-  await getButton(dialog, buttonName).click();
-}
 
 function waitForLaunch(page) {
   return page.waitForFunction(() => globalThis.snipfold?.store.getState().library.isLoaded, null, {
@@ -147,30 +135,8 @@ async function setOffline(page, isOffline) {
   }, String(isOffline));
 }
 
-/** Resolves to a one-color image in the form that `chooseFiles` takes. */
-async function createTestPhoto({
-  width = 800,
-  height = 600,
-  color = '#2A9D8F',
-  format = 'jpeg',
-} = {}) {
-  const image = sharp({ create: { width, height, channels: 4, background: color } });
-  const buffer = await image.toFormat(format).toBuffer();
-  return { name: `photo.${format}`, mimeType: `image/${format}`, buffer };
-}
-
-/** Taps the control that opens a picker, and picks `files`. */
-async function chooseFiles(page, locator, files) {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), locator.click()]);
-  await fileChooser.setFiles(files);
-}
-
 module.exports = {
-  answerDialog,
-  chooseFiles,
   createProject,
-  createTestPhoto,
-  getButton,
   openApp,
   openProject,
   readCurrentPage,

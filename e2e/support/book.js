@@ -1,7 +1,8 @@
 /** Steps for the Book overview and the Preview. */
 const { expect } = require('@playwright/test');
 
-const { getButton, openApp, openProject, seedProject } = require('./app');
+const { openApp, openProject, seedProject } = require('./app');
+const { getButton } = require('./controls');
 const { expectScreenColor } = require('./pixels');
 const { performDrag } = require('./touch');
 

@@ -1,15 +1,6 @@
 /** Steps in the Editor's bars and sheets. Those on its canvas are in canvas.js. */
-const {
-  getButton,
-  openApp,
-  openProject,
-  readCurrentPage,
-  seedProject,
-  chooseFiles,
-} = require('./app');
-
-const DRAG_STEP_COUNT = 8;
-const LONG_PRESS_MS = 600;
+const { openApp, openProject, readCurrentPage, seedProject } = require('./app');
+const { chooseFiles, getButton, selectTab, tapButton } = require('./controls');
 
 /** Launches the app and opens a seeded poster. `layers` are those of `seedProject`. */
 async function openEditor(page, { project, layers = [] } = {}) {
@@ -23,10 +14,6 @@ async function readLayers(page) {
   return (await readCurrentPage(page)).layers;
 }
 
-function tapButton(scope, name) {
-  return getButton(scope, name).click();
-}
-
 function tapTool(page, name) {
   return tapButton(page.getByRole('toolbar', { name: 'Tools' }), name);
 }
@@ -35,47 +22,8 @@ function tapLayerAction(page, name) {
   return tapButton(page.getByRole('toolbar', { name: 'Layer actions' }), name);
 }
 
-function selectTab(page, name) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
-
 function closeSheet(page) {
   return tapButton(page.getByRole('dialog'), 'Done');
-}
-
-/** Resolves to the locator's bounding box once a sheet has finished sliding it in. */
-async function readSettledBox(locator) {
-  await locator.hover();
-  return locator.boundingBox();
-}
-
-/** A timer in the page fires after the app's shorter long-press timer, however slow the page is. */
-function waitForLongPress(page) {
-  return page.evaluate(
-    (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
-    LONG_PRESS_MS,
-  );
-}
-
-/**
- * Drags inside a scrolling view, where the browser would take a touch drag for a scroll.
- *
- * @param {{ isLongPress?: boolean, beforeRelease?: Function }} [options]
- */
-async function dragWithMouse(page, start, end, { isLongPress = false, beforeRelease } = {}) {
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  if (isLongPress) await waitForLongPress(page);
-  await page.mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
-  await beforeRelease?.();
-  await page.mouse.up();
-}
-
-/** Drags from the middle of a slider to `fraction` of its length. */
-async function dragSlider(page, name, fraction) {
-  const box = await readSettledBox(page.getByRole('slider', { name, exact: true }));
-  const getPoint = (position) => ({ x: box.x + box.width * position, y: box.y + box.height / 2 });
-  await dragWithMouse(page, getPoint(0.5), getPoint(fraction));
 }
 
 /** Types into the hex field of the color picker in `scope`, whose custom section is showing. */
@@ -120,14 +68,9 @@ module.exports = {
   addText,
   chooseFont,
   closeSheet,
-  dragSlider,
-  dragWithMouse,
   enterHexColor,
   openEditor,
   readLayers,
-  readSettledBox,
-  selectTab,
-  tapButton,
   tapLayerAction,
   tapTool,
 };

@@ -1,6 +1,6 @@
 const fs = require('node:fs/promises');
 
-const { chooseFiles, getButton } = require('./app');
+const { chooseFiles, getButton } = require('./controls');
 
 function getExportSheet(page) {
   return page.getByRole('dialog', { name: 'Export', exact: true });

@@ -1,47 +1,13 @@
-/** Photos that the tests draw, the Image editor's steps, and the pixels of an export. */
-const sharp = require('sharp');
-
+/** Steps that open a photo, edit it in the Image editor, and export it. */
 const { seedProject } = require('./app');
 const { tapCanvas } = require('./canvas');
-const { openEditor, readLayers, readSettledBox, tapButton, tapLayerAction } = require('./editor');
+const { readSettledBox, tapButton } = require('./controls');
+const { openEditor, readLayers, tapLayerAction } = require('./editor');
 const { exportFile, getExportSheet } = require('./export');
-const { decodePixels, expectColor, expectScreenColor } = require('./pixels');
+const { decodePixels } = require('./pixels');
+const { createQuadrantPhoto } = require('./testPhotos');
 
-const QUADRANTS = { red: '#E03030', green: '#30A040', blue: '#3050E0', yellow: '#F0D020' };
 const PAGE_CENTER = { x: 500, y: 500 };
-
-// By EXIF orientation: how a camera stores an upright picture. sharp mirrors before it rotates.
-const STORED_TRANSFORMS = {
-  1: { degrees: 0, isMirrored: false },
-  2: { degrees: 0, isMirrored: true },
-  3: { degrees: 180, isMirrored: false },
-  4: { degrees: 180, isMirrored: true },
-  5: { degrees: 270, isMirrored: true },
-  6: { degrees: 270, isMirrored: false },
-  7: { degrees: 90, isMirrored: true },
-  8: { degrees: 90, isMirrored: false },
-};
-
-/** Resolves to a JPEG file that shows `svg` once its EXIF `orientation` is applied. */
-async function createSvgPhoto(svg, { orientation = 1 } = {}) {
-  const { degrees, isMirrored } = STORED_TRANSFORMS[orientation];
-  const buffer = await sharp(Buffer.from(svg))
-    .flop(isMirrored)
-    .rotate(degrees)
-    .withMetadata({ orientation })
-    .jpeg({ quality: 95, chromaSubsampling: '4:4:4' })
-    .toBuffer();
-  return { name: `photo-${orientation}.jpg`, mimeType: 'image/jpeg', buffer };
-}
-
-/** 800×600: red and green above blue and yellow. */
-function createQuadrantPhoto(options) {
-  const rects = Object.values(QUADRANTS).map(
-    (color, index) =>
-      `<rect x="${400 * (index % 2)}" y="${index < 2 ? 0 : 300}" width="400" height="300" fill="${color}"/>`,
-  );
-  return createSvgPhoto(`<svg width="800" height="600">${rects.join('')}</svg>`, options);
-}
 
 /** Opens a 1000×1000 poster with `photo` centered at its own size, and selects it. */
 async function openPhoto(page, { photo, props, project } = {}) {
@@ -114,19 +80,13 @@ async function importAndExportPhoto(page, photo, { width, height }, props) {
 }
 
 module.exports = {
-  PAGE_CENTER,
-  QUADRANTS,
   closeImageEditor,
-  createQuadrantPhoto,
-  createSvgPhoto,
-  decodePixels,
-  expectColor,
-  expectScreenColor,
   exportPixels,
   importAndExportPhoto,
   measureStage,
   openImageEditor,
   openPhoto,
+  PAGE_CENTER,
   readPhotoProps,
   tapPhotoTool,
 };

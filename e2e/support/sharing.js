@@ -1,8 +1,8 @@
 /** Steps on the app's Sign in and Share screens, and readers in browser contexts of their own. */
 const { createEmailAddress, readSignInCode } = require('./accounts');
-const { answerDialog, getButton } = require('./app');
 const { openBook } = require('./book');
 const { PHONE_CONTEXT_OPTIONS } = require('./chromium');
+const { answerDialog, getButton } = require('./controls');
 const { expect, test: baseTest } = require('./fixtures');
 
 const test = baseTest.extend({
