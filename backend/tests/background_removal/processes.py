@@ -7,33 +7,9 @@ import redis
 from app.config import BACKEND_DIRECTORY
 from app.jobs.spool import Spool
 from tests.support.network import LOOPBACK_HOST, find_free_port
-from tests.support.polling import wait_until
+from tests.support.service_process import ServiceProcess
 
 MODEL_PACKAGE_DIRECTORY = BACKEND_DIRECTORY.parent / "node_modules/@imgly/background-removal-data"
-STARTUP_TIMEOUT_SECONDS = 90
-
-
-class ServiceProcess:
-    """A process that is ready when its `with` block starts, and is killed when the block ends."""
-
-    def __enter__(self):
-        self.start_process()
-        return self
-
-    def __exit__(self, *_exception_info):
-        self.kill_process()
-
-    def start_process(self):
-        self.process = self.spawn_process()
-        try:
-            wait_until(self.is_ready, STARTUP_TIMEOUT_SECONDS)
-        except BaseException:
-            self.kill_process()
-            raise
-
-    def kill_process(self):
-        self.process.kill()
-        self.process.wait()
 
 
 class WorkerProcess(ServiceProcess):

@@ -6,9 +6,7 @@ import httpx2
 
 from app.config import BACKEND_DIRECTORY
 from tests.support.network import LOOPBACK_HOST, create_http_client, find_free_port
-from tests.support.polling import wait_until
-
-STARTUP_TIMEOUT_SECONDS = 60
+from tests.support.service_process import ServiceProcess
 
 
 def build_environment(settings):
@@ -25,36 +23,25 @@ def build_environment(settings):
     }
 
 
-class ApiProcess:
+class ApiProcess(ServiceProcess):
     """A uvicorn process on a free loopback port, with an HTTP client for it."""
 
     def __init__(self, settings):
-        port = find_free_port()
-        command = [sys.executable, "-m", "uvicorn", "--factory", "app.main:create_app"]
-        options = [f"--host={LOOPBACK_HOST}", f"--port={port}", "--log-level=warning"]
-        self.process = subprocess.Popen(
-            command + options, cwd=BACKEND_DIRECTORY, env=build_environment(settings)
-        )
-        self.client = create_http_client(port)
-
-    def __enter__(self):
-        try:
-            wait_until(self.is_healthy, STARTUP_TIMEOUT_SECONDS)
-        except BaseException:
-            self.kill_process()
-            raise
-        return self
+        self.environment = build_environment(settings)
+        self.port = find_free_port()
+        self.client = create_http_client(self.port)
 
     def __exit__(self, *_exception_info):
         self.client.close()
         self.kill_process()
 
-    def is_healthy(self):
+    def spawn_process(self):
+        command = [sys.executable, "-m", "uvicorn", "--factory", "app.main:create_app"]
+        options = [f"--host={LOOPBACK_HOST}", f"--port={self.port}", "--log-level=warning"]
+        return subprocess.Popen(command + options, cwd=BACKEND_DIRECTORY, env=self.environment)
+
+    def is_ready(self):
         try:
             return self.client.get("/health").is_success
         except httpx2.TransportError:
             return False
-
-    def kill_process(self):
-        self.process.kill()
-        self.process.wait()
