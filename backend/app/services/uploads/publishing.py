@@ -8,6 +8,7 @@ from http import HTTPStatus
 from pathlib import Path
 from uuid import UUID
 
+import aiofiles.os
 from sqlalchemy import func, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
@@ -70,7 +71,7 @@ async def publish_upload(
 
     directory = share_files.get_version_directory(settings, version)
     try:
-        await asyncio.to_thread(directory.mkdir, parents=True)
+        await aiofiles.os.makedirs(directory)
         form = await receive_form(content_type, body, directory, MAX_PART_COUNTS)
         manifest = await asyncio.to_thread(validate_upload, form, version)
         file_bytes = await asyncio.to_thread(store_files, form, directory)
