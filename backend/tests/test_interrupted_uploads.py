@@ -44,6 +44,17 @@ def test_upload_to_a_killed_process_is_cleaned_up_and_the_link_still_works(
     assert client.get(f"/shares/{share_token}/pages/2").content == create_page()
 
 
+def test_account_deletion_removes_an_upload_to_a_killed_process(client, settings, owner_headers):
+    with ApiProcess(settings) as api, start_upload(api.client, owner_headers, CONTENT_LENGTH):
+        wait_for_version_count(settings, 1)
+        api.kill_process()
+
+    client.delete("/account", headers=owner_headers)
+    trigger_maintenance(client)
+
+    assert list_stored_versions(settings) == []
+
+
 def test_maintenance_keeps_an_upload_in_progress(client, network_client, settings, owner_headers):
     with start_upload(network_client, owner_headers, CONTENT_LENGTH):
         wait_for_version_count(settings, 1)

@@ -35,6 +35,8 @@ class UnreferencedVersion(Base):
     __tablename__ = "unreferenced_versions"
 
     version: Mapped[str] = mapped_column(primary_key=True)
+    # The account that is uploading the version; NULL for a replaced or removed one.
+    account_id: Mapped[UUID | None] = mapped_column(ForeignKey("accounts.id", ondelete="SET NULL"))
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.models import Account
 from app.services.account_sessions import UnauthorizedError
+from app.services.share_files import expire_uploads
 from app.services.shares import remove_shares
 
 
@@ -31,5 +32,6 @@ async def remove_account(session: AsyncSession, account_id: UUID) -> list[str]:
     """Delete the account with its sessions and shares, and return the shares' versions."""
     account = await lock_account(session, account_id)
     versions = await remove_shares(session, account_id)
+    await expire_uploads(session, account_id)
     await session.delete(account)
     return versions

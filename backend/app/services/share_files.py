@@ -14,8 +14,9 @@ from contextlib import suppress
 from datetime import timedelta
 from http import HTTPStatus
 from pathlib import Path
+from uuid import UUID
 
-from sqlalchemy import delete, func
+from sqlalchemy import delete, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.config import Settings
@@ -67,9 +68,23 @@ def delete_version_directories(settings: Settings, versions: Iterable[str]) -> N
 
 
 def schedule_deletion(
-    session: AsyncSession, version: str, delay: timedelta = DELETION_DELAY
+    session: AsyncSession,
+    version: str,
+    delay: timedelta = DELETION_DELAY,
+    account_id: UUID | None = None,
 ) -> None:
-    session.add(UnreferencedVersion(version=version, expires_at=func.now() + delay))
+    session.add(
+        UnreferencedVersion(version=version, account_id=account_id, expires_at=func.now() + delay)
+    )
+
+
+async def expire_uploads(session: AsyncSession, account_id: UUID) -> None:
+    """Make the next cleanup delete the account's unfinished uploads."""
+    await session.execute(
+        update(UnreferencedVersion)
+        .where(UnreferencedVersion.account_id == account_id)
+        .values(expires_at=func.now())
+    )
 
 
 async def cancel_deletion(session: AsyncSession, version: str) -> bool:

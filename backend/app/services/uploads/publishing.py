@@ -67,7 +67,8 @@ async def publish_upload(
     )
     version = secrets.token_hex(12)
     async with begin_session(engine) as session:
-        share_files.schedule_deletion(session, version, MAX_UPLOAD_DURATION)
+        await lock_account(session, account_id)
+        share_files.schedule_deletion(session, version, MAX_UPLOAD_DURATION, account_id)
 
     directory = share_files.get_version_directory(settings, version)
     try:
