@@ -1,9 +1,13 @@
+from datetime import timedelta
+
 import pytest
 
 from app.models import Participant
+from app.services import participants
 from tests.support.api_process import ApiProcess
-from tests.support.database import expire_rows, trigger_maintenance
+from tests.support.database import expire_rows, select_rows, trigger_maintenance
 from tests.support.events import connect_events, receive_event, send_command, send_present_command
+from tests.support.polling import wait_until
 from tests.support.shares import PROJECT_ID, get_share_token, upload_share
 
 
@@ -76,9 +80,30 @@ def test_stop_command_ends_the_presentation(presenter, reader):
     assert receive_event(reader) == {"type": "presentation-ended"}
 
 
-def test_presenter_disconnect_ends_the_presentation(presenter, reader):
+def test_presentation_continues_when_the_presenter_reconnects(
+    network_client, owner_headers, share_token, presenter, reader
+):
     presenter.close()
 
+    with connect_events(network_client, share_token) as new_presenter:
+        send_present_command(new_presenter, owner_headers, page_index=1)
+
+        assert receive_event(reader) == {"type": "page", "pageIndex": 1}
+        assert receive_event(new_presenter, "audience")["viewerCount"] == 1
+
+
+def test_presentation_ends_when_the_presenter_does_not_reconnect(
+    client, database_engine, presenter, reader, monkeypatch
+):
+    def is_presenter_removed():
+        trigger_maintenance(client)
+        return len(select_rows(database_engine, Participant)) == 1
+
+    monkeypatch.setattr(participants, "RECONNECT_TIMEOUT", timedelta(0))
+
+    presenter.close()
+
+    wait_until(is_presenter_removed)
     assert receive_event(reader) == {"type": "presentation-ended"}
 
 

@@ -13,6 +13,8 @@ from app.services.share_access import ShareNotFoundError
 
 # The participants of a killed process disappear after this time.
 LEASE_DURATION = timedelta(seconds=45)
+# A presentation continues for this time after its connection closes without a `stop` command.
+RECONNECT_TIMEOUT = timedelta(seconds=30)
 
 
 async def add_participant(session: AsyncSession, share_id: UUID, participant_id: UUID) -> None:
@@ -40,7 +42,12 @@ async def remove_participants(session: AsyncSession, condition: ColumnElement[bo
 
 
 async def remove_participant(session: AsyncSession, participant_id: UUID) -> None:
-    await remove_participants(session, Participant.id == participant_id)
+    """Remove a viewer now, and a presenter after `RECONNECT_TIMEOUT`."""
+    is_participant = Participant.id == participant_id
+    await remove_participants(session, is_participant & Participant.presented_page_index.is_(None))
+    await session.execute(
+        update(Participant).where(is_participant).values(expires_at=func.now() + RECONNECT_TIMEOUT)
+    )
 
 
 async def remove_expired_participants(session: AsyncSession) -> None:
@@ -86,9 +93,11 @@ async def start_presentation(
         select(Share.id).where(Share.id == share_id).with_for_update(key_share=True)
     )
     await session.execute(
-        update(Participant)
-        .where(Participant.share_id == share_id, Participant.presented_page_index.is_not(None))
-        .values(presented_page_index=None)
+        delete(Participant).where(
+            Participant.share_id == share_id,
+            Participant.id != participant_id,
+            Participant.presented_page_index.is_not(None),
+        )
     )
     await session.execute(
         update(Participant)

@@ -44,7 +44,6 @@ export function openPresentation(session, share, { pageIndex, onAudienceChange, 
     replyTimer = null;
   }
 
-  // The server ends a presentation when its socket closes.
   function closeSocket() {
     clearTimeout(retryTimer);
     clearReplyTimer();
@@ -90,6 +89,12 @@ export function openPresentation(session, share, { pageIndex, onAudienceChange, 
     if (socket.readyState === WebSocket.OPEN) sendCommand({ type: 'turn' });
   }
 
+  // After a close without `stop`, the server waits for a reconnect before it tells the readers.
+  function stopPresenting() {
+    if (socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify({ type: 'stop' }));
+    closeSocket();
+  }
+
   openSocket();
-  return { turnToPage, stopPresenting: closeSocket };
+  return { turnToPage, stopPresenting };
 }

@@ -79,6 +79,12 @@ test('a refusal ends the presentation without a reconnect', () => {
   expect(sockets).toHaveLength(1);
 });
 
+test('stopping sends the stop command', () => {
+  presentation.stopPresenting();
+
+  expect(sockets[0].messages.at(-1)).toEqual({ type: 'stop' });
+});
+
 test('stopping cancels a pending reconnect', () => {
   sockets[0].onclose();
 
