@@ -92,3 +92,10 @@ export function getRectCenter(rect) {
   'worklet';
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
+
+export function expandRect({ x, y, width, height }, margin) {
+  'worklet';
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+export const getPageRect = ({ width, height }) => ({ x: 0, y: 0, width, height });

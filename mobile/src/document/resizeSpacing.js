@@ -1,7 +1,7 @@
 // A uniformly scaled design leaves spare length along one axis of its new page. That length goes
 // into the margins and gaps that run across the whole design, in proportion to their sizes, so rows
 // and columns stay aligned and nothing collides. A span is `{ start, end }` in fractions of the axis.
-import { getCorners, getEnclosingRect, getShortSide } from './geometry';
+import { getCorners, getEnclosingRect, getPageRect, getShortSide } from './geometry';
 
 // Fractions of the page's short side.
 const GROUP_DISTANCE = 0.025;
@@ -96,7 +96,7 @@ export function distributeSpareLength(items, panelRects, pageSize, { position, l
     end: (rect[position] + rect[length]) / pageSize[length],
   });
   const extendAcrossPage = ({ layers, rect }) => {
-    const pageRect = { x: 0, y: 0, width: pageSize.width, height: pageSize.height };
+    const pageRect = getPageRect(pageSize);
     return { layers, rect: { ...pageRect, [position]: rect[position], [length]: rect[length] } };
   };
   const convertToSpan = ({ layers, rect }) => ({ layers, ...getSpan(rect) });

@@ -1,3 +1,5 @@
+import { getPageRect } from './geometry';
+
 const ROTATION_STEP = 45;
 const ROTATION_TOLERANCE = 4;
 
@@ -8,7 +10,7 @@ function listAnchors(start, length) {
 
 /** Returns the x and y positions of the center and edges of the page and of each rectangle. */
 export function createSnapLines(pageSize, rects) {
-  const allRects = [{ x: 0, y: 0, width: pageSize.width, height: pageSize.height }, ...rects];
+  const allRects = [getPageRect(pageSize), ...rects];
   return {
     x: allRects.flatMap((rect) => listAnchors(rect.x, rect.width)),
     y: allRects.flatMap((rect) => listAnchors(rect.y, rect.height)),

@@ -1,12 +1,10 @@
 import { Skia, TileMode } from '@shopify/react-native-skia';
 
-import { getCoverScale } from '../document/geometry';
+import { getCoverScale, getPageRect } from '../document/geometry';
 import { getGradientLine } from '../document/gradient';
 import { createImageShader } from './images';
 import { drawPaper } from './scrapbook/paper';
 import { drawRect } from './skiaObjects';
-
-export const getPageRect = ({ width, height }) => ({ x: 0, y: 0, width, height });
 
 function createGradientShader(gradient, pageSize) {
   const { start, end } = getGradientLine(gradient, pageSize);

@@ -1,7 +1,12 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 
-import { convertToPageSpace, createCenteredRect, getCorners } from '../document/geometry';
-import { expandRect, formatPolygon } from './outlines';
+import {
+  convertToPageSpace,
+  createCenteredRect,
+  expandRect,
+  getCorners,
+} from '../document/geometry';
+import { formatPolygon } from './outlines';
 
 // In output pixels: the band along a layer's edge that anti-aliasing can leave translucent.
 const EDGE_MARGIN = 2;

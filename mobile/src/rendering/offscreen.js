@@ -1,4 +1,5 @@
-import { getContainScale } from '../document/geometry';
+import { expandRect, getContainScale } from '../document/geometry';
+import { isEmptyFrame } from '../document/photoFrames';
 import { throwIfCancelled } from '../utils/errors';
 import { yieldToEventLoop } from '../utils/scheduling';
 import { drawBackground } from './background';
@@ -6,7 +7,6 @@ import { createSurface, encodeImage } from './images';
 import { drawLayer, getLayerBounds, getLayerOverflow } from './layers';
 import { drawUnoccluded } from './occlusion';
 import { encodeOpaquePng } from './opaquePng';
-import { expandRect } from './outlines';
 import { listPageNumberLayers } from './pageNumber';
 import { listBackgroundRequests, listLayerRequests } from './photo/photoRequests';
 import { runWithDisposal } from './skiaObjects';
@@ -17,8 +17,6 @@ const TIME_SLICE_MS = 50;
 const THUMBNAIL_FILL_FRACTION = 0.92;
 // A layer's overflow is an upper bound; this much of it holds what is clearly visible.
 const THUMBNAIL_OVERFLOW_FRACTION = 0.25;
-
-export const isEmptyFrame = ({ kind, props }) => kind === 'image' && !props.currentPath;
 
 /** The photos of `requests` are leased only while `draw` runs. */
 async function drawStep(canvas, { requests, draw }, resources, isExport) {

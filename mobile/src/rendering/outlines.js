@@ -3,11 +3,6 @@
 const STAR_INNER_RADIUS = 0.46;
 const ARROW_SHAFT_FRACTION = 0.36;
 
-export function expandRect({ x, y, width, height }, margin) {
-  'worklet';
-  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
-}
-
 export function formatPolygon(points) {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
 }

@@ -1,6 +1,7 @@
 import { ClipOp } from '@shopify/react-native-skia';
 
-import { drawBackground, getPageRect } from './background';
+import { getPageRect } from '../document/geometry';
+import { drawBackground } from './background';
 import { drawLayer } from './layers';
 import { drawPageNumber } from './pageNumber';
 

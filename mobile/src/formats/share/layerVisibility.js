@@ -1,9 +1,10 @@
 import { Skia } from '@shopify/react-native-skia';
 
 import { getOverlapArea } from '../../document/geometry';
+import { isEmptyFrame } from '../../document/photoFrames';
 import { isQrCode } from '../../document/qrCodeLayer';
 import { createSurface } from '../../rendering/images';
-import { drawLoadedLayer, isEmptyFrame } from '../../rendering/offscreen';
+import { drawLoadedLayer } from '../../rendering/offscreen';
 import { runWithDisposal } from '../../rendering/skiaObjects';
 import { ALPHA_CHANNEL, createPixelReader, getLayerRegion } from './pixelReader';
 import { findReadableText } from './readableText';

@@ -1,12 +1,11 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { WHITE } from '../../constants/swatches';
-import { convertToLayerSpace, getCorners } from '../../document/geometry';
+import { convertToLayerSpace, expandRect, getCorners, getPageRect } from '../../document/geometry';
 import { FULL_CROP } from '../../document/layerSchema';
 import { renderImage } from '../../rendering';
-import { getPageRect } from '../../rendering/background';
 import { getLayerOverflow } from '../../rendering/layers';
-import { expandRect, formatPolygon } from '../../rendering/outlines';
+import { formatPolygon } from '../../rendering/outlines';
 import { getMaskOutline } from '../../rendering/photo/masks';
 import { drawPhotoPixels } from '../../rendering/photo/photoPixels';
 import { listLayerRequests } from '../../rendering/photo/photoRequests';

@@ -1,6 +1,5 @@
-import { createCenteredRect, isPointInRect } from '../../document/geometry';
+import { createCenteredRect, expandRect, isPointInRect } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
-import { expandRect } from '../outlines';
 import { drawGroup, recordPicture } from '../skiaObjects';
 import { drawStrokePath } from '../strokes';
 

@@ -1,6 +1,6 @@
 import { PAGE_SIDE_RANGE } from '../../constants/limits';
+import { expandRect } from '../../document/geometry';
 import { getBorderBounds } from '../../document/photoBorders';
-import { expandRect } from '../outlines';
 import { drawBorder } from '../photo/borders';
 import { drawPhotoPixels } from '../photo/photoPixels';
 import { drawEmptyFrame, drawPhotoPlaceholder } from '../photo/placeholders';

@@ -1,5 +1,4 @@
-import { convertToLayerSpace, isPointInRect } from '../../document/geometry';
-import { expandRect } from '../outlines';
+import { convertToLayerSpace, expandRect, isPointInRect } from '../../document/geometry';
 import { applyTransform, drawGroup } from '../skiaObjects';
 import drawing from './drawing';
 import image from './image';

@@ -1,5 +1,4 @@
-import { createCenteredRect } from '../../document/geometry';
-import { expandRect } from '../outlines';
+import { createCenteredRect, expandRect } from '../../document/geometry';
 import { drawWithShadow } from '../shadow';
 import { recordPicture, runWithDisposal } from '../skiaObjects';
 import { layOutCurvedText } from '../text/curvedLayout';

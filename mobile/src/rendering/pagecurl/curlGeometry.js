@@ -1,6 +1,5 @@
-import { getCorners, getEnclosingRect } from '../../document/geometry';
+import { expandRect, getCorners, getEnclosingRect } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
-import { expandRect } from '../outlines';
 
 // A fraction of the page's short side.
 const MAX_RADIUS = 0.13;

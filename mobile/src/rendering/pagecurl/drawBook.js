@@ -1,8 +1,8 @@
 import { BlendMode } from '@shopify/react-native-skia';
 
 import { getView } from '../../document/bookViews';
+import { expandRect } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
-import { expandRect } from '../outlines';
 import { drawRect, drawWithPaint, recordPicture, runWithDisposal } from '../skiaObjects';
 import { drawBoard, drawCoverFace, drawPageStack, drawSpine } from './binding';
 import { getBookOrigin } from './bookLayout';

@@ -1,8 +1,7 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia';
 
-import { createCenteredRect, getCorners } from '../../document/geometry';
+import { createCenteredRect, expandRect, getCorners } from '../../document/geometry';
 import {
-  expandRect,
   formatPolygon,
   getArchOutline,
   getEllipseOutline,

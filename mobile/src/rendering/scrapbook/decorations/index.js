@@ -1,7 +1,6 @@
 import { DECORATIONS } from '../../../constants/decorations';
 import { normalizeColor } from '../../../document/colors';
-import { getContainScale } from '../../../document/geometry';
-import { expandRect } from '../../outlines';
+import { expandRect, getContainScale } from '../../../document/geometry';
 import { recordPicture } from '../../skiaObjects';
 import doodles from './doodles';
 import fasteners from './fasteners';

@@ -1,4 +1,5 @@
-import { expandRect, getRectangleOutline, getRoundedOutline, getStarOutline } from '../../outlines';
+import { expandRect } from '../../../document/geometry';
+import { getRectangleOutline, getRoundedOutline, getStarOutline } from '../../outlines';
 import { getStampOutline } from '../../photo/borders';
 import {
   createList,

@@ -1,5 +1,5 @@
-import { getCorners } from '../../../document/geometry';
-import { expandRect, formatPolygon, getRoundedOutline } from '../../outlines';
+import { expandRect, getCorners } from '../../../document/geometry';
+import { formatPolygon, getRoundedOutline } from '../../outlines';
 import {
   createList,
   drawCastShadow,
