@@ -24,7 +24,7 @@ function revealsConcealedWord(value, shownLayer) {
 }
 
 /** A name that is covered in a caption is often repeated in its photo's description. */
-function redactDescription({ props: { description = '' } }, concealedTerms) {
+function redactDescription({ description }, concealedTerms) {
   return description
     .replace(TERM_PATTERN, (term) => (concealedTerms.includes(term.toLowerCase()) ? '…' : term))
     .trim();
@@ -68,7 +68,7 @@ export async function createPageAnnotations(page, resources, { pageImage, pageId
   const concealedTerms = listConcealedTerms(inspectedLayers);
   const shownLayers = inspectedLayers
     .filter(({ isShown }) => isShown)
-    .map((entry) => ({ ...entry, description: redactDescription(entry.layer, concealedTerms) }));
+    .map((entry) => ({ ...entry, description: redactDescription(entry, concealedTerms) }));
   const direction = resources.project.readingDirection === 'rtl' ? -1 : 1;
   const readingOrder = [...shownLayers].sort(
     ({ layer: first }, { layer: second }) => first.y - second.y || direction * (first.x - second.x),

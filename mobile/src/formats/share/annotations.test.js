@@ -174,8 +174,26 @@ describe('areas and descriptions', () => {
     expect(await annotateLayers(layers)).toEqual({ text: '', descriptions: [], areas: [] });
   });
 
-  test('a photo under a caption keeps its description, link and note', async () => {
-    const annotations = await annotateLayers([createAnnotatedPhoto(), createNameCover()]);
+  test.each([
+    ['a small shape', createNameCover({ w: 6, h: 6 }, { y: 175 })],
+    [
+      'a scribble',
+      createDrawingLayer({ strokes: [{ tool: 'brush', size: 8, points: [-9, 0, 9, 0] }] }, CENTER),
+    ],
+    ['an emoji', createSentence({ text: '😀', size: 24 })],
+  ])('a photo with %s over its interior loses only its description', async (name, cover) => {
+    expect(await annotateLayers([createAnnotatedPhoto(), cover])).toMatchObject({
+      descriptions: [],
+      areas: [{ label: '', url: WEB_LINK.url, note: 'Hi' }],
+    });
+  });
+
+  test.each([
+    ['a caption', createSentence({ text: 'Summer', size: 20 })],
+    ['tape on its edge', createNameCover({ w: 50, h: 16 }, { y: 150 })],
+    ['a translucent tint', createNameCover({}, { opacity: 0.4 })],
+  ])('a photo under %s keeps its description, link and note', async (name, cover) => {
+    const annotations = await annotateLayers([createAnnotatedPhoto(), cover]);
 
     expect(annotations).toMatchObject({
       descriptions: ['Anna'],

@@ -1,6 +1,11 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import { getOverlapArea } from '../../document/geometry';
+import {
+  convertToLayerSpace,
+  createCenteredRect,
+  getOverlapArea,
+  isPointInRect,
+} from '../../document/geometry';
 import { isEmptyFrame } from '../../document/photoFrames';
 import { isQrCode } from '../../document/qrCodeLayer';
 import { createSurface } from '../../rendering/images';
@@ -14,12 +19,24 @@ const MIN_COVERING_ALPHA = 200;
 const MIN_SHOWN_FRACTION = 0.25;
 // The link of a QR code that no longer scans would reveal its address.
 const MIN_SHOWN_QR_CODE_FRACTION = 0.95;
+// The central fraction of a photo's width and height. Tape or a label on an edge stays outside it.
+const INTERIOR_FRACTION = 0.76;
 const SAMPLE_COUNT = 2048;
 // The steps of the R2 low-discrepancy sequence. A grid would miss thin lines and outlines.
 const SAMPLE_STEP = { x: 0.7548776662, y: 0.569840291 };
 
 const hasAnnotation = ({ kind, link, note, props }) =>
   Boolean(kind === 'text' || link || note || props.description);
+
+// A text layer with only emoji or symbols serves as a sticker.
+const isCaption = ({ kind, props }) => kind === 'text' && /[\p{L}\p{N}]/u.test(props.text);
+
+function listSamplePoints(region) {
+  return Array.from({ length: SAMPLE_COUNT }, (_, index) => ({
+    x: region.x + ((index * SAMPLE_STEP.x) % 1) * region.width,
+    y: region.y + ((index * SAMPLE_STEP.y) % 1) * region.height,
+  }));
+}
 
 function createSurfaceReader(surface, region) {
   return runWithDisposal((track) => createPixelReader(track(surface.makeImageSnapshot()), region));
@@ -40,14 +57,39 @@ function listPaintedPoints(layer, region, resources) {
   return runWithSurface(resources.project, async (surface) => {
     await drawLoadedLayer(surface.getCanvas(), layer, resources);
     const readChannel = createSurfaceReader(surface, region);
-    const points = Array.from({ length: SAMPLE_COUNT }, (_, index) => ({
-      x: region.x + ((index * SAMPLE_STEP.x) % 1) * region.width,
-      y: region.y + ((index * SAMPLE_STEP.y) % 1) * region.height,
-    }));
+    const points = listSamplePoints(region);
     const paintedPoints = points.filter((point) => readChannel(point, ALPHA_CHANNEL) > 0);
     // A shape without fill or stroke is a link area of a flattened book.
     return paintedPoints.length === 0 && layer.kind === 'shape' ? points : paintedPoints;
   });
+}
+
+/** Resolves to whether layers other than captions cover any point of a photo's interior. */
+async function isInteriorCovered({ layer, region }, upperEntries, resources) {
+  const covers = upperEntries.filter(
+    (entry) => !isCaption(entry.layer) && getOverlapArea(entry.region, region) > 0,
+  );
+  if (covers.length === 0) return false;
+  const { w, h } = layer.props;
+  const interior = createCenteredRect(INTERIOR_FRACTION * w, INTERIOR_FRACTION * h);
+
+  return runWithSurface(resources.project, async (surface) => {
+    for (const cover of covers) await drawLoadedLayer(surface.getCanvas(), cover.layer, resources);
+    const readChannel = createSurfaceReader(surface, region);
+    const isCoveredInteriorPoint = (point) =>
+      readChannel(point, ALPHA_CHANNEL) >= MIN_COVERING_ALPHA &&
+      isPointInRect(convertToLayerSpace(point, layer), interior);
+    // Each cover is sampled on its own, so that a small sticker on a large photo is found.
+    return covers.some((cover) => listSamplePoints(cover.region).some(isCoveredInteriorPoint));
+  });
+}
+
+/** A description may name the person whose face is covered, so a covered photo has none. */
+async function findShownDescription(entry, upperEntries, resources) {
+  const { description } = entry.layer.props;
+  return description && !(await isInteriorCovered(entry, upperEntries, resources))
+    ? description
+    : '';
 }
 
 /** @param {object} upperSurface Holds the layers above `layer`. */
@@ -71,8 +113,8 @@ async function inspectLayer({ layer, region }, resources, { upperSurface, pageIm
 }
 
 /**
- * Resolves to `{ layer, isShown, text, concealedWords }`, bottom first, for each drawn layer with
- * text, a link, a note or a description.
+ * Resolves to `{ layer, isShown, text, concealedWords, description }`, bottom first, for each drawn
+ * layer with text, a link, a note or a description.
  *
  * @param {object} pageImage The page as an SkImage at 1×, whose rendering loaded the fonts.
  */
@@ -85,12 +127,17 @@ export async function inspectLayers(page, pageImage, resources) {
 
   return runWithSurface(resources.project, async (upperSurface) => {
     const results = [];
+    const upperEntries = [];
     // The combined alpha of layers does not depend on their order, so one pass from the top works.
     while (entries.length > 0) {
       const entry = entries.pop();
       if (hasAnnotation(entry.layer)) {
-        results.unshift(await inspectLayer(entry, resources, { upperSurface, pageImage }));
+        results.unshift({
+          ...(await inspectLayer(entry, resources, { upperSurface, pageImage })),
+          description: await findShownDescription(entry, upperEntries, resources),
+        });
       }
+      upperEntries.push(entry);
       const canCoverAnnotation = entries.some(
         ({ layer, region }) => hasAnnotation(layer) && getOverlapArea(region, entry.region) > 0,
       );

@@ -53,7 +53,7 @@ const TABS = [
     id: 'description',
     label: 'Description',
     Tab: DescriptionTab,
-    hint: 'Read aloud to people who use a screen reader.',
+    hint: 'For screen readers. Left out if you cover part of the photo.',
   },
 ];
 
