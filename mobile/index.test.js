@@ -12,8 +12,6 @@ import {
   pressControls,
 } from './test/support/productionApp';
 
-jest.setTimeout(120_000);
-
 const NEW_POSTER = ['New project', 'Create'];
 const NEW_BOOK = ['New project', 'Flip book', 'Create'];
 const ADD_PHOTO = ['Image', 'Photo library'];

@@ -35,7 +35,7 @@ test('twenty zoomed-in 12 MP photos are all drawable in under 192 MB', async () 
   const byteCount = images.reduce((sum, image) => sum + 4 * image.width() * image.height(), 0);
   expect(byteCount).toBeLessThan(192_000_000);
   expect(photos.getDecodedByteCount()).toBe(byteCount);
-}, 30_000);
+});
 
 test('any page requests every photo within 80 MB', () => {
   const photoCounts = fc.integer({ min: 1, max: 100 });
@@ -119,7 +119,7 @@ test('exporting 200 photo pages holds one photo at a time', async () => {
   }
 
   expect([...liveCountsBeforeRead]).toEqual([0]);
-}, 30_000);
+});
 
 test('the live picture count is bounded while a text is edited', async () => {
   const resources = createTestRenderer().getResources(project);
@@ -134,4 +134,4 @@ test('the live picture count is bounded while a text is edited', async () => {
   measureRevisions();
 
   expect(countLivePictures()).toBe(firstCount);
-}, 30_000);
+});

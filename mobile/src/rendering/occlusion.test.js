@@ -68,4 +68,4 @@ test('skipping covered pixels does not change how overlapping layers look', asyn
       expect(data.filter((value, index) => abs(value - expected.data[index]) > 8)).toHaveLength(0);
     }),
   );
-}, 30_000);
+});

@@ -13,10 +13,7 @@ import { CancellationError } from '../utils/errors';
 import { insertLayers } from './editThunks';
 import { exportFile, findUnavailableFonts, saveToPhotoLibrary } from './exportThunks';
 
-const TIMEOUT_MS = 60_000;
 const PAGE_COLORS = ['#FF0000', '#00FF00', '#0000FF'];
-
-jest.setTimeout(TIMEOUT_MS);
 
 let app;
 beforeEach(async () => {

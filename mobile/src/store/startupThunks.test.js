@@ -45,7 +45,7 @@ test('500 projects are indexed and listed within the limits of AsyncStorage', as
 
   expect(await app.services.projectIndex.readSummaries()).toHaveLength(500);
   expect(await listSummariesAfterRestart()).toHaveLength(500);
-}, 30_000);
+});
 
 test('an index entry without a project directory is dropped', async () => {
   const { id } = await addTestProject(app);

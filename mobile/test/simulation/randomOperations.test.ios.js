@@ -19,7 +19,6 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', '
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const OPERATION_COUNT = 5000;
 const RESTART_PROBABILITY = 0.005;
-const TIMEOUT_MS = 300_000;
 const LIMIT_TITLES = ['This page is full', 'This book is full'];
 const FAULT_NAMES = ['crash', 'failedWrite', 'fullDisk', 'restart'];
 
@@ -48,38 +47,34 @@ async function runOperation(operation, context) {
   }
 }
 
-test(
-  `${OPERATION_COUNT} random operations with faults lose no completed save (seed ${SEED})`,
-  async () => {
-    const random = createRandomValues(SEED);
-    const model = createStorageModel();
-    const missingEvents = new Set([...FAULT_NAMES, ...OPERATIONS.map(({ name }) => name)]);
-    const recordEvent = (name) => missingEvents.delete(name);
-    let app = await launchApp(model);
-    let injector = createFaultInjector(app.device.disk, random, recordEvent);
+test(`${OPERATION_COUNT} random operations with faults lose no completed save (seed ${SEED})`, async () => {
+  const random = createRandomValues(SEED);
+  const model = createStorageModel();
+  const missingEvents = new Set([...FAULT_NAMES, ...OPERATIONS.map(({ name }) => name)]);
+  const recordEvent = (name) => missingEvents.delete(name);
+  let app = await launchApp(model);
+  let injector = createFaultInjector(app.device.disk, random, recordEvent);
 
-    for (let index = 0; index < OPERATION_COUNT; index++) {
-      const context = createOperationContext(app, random);
-      const operation = pickOperation(context);
-      const outcome = await injector.runWithFaults(() => runOperation(operation, context));
-      // A refused edit shows a toast instead of throwing.
-      const hasNewToast = selectToast(app.store.getState()) !== selectToast(context.state);
-      if (outcome === 'completed' && !hasNewToast) recordEvent(operation.name);
+  for (let index = 0; index < OPERATION_COUNT; index++) {
+    const context = createOperationContext(app, random);
+    const operation = pickOperation(context);
+    const outcome = await injector.runWithFaults(() => runOperation(operation, context));
+    // A refused edit shows a toast instead of throwing.
+    const hasNewToast = selectToast(app.store.getState()) !== selectToast(context.state);
+    if (outcome === 'completed' && !hasNewToast) recordEvent(operation.name);
 
-      const page = selectCurrentPage(app.store.getState());
-      const error = page && pageSchema.safeParse(page).error;
-      if (error)
-        throw new Error(`${operation.name} at index=${index} left an invalid page: ${error}`);
+    const page = selectCurrentPage(app.store.getState());
+    const error = page && pageSchema.safeParse(page).error;
+    if (error)
+      throw new Error(`${operation.name} at index=${index} left an invalid page: ${error}`);
 
-      if (outcome === 'crashed' || random.pickBoolean(RESTART_PROBABILITY)) {
-        recordEvent('restart');
-        app = await launchApp(model, app.device);
-        injector = createFaultInjector(app.device.disk, random, recordEvent);
-      }
+    if (outcome === 'crashed' || random.pickBoolean(RESTART_PROBABILITY)) {
+      recordEvent('restart');
+      app = await launchApp(model, app.device);
+      injector = createFaultInjector(app.device.disk, random, recordEvent);
     }
+  }
 
-    await launchApp(model, app.device);
-    expect([...missingEvents]).toEqual([]);
-  },
-  TIMEOUT_MS,
-);
+  await launchApp(model, app.device);
+  expect([...missingEvents]).toEqual([]);
+});

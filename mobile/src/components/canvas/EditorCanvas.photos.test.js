@@ -57,4 +57,4 @@ test('the live image count is bounded over 50 openings of ten-photo pages', asyn
   }
 
   expect(liveCounts[49]).toBe(liveCounts[9]);
-}, 120_000);
+});

@@ -11,10 +11,6 @@ import { openPage, openProject } from '../../store/openProjectThunks';
 import { settingsChanged } from '../../store/settingsSlice';
 import ExportSheet from './ExportSheet';
 
-const WAIT_OPTIONS = { timeout: 10_000 };
-
-jest.setTimeout(60_000);
-
 let app;
 let onClose;
 beforeEach(async () => {
@@ -33,14 +29,14 @@ async function renderSheet({ layers, photos, defaultScope } = {}) {
 
 async function pressControls(...labels) {
   for (const label of labels) {
-    const control = await screen.findByLabelText(label, {}, WAIT_OPTIONS);
+    const control = await screen.findByLabelText(label);
     await act(async () => {
       fireEvent.press(control);
     });
   }
 }
 
-const waitForClose = () => waitFor(() => expect(onClose).toHaveBeenCalled(), WAIT_OPTIONS);
+const waitForClose = () => waitFor(() => expect(onClose).toHaveBeenCalled());
 
 async function expectSharedFile(fileName, mimeType) {
   await waitForClose();
@@ -91,7 +87,7 @@ test('Cancel shares nothing and leaves the sheet open', async () => {
   fireEvent.press(screen.getByLabelText('Share'));
   fireEvent.press(screen.getByLabelText('Cancel'));
 
-  await waitFor(() => expect(screen.getByLabelText('Share')).toBeEnabled(), WAIT_OPTIONS);
+  await waitFor(() => expect(screen.getByLabelText('Share')).toBeEnabled());
   expect(app.device.shareSheet.shareFile).not.toHaveBeenCalled();
   expect(onClose).not.toHaveBeenCalled();
 });

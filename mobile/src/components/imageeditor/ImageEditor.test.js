@@ -16,7 +16,6 @@ import { openProject, saveOpenProject } from '../../store/openProjectThunks';
 const STAGE_AREA = { width: 456, height: 356 };
 const SMALL_STAGE_AREA = { width: 320, height: 230 };
 const TOUCH_EVENT_TYPES = { down: 1, move: 2, up: 3 };
-const REOPEN_TEST_TIMEOUT_MS = 60_000;
 
 let app;
 let projectId;
@@ -128,24 +127,20 @@ test('the back button asks first, and Keep editing keeps the changes', async () 
   expect(getLayer().props.flipped).toBe(true);
 });
 
-test(
-  'ten rounds of editing and reopening on two screen sizes change no value and no source byte',
-  async () => {
-    const readSource = () =>
-      app.services.assets.readOriginal(projectId, getLayer().props.currentPath);
-    const sourceBytes = await readSource();
-    await renderImageEditor();
-    await pressButtons('Rotate', '4:5', 'Move up', 'Filters', 'Sepia');
-    const expectedLayer = getLayer();
+test('ten rounds of editing and reopening on two screen sizes change no value and no source byte', async () => {
+  const readSource = () =>
+    app.services.assets.readOriginal(projectId, getLayer().props.currentPath);
+  const sourceBytes = await readSource();
+  await renderImageEditor();
+  await pressButtons('Rotate', '4:5', 'Move up', 'Filters', 'Sepia');
+  const expectedLayer = getLayer();
 
-    for (let round = 0; round < 10; round += 1) {
-      await saveAndReopen();
-      await renderImageEditor(round % 2 === 0 ? SMALL_STAGE_AREA : STAGE_AREA);
-      await pressButtons('4:5', 'Rotate', 'Rotate', 'Rotate', 'Rotate', 'Filters', 'Sepia');
-    }
+  for (let round = 0; round < 10; round += 1) {
+    await saveAndReopen();
+    await renderImageEditor(round % 2 === 0 ? SMALL_STAGE_AREA : STAGE_AREA);
+    await pressButtons('4:5', 'Rotate', 'Rotate', 'Rotate', 'Rotate', 'Filters', 'Sepia');
+  }
 
-    expect(getLayer()).toEqual(expectedLayer);
-    expect(await readSource()).toEqual(sourceBytes);
-  },
-  REOPEN_TEST_TIMEOUT_MS,
-);
+  expect(getLayer()).toEqual(expectedLayer);
+  expect(await readSource()).toEqual(sourceBytes);
+});

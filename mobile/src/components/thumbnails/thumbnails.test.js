@@ -90,7 +90,7 @@ test('a thumbnail updates when a missing font arrives', async () => {
   const renderer = createTestRenderer({ readFont });
   const layers = [createTextLayer({ fontFamily: 'Pacifico' }, { x: 200, y: 200 })];
   renderThumbnail(createPageElement(createPage({ layers })), renderer);
-  await waitFor(() => expect(getUri()).toBeDefined(), { timeout: 4000 });
+  await waitFor(() => expect(getUri()).toBeDefined());
   const defaultFontUri = getUri();
 
   renderer.fonts.clearRetryDelays();

@@ -13,7 +13,6 @@ import {
 import { readPixels } from '../../../test/support/rendering';
 import { createTestApp } from '../../../test/support/testApp';
 
-const TIMEOUT_MS = 60_000;
 const REPLACEMENTS = [
   undefined,
   null,
@@ -29,8 +28,6 @@ const REPLACEMENTS = [
   [null],
   {},
 ];
-
-jest.setTimeout(TIMEOUT_MS);
 
 /** Resolves to the summary, or to null after checking that the refusal was clean. */
 async function importOrRefuse(app, bytes) {

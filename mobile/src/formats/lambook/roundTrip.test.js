@@ -21,7 +21,6 @@ import { createPage, DEFAULT_COVER } from '../../document/factories';
 import { BORDERS, FILTERS, FONT_VARIANTS, MASKS, SHAPES } from '../../document/layerSchema';
 import { PROJECT_TYPES } from '../../document/projectSchema';
 
-const TIMEOUT_MS = 60_000;
 const PHOTOS = {
   'assets/photo.jpg': createPhotoBytes({
     colors: [
@@ -139,8 +138,6 @@ function assertRoundTrip(readResult) {
   });
   return fc.assert(property, { numRuns: 20 });
 }
-
-jest.setTimeout(TIMEOUT_MS);
 
 test('a generated project renders to the same pixels after a round trip', () =>
   assertRoundTrip(hashPagePixels));

@@ -295,5 +295,5 @@ describe('an editable share', () => {
       }),
       { numRuns: 20, endOnFailure: true },
     );
-  }, 60_000);
+  });
 });

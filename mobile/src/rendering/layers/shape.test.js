@@ -58,13 +58,9 @@ test.each([
   ['a link', 'https://example.com/v/abc123'],
   ['non-Latin text', 'Café 日本語 🎉'],
   ['the longest text', '語'.repeat(MAX_QR_TEXT_LENGTH)],
-])(
-  'a QR code of %s decodes to it',
-  async (label, qrText) => {
-    const props = { shape: 'qr-code', qrText, w: 400, h: 400, fill: '#000000' };
-    const layer = createShapeLayer(props, { x: 200, y: 200 });
-    const { data, width, height } = await renderLayers([layer], { width: 612 });
-    expect(decodeQrCode(data, width, height).data).toBe(qrText);
-  },
-  30_000,
-);
+])('a QR code of %s decodes to it', async (label, qrText) => {
+  const props = { shape: 'qr-code', qrText, w: 400, h: 400, fill: '#000000' };
+  const layer = createShapeLayer(props, { x: 200, y: 200 });
+  const { data, width, height } = await renderLayers([layer], { width: 612 });
+  expect(decodeQrCode(data, width, height).data).toBe(qrText);
+});

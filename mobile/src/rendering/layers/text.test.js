@@ -68,7 +68,7 @@ describe('layout', () => {
         expect(Object.values(await measureText(props)).every(Number.isFinite)).toBe(true);
       }),
     );
-  }, 30_000);
+  });
 });
 
 describe('effects', () => {
