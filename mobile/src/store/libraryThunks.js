@@ -1,6 +1,9 @@
 import { summarizeManifest } from '../storage/manifest';
+import { yieldToEventLoop } from '../utils/scheduling';
 import { libraryLoaded, selectProjectSummary, summaryRemoved, summaryStored } from './librarySlice';
 import { reportError } from './toastSlice';
+
+const REVISION_CHECK_BATCH_SIZE = 20;
 
 /** Updates a project's summary in the state and in the index, and resolves to it. */
 export const storeSummary =
@@ -44,7 +47,9 @@ const repairIndex =
     for (const projectId of storedIds) {
       if (!indexedIds.has(projectId)) await dispatch(indexProject(projectId));
     }
-    for (const { id, revision } of summaries) {
+    for (const [index, { id, revision }] of summaries.entries()) {
+      // The phone lists a directory synchronously, and Home is already taking touches.
+      if ((index + 1) % REVISION_CHECK_BATCH_SIZE === 0) await yieldToEventLoop();
       const [newestRevision] = await projects.listRevisions(id);
       if (newestRevision > revision) await dispatch(indexProject(id));
     }
