@@ -27,6 +27,7 @@ export { default as ScrollRow } from './ScrollRow';
 export { default as SegmentedControl } from './SegmentedControl';
 export { default as Sheet } from './Sheet';
 export { default as SheetMessage } from './SheetMessage';
+export { default as SheetTabs } from './SheetTabs';
 export { default as Skeleton } from './Skeleton';
 export { default as SliderRow } from './SliderRow';
 export { default as SwitchRow } from './SwitchRow';

@@ -7,8 +7,7 @@ import { rotatePalette } from '../../document/palettes';
 import useToast from '../../hooks/useToast';
 import { selectCurrentPage } from '../../store/editorSlice';
 import { applyPalette, listPhotoPalettes } from '../../store/paletteThunks';
-import { SheetMessage } from '../common';
-import SheetTabs from '../editor/SheetTabs';
+import { SheetMessage, SheetTabs } from '../common';
 import ToolSheet from '../editor/ToolSheet';
 import PaletteCard from './PaletteCard';
 

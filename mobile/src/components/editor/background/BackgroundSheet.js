@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { previewCommitted, selectCurrentPage, selectOpenProject } from '../../../store/editorSlice';
 import { editPage, previewPage } from '../../../store/editThunks';
-import SheetTabs from '../SheetTabs';
+import { SheetTabs } from '../../common';
 import ToolSheet from '../ToolSheet';
 import GradientTab from './GradientTab';
 import PhotoTab from './PhotoTab';

@@ -12,8 +12,7 @@ import {
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import { selectOpenProject } from '../../../store/editorSlice';
 import ColorPicker from '../../color/ColorPicker';
-import { SliderRow } from '../../common';
-import SheetTabs from '../SheetTabs';
+import { SheetTabs, SliderRow } from '../../common';
 import ToolSheet from '../ToolSheet';
 import ShapeGrid from './ShapeGrid';
 

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import { removeBlankText } from '../../../store/layerThunks';
-import SheetTabs from '../SheetTabs';
+import { SheetTabs } from '../../common';
 import ToolSheet from '../ToolSheet';
 import FontTab from './FontTab';
 import TextColorTab from './TextColorTab';

@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
-import { AppText, Touchable } from '../common';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 /** @param {{ tabs: { id: string, label: string }[], selectedId: string, onSelect: Function }} props */
 export default function SheetTabs({ tabs, selectedId, onSelect, className = '' }) {
