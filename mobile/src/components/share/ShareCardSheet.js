@@ -40,28 +40,31 @@ export default function ShareCardSheet({ summary, onClose }) {
 
   const runAction = (action) => runWithErrorToast(() => runStorageWrite(fileSystem, action));
 
+  const actions = (
+    <View className="flex-row gap-2">
+      <Button
+        label="Save"
+        icon="download-outline"
+        variant="secondary"
+        className="flex-1"
+        disabled={!isCoverReady}
+        onPress={() => runAction(saveCard)}
+      />
+      <Button
+        label="Share"
+        icon="share-outline"
+        variant="accent"
+        className="flex-1"
+        disabled={!isCoverReady}
+        onPress={() => runAction(shareCard)}
+      />
+    </View>
+  );
+
   return (
-    <Sheet title="QR card" isModal onClose={onClose}>
+    <Sheet title="QR card" isModal footer={actions} onClose={onClose}>
       <View className="self-center overflow-hidden rounded-card">
         <ShareCard ref={cardRef} summary={summary} />
-      </View>
-      <View className="mt-2 flex-row gap-2">
-        <Button
-          label="Save"
-          icon="download-outline"
-          variant="secondary"
-          className="flex-1"
-          disabled={!isCoverReady}
-          onPress={() => runAction(saveCard)}
-        />
-        <Button
-          label="Share"
-          icon="share-outline"
-          variant="accent"
-          className="flex-1"
-          disabled={!isCoverReady}
-          onPress={() => runAction(shareCard)}
-        />
       </View>
     </Sheet>
   );
