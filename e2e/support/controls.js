@@ -1,6 +1,9 @@
 /** Buttons, tabs, dialogs, pickers and sliders, on any screen. */
+const { isDeepStrictEqual } = require('node:util');
 
 const DRAG_STEP_COUNT = 8;
+// Playwright takes two equal frames as stable, but a sheet pauses for longer before it slides in.
+const SETTLED_FRAME_COUNT = 10;
 const LONG_PRESS_MS = 600;
 
 /** Returns the visible button with exactly this name. Screens under the top one are hidden. */
@@ -29,10 +32,18 @@ async function chooseFiles(page, locator, files) {
   await fileChooser.setFiles(files);
 }
 
+function waitForFrames(page, frameCount) {
+  return page.evaluate(async (count) => {
+    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
+  }, frameCount);
+}
+
 /** Resolves to the locator's bounding box once a sheet has finished sliding it in. */
 async function readSettledBox(locator) {
   await locator.hover();
-  return locator.boundingBox();
+  const box = await locator.boundingBox();
+  await waitForFrames(locator.page(), SETTLED_FRAME_COUNT);
+  return isDeepStrictEqual(box, await locator.boundingBox()) ? box : readSettledBox(locator);
 }
 
 /** A timer in the page fires after the app's shorter long-press timer, however slow the page is. */
