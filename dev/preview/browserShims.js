@@ -1,8 +1,3 @@
-import { TextInput } from 'react-native';
-
-// The bottom sheet's input calls this method, which react-native-web has under an older name.
-TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
-
 // A browser scrolls to a focused field, which displaces a sheet that is still sliding in.
 const { focus } = HTMLElement.prototype;
 HTMLElement.prototype.focus = function focusWithoutScrolling(options) {

@@ -31,6 +31,7 @@ export default function CodeField({ code, error, onChange }) {
           autoFocus
           autoComplete="one-time-code"
           caretHidden
+          disableFullscreenUI
           inputMode="numeric"
           value={code}
           style={[StyleSheet.absoluteFill, styles.field]}

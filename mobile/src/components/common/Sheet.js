@@ -15,14 +15,13 @@ const MODAL_HEIGHT_FRACTION = 0.88;
 // On a tablet, a taller sheet would cover the page with empty space.
 const MAX_TOOL_HEIGHT = 420;
 const HANDLE_HEIGHT = 20;
+// Above 0, because the library ignores a move to position 0.
+const MIN_TOP_MARGIN = 8;
 
-function useMaxSheetHeight({ isModal, isAtSide }) {
-  const { height } = useWindowDimensions();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  if (isModal) return height * MODAL_HEIGHT_FRACTION;
-  // Only the shorter sheet fits above the keyboard.
-  const fraction = isAtSide && !isKeyboardVisible ? SIDE_HEIGHT_FRACTION : TOOL_HEIGHT_FRACTION;
-  return Math.min(height * fraction, MAX_TOOL_HEIGHT);
+function getHeightLimit(windowHeight, { isModal, isAtSide }) {
+  if (isModal) return windowHeight * MODAL_HEIGHT_FRACTION;
+  const fraction = isAtSide ? SIDE_HEIGHT_FRACTION : TOOL_HEIGHT_FRACTION;
+  return Math.min(windowHeight * fraction, MAX_TOOL_HEIGHT);
 }
 
 function renderBackdrop(props) {
@@ -62,9 +61,14 @@ export default function Sheet({
 }) {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  // The content is padded by the keyboard. The library's `BottomSheetTextInput` is not used: it can
+  // miss a keyboard's dismissal, and its offset is wrong after a rotation.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const isAtSide = sideWidth > 0;
-  const maxHeight = useMaxSheetHeight({ isModal, isAtSide }) - HANDLE_HEIGHT;
+  const heightLimit = getHeightLimit(windowHeight, { isModal, isAtSide }) + keyboardHeight;
+  const availableHeight = windowHeight - insets.top - MIN_TOP_MARGIN;
+  const maxHeight = Math.min(heightLimit, availableHeight) - HANDLE_HEIGHT;
   useBackButton(onBack ?? onClose);
 
   return (
@@ -77,7 +81,6 @@ export default function Sheet({
       // Sliders, lists and color panels need their own drags.
       enableContentPanningGesture={false}
       enableOverDrag={false}
-      keyboardBlurBehavior="restore"
       topInset={insets.top}
       animatedPosition={animatedPosition}
       backdropComponent={isModal ? renderBackdrop : undefined}
@@ -104,7 +107,7 @@ export default function Sheet({
           style={{
             maxHeight,
             height: hasFixedHeight ? maxHeight : undefined,
-            paddingBottom: insets.bottom,
+            paddingBottom: Math.max(insets.bottom, keyboardHeight),
             paddingRight: isAtSide ? insets.right : 0,
           }}
         >
