@@ -8,8 +8,10 @@ import {
   getNavigationState,
   launchApp,
   loadRootComponent,
+  mockServer,
   openLink,
   pressControls,
+  typeText,
 } from './test/support/productionApp';
 
 const NEW_POSTER = ['New project', 'Create'];
@@ -92,6 +94,53 @@ describe('the Editor', () => {
       await pressControls(label);
       expectNoIgnoredClassNames();
     }
+  });
+});
+
+describe('with a shared book', () => {
+  const SHARE = {
+    fileId: 'f_1',
+    webLink: 'https://snipfold.test/v/token',
+    title: 'Class book',
+    pageCount: 2,
+    sizeBytes: 1000,
+    updatedAt: '2027-01-01T00:00:00Z',
+    hasPasscode: false,
+    accessKey: null,
+    presenterKey: 'key',
+  };
+
+  beforeEach(async () => {
+    mockServer({ 'GET /health': { data: { service: 'snipfold' } } });
+    await pressControls('Settings', 'Server');
+    await typeText('Server address', 'snipfold.test');
+    await pressControls('Save', 'Back', ...NEW_BOOK, 'Share', 'Create link');
+
+    const { projectId } = getNavigationState().routes.find(({ name }) => name === 'Share').params;
+    mockServer({
+      'POST /auth/request': { status: 204 },
+      'POST /auth/verify': { data: { token: 'token' } },
+      [`PUT /shares/${projectId}`]: { data: SHARE },
+      'GET /shares': {
+        data: { shares: [{ ...SHARE, projectId }], usedBytes: 1000, quotaBytes: 1e9 },
+      },
+    });
+    await typeText('Email', 'anna@example.com');
+    await pressControls('Send code');
+    await typeText('6-digit code', '123456');
+  });
+
+  test.each([
+    ['the link', [], 'Reset link'],
+    ['the QR card', ['QR card'], 'Save'],
+    ['the confirmation of Stop sharing', ['Stop sharing'], 'Cancel'],
+    ['presenting', ['Present'], 'Stop presenting'],
+    ['the list of shares', ['Back', 'Back', 'Settings'], 'Stop sharing Class book'],
+  ])('%s shows with no warning', async (description, controlLabels, expectedLabel) => {
+    await pressControls(...controlLabels);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    expectNoIgnoredClassNames();
   });
 });
 

@@ -5,9 +5,12 @@ import { Asset } from 'expo-asset';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { randomUUID } from 'node:crypto';
 import { AppRegistry, Linking } from 'react-native';
 
+import { mockHttp } from './httpMock';
+import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 import { registerNativeStyles } from './nativeStyles';
 import { createPhotoBytes, readTestFont } from './rendering';
 
@@ -15,6 +18,7 @@ jest.mock('../../global.css', () => ({}));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-secure-store');
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 200, height: 300 }),
@@ -28,6 +32,7 @@ const PHOTO_SIZE = { width: 100, height: 100 };
 const FRAME_MS = 100;
 const SETTLE_STEP_MS = 200;
 const SETTLE_STEP_COUNT = 4;
+const WEBSOCKET_CONNECTING = 0;
 
 const measuredViews = new WeakSet();
 
@@ -43,6 +48,13 @@ function mockPhotoModules() {
   const context = { resize() {}, renderAsync: async () => image, release() {} };
   ImageManipulator.manipulate.mockReturnValue(context);
   launchImageLibraryAsync.mockImplementation(async () => ({ assets: [writePhoto()] }));
+}
+
+function mockSecureStore() {
+  const store = createMemoryKeyValueStore();
+  getItemAsync.mockImplementation(store.getItem);
+  setItemAsync.mockImplementation(store.setItem);
+  deleteItemAsync.mockImplementation(store.removeItem);
 }
 
 /** Jest gives every asset the same id, so each bundled font is the default one. */
@@ -95,6 +107,7 @@ export async function launchApp(RootComponent) {
   await AsyncStorage.clear();
   await mockFontAssets();
   mockPhotoModules();
+  mockSecureStore();
   mockFrameClock();
   registerNativeStyles();
   Linking.addEventListener.mockClear();
@@ -116,12 +129,24 @@ export async function pressControls(...labels) {
   }
 }
 
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitForIdle();
+}
+
 export async function openLink(url) {
   for (const [, listener] of Linking.addEventListener.mock.calls) listener({ url });
   await waitForIdle();
 }
 
+const findComponent = (name) => screen.UNSAFE_root.find(({ type }) => type.name === name);
+
 export function getNavigationState() {
-  const homeScreen = screen.UNSAFE_root.find(({ type }) => type.name === 'HomeScreen');
-  return homeScreen.props.navigation.getState();
+  return findComponent('HomeScreen').props.navigation.getState();
+}
+
+/** See `mockHttp` for `handlers`. A WebSocket never opens. */
+export function mockServer(handlers) {
+  mockHttp(findComponent('AppProviders').props.services.apiClient, handlers);
+  global.WebSocket = jest.fn(() => ({ readyState: WEBSOCKET_CONNECTING, close() {} }));
 }

@@ -1,11 +1,29 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createNavigationContainerRef,
+  createNavigatorFactory,
+  NavigationContainer,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
+import { Fragment } from 'react';
 
 import AppProviders from '../../src/context/AppProviders';
 
-const Stack = createStackNavigator();
+/** A stack with no cards, whose opening animation would update React outside `act`. */
+function UnanimatedStack(props) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  return (
+    <NavigationContent>
+      {state.routes.map(({ key }) => (
+        <Fragment key={key}>{descriptors[key].render()}</Fragment>
+      ))}
+    </NavigationContent>
+  );
+}
+
+const Stack = createNavigatorFactory(UnanimatedStack)();
 
 // As at the app's launch. Each icon would otherwise load the font and update outside `act`.
 beforeAll(() => Ionicons.loadFont());
@@ -24,7 +42,7 @@ export function renderWithApp(element, { store, services }, routeNames = []) {
     return (
       <AppProviders store={store} services={services}>
         <NavigationContainer ref={navigation}>
-          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+          <Stack.Navigator>
             <Stack.Screen name="Test">{() => children}</Stack.Screen>
             {routeNames.map((name) => (
               <Stack.Screen key={name} name={name}>

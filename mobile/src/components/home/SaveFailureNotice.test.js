@@ -1,7 +1,7 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { act, screen } from '@testing-library/react-native';
 
 import { createShapeLayer } from '../../../test/support/builders';
+import { renderWithApp } from '../../../test/support/renderWithApp';
 import { createTestApp, openTestProject } from '../../../test/support/testApp';
 import { insertLayers } from '../../store/editThunks';
 import { saveOpenProject } from '../../store/openProjectThunks';
@@ -17,11 +17,7 @@ beforeEach(async () => {
   app.store.dispatch(insertLayers([createShapeLayer()]));
   app.device.disk.capacityBytes = app.device.disk.getUsedBytes();
   await Promise.allSettled([app.store.dispatch(saveOpenProject())]);
-  render(
-    <Provider store={app.store}>
-      <SaveFailureNotice />
-    </Provider>,
-  );
+  renderWithApp(<SaveFailureNotice />, app);
 });
 
 test('the notice names the project whose save failed', () => {
