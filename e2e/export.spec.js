@@ -67,6 +67,17 @@ test('zoom and selection change no exported pixel', async ({ page }) => {
   expect(zoomedFile.buffer.equals(expected.buffer)).toBe(true);
 });
 
+test('zooming out changes no exported pixel', async ({ page }) => {
+  await openPoster(page);
+  const expected = await exportProject(page);
+
+  await pinchOnCanvas(page, { x: 540, y: 100 }, { scale: 0.1, radius: 170 });
+  const { buffer } = await exportProject(page);
+
+  expect((await convertToViewportPoint(page, { x: 0, y: 0 })).x).toBeGreaterThan(140);
+  expect(buffer.equals(expected.buffer)).toBe(true);
+});
+
 test('an A4 poster prints at its true size', async ({ page }) => {
   await openPoster(page, { project: { width: 2480, height: 3508 } });
 

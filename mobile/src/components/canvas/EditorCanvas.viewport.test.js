@@ -24,6 +24,33 @@ test('a pinch zooms around the fingers', async () => {
   expect(readViewport()).toEqual({ x: -184, y: -284, scale: 3 });
 });
 
+test('a pinch zooms out to a quarter of the fitted size, with the page centered', async () => {
+  await renderCanvas();
+
+  await performPinch({ center: [100, 150], scale: 0.1 });
+
+  expect(readViewport()).toEqual({ x: 166, y: 166, scale: 0.25 });
+});
+
+test('a slight zoom out returns to the fitted page', async () => {
+  await renderCanvas();
+
+  await performPinch({ center: [200, 200], scale: 0.9 });
+  await finishAnimations();
+
+  expect(readViewport()).toEqual(FIT_VIEWPORT);
+});
+
+test('"Fit to screen" ends a zoom out', async () => {
+  await renderCanvas();
+  await performPinch({ center: [200, 200], scale: 0.5 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Fit to screen' }));
+  await finishAnimations();
+
+  expect(readViewport()).toEqual(FIT_VIEWPORT);
+});
+
 test('a drag on the background pans a zoomed page up to its edge', async () => {
   await renderCanvas();
   await performPinch({ center: [200, 200], scale: 2 });

@@ -14,12 +14,12 @@ import { clampViewport, createViewport, getFitViewport, revealRect } from './vie
 
 const ANIMATION_DURATION_MS = 180;
 const BUTTON_ZOOM = 2;
-// A smaller zoom returns to the fitted page when the fingers lift.
-const MIN_ZOOM = 1.02;
+// A zoom in this range returns to the fitted page when the fingers lift.
+const FIT_ZOOM_RANGE = { min: 0.8, max: 1.02 };
 
 /**
  * Holds the zoom and pan, and keeps the selection in `visibleArea` while a sheet is open.
- * `zoomedViewport` is React state: the viewport at rest, or null while the whole page fits.
+ * `zoomedViewport` is React state: the viewport at rest, or null for the fitted page.
  * The functions in `controls` are worklets.
  */
 export default function useViewport({ pageSize, canvasArea, visibleArea, scene }) {
@@ -38,7 +38,11 @@ export default function useViewport({ pageSize, canvasArea, visibleArea, scene }
 
     function getZoomedViewport() {
       'worklet';
-      return viewport.get().scale > fitViewport.scale * MIN_ZOOM ? { ...viewport.get() } : null;
+      const { scale } = viewport.get();
+      const isZoomedIn = scale > fitViewport.scale * FIT_ZOOM_RANGE.max;
+      const isZoomedOut =
+        scale < getFitViewport(pageSize, visibleArea.get()).scale * FIT_ZOOM_RANGE.min;
+      return isZoomedIn || isZoomedOut ? { ...viewport.get() } : null;
     }
 
     function animateViewport(target) {

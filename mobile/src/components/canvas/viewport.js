@@ -4,6 +4,8 @@ import { getContainScale, getRectCenter } from '../../document/geometry';
 import { clampToRange } from '../../utils/math';
 
 const MARGIN = 16;
+// Below 1, so that the handles of a layer that is larger than the page can be reached.
+const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 12;
 export const MIN_AREA_SIDE = 4 * MARGIN;
 
@@ -48,7 +50,7 @@ export function getFitViewport(pageSize, area) {
 export function getZoomRange(pageSize, canvasArea, visibleArea) {
   'worklet';
   return {
-    min: getFitViewport(pageSize, visibleArea).scale,
+    min: getFitViewport(pageSize, visibleArea).scale * MIN_ZOOM,
     max: getFitViewport(pageSize, canvasArea).scale * MAX_ZOOM,
   };
 }
@@ -83,7 +85,7 @@ export function clampViewport({ x, y, scale }, pageSize, area) {
 export function revealRect(viewport, pageRect, pageSize, area) {
   'worklet';
   const scale = clampToRange((area.height - 2 * MARGIN) / pageRect.height, {
-    min: getFitViewport(pageSize, area).scale,
+    min: Math.min(getFitViewport(pageSize, area).scale, viewport.scale),
     max: viewport.scale,
   });
   const center = getRectCenter(pageRect);

@@ -20,7 +20,7 @@ export function getRegionPageRect({ x, y, width, height, scale }) {
 }
 
 /**
- * Returns the whole page at its fitted resolution and, while zoomed in, the visible part at the
+ * Returns the whole page at its fitted resolution and, while zoomed, the visible part at the
  * screen's resolution. Neither has more pixels than the canvas, at any zoom.
  */
 export function listRegions({ pageSize, canvasArea, zoomedViewport, pixelRatio }) {
