@@ -1,3 +1,4 @@
+import { sortByReadingOrder, sortByStackingOrder } from './areaOrder.js';
 import { formatPageName } from './views.js';
 
 /** The margin that a note's badge needs beside its area, as a fraction of the page. */
@@ -40,22 +41,52 @@ function createNoteButton(area) {
   return button;
 }
 
-/** Returns the link or note button that covers a layer of the page. */
-export function createAreaElement(area, { width, height }) {
-  const element = area.note ? createNoteButton(area) : createLink(area);
-  const left = (area.x - area.width / 2) / width;
-  const right = (area.x + area.width / 2) / width;
-  const top = (area.y - area.height / 2) / height;
-  element.className = 'area';
-  element.classList.toggle('is-at-page-edge', Math.min(top, 1 - right) < BADGE_MARGIN);
-  element.title = area.note ? 'Show note' : describeLink(area);
-  element.setAttribute('aria-label', area.label.trim() || element.title);
-  Object.assign(element.style, {
-    left: `${100 * left}%`,
-    top: `${100 * top}%`,
+/** Returns the style that centers an element on `area`, at the area's size and rotation. */
+function getAreaStyle(area, { width, height }) {
+  return {
+    left: `${(100 * area.x) / width}%`,
+    top: `${(100 * area.y) / height}%`,
     width: `${(100 * area.width) / width}%`,
     height: `${(100 * area.height) / height}%`,
+    translate: '-50% -50%',
     rotate: `${area.rotation}deg`,
+  };
+}
+
+/** Returns the link or note button that covers a layer of the page. */
+function createControl(area, { width, height }) {
+  const control = area.note ? createNoteButton(area) : createLink(area);
+  const right = (area.x + area.width / 2) / width;
+  const top = (area.y - area.height / 2) / height;
+  control.className = 'area';
+  control.classList.toggle('is-at-page-edge', Math.min(top, 1 - right) < BADGE_MARGIN);
+  control.title = area.note ? 'Show note' : describeLink(area);
+  control.setAttribute('aria-label', area.label.trim() || control.title);
+  return control;
+}
+
+/** Returns an element that forwards clicks to `control`. page.css sets its minimum size. */
+function createTouchTarget(control) {
+  const touchTarget = document.createElement('span');
+  touchTarget.className = 'touch-target';
+  touchTarget.setAttribute('aria-hidden', 'true');
+  touchTarget.addEventListener('click', () => control.click());
+  return touchTarget;
+}
+
+/**
+ * Returns a control and a touch target for each area, in reading order. Smaller controls stack above
+ * larger ones, and every touch target stacks below all the controls.
+ */
+export function createAreaElements(areas, manifest) {
+  const stackingOrder = sortByStackingOrder(areas);
+  return sortByReadingOrder(areas, manifest.readingDirection).flatMap((area) => {
+    const control = createControl(area, manifest);
+    const touchTarget = createTouchTarget(control);
+    const style = getAreaStyle(area, manifest);
+    const zIndex = stackingOrder.indexOf(area);
+    Object.assign(control.style, style, { zIndex });
+    Object.assign(touchTarget.style, style, { zIndex: zIndex - areas.length });
+    return [touchTarget, control];
   });
-  return element;
 }

@@ -1,4 +1,4 @@
-import { createAreaElement } from './areas.js';
+import { createAreaElements } from './areas.js';
 import { cloneTemplate } from './dom.js';
 import { getPageUrl } from './shareUrls.js';
 import { formatPageName } from './views.js';
@@ -24,9 +24,7 @@ export class Page {
     this.element.dataset.index = pageIndex;
     this.element.querySelector('.page-text p').textContent = text;
     this.element.querySelector('.page-text').append(...descriptions.map(createDescription));
-    this.element
-      .querySelector('.areas')
-      .append(...areas.map((area) => createAreaElement(area, manifest)));
+    this.element.querySelector('.areas').append(...createAreaElements(areas, manifest));
     this.element.querySelector('.retry').addEventListener('click', () => this.loadImage());
   }
 

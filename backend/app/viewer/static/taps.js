@@ -6,7 +6,7 @@ const CENTER_ZONE = 0.18;
 const CORNER_SIZE = 0.16;
 
 function isOnControl(event) {
-  return Boolean(event.target.closest('a, button'));
+  return Boolean(event.target.closest('a, button, .touch-target'));
 }
 
 /** Handles the pointer without a drag: a click turns, a double tap zooms, a hover lifts a corner. */

@@ -6,7 +6,7 @@
     {% if page.text %}
     <p dir="auto">{{ page.text }}</p>
     {% endif %}
-    {% for area in page.areas %}
+    {% for area in page.areas | sort(attribute="x", reverse=manifest.readingDirection == "rtl") | sort(attribute="y") %}
       {% if area.url %}
     <a href="{{ area.url }}" target="_blank" rel="noopener noreferrer">{{ area.label or area.url }}</a>
       {% elif area.pageIndex is not none %}

@@ -39,10 +39,26 @@
   display: none;
 }
 
+/* The stacking context keeps a touch target's negative z-index above the page. */
+.areas {
+  isolation: isolate;
+}
+
 .area {
   position: absolute;
   border-radius: 4px;
   transition: background-color 0.15s;
+}
+
+.touch-target {
+  position: absolute;
+}
+
+@media (any-pointer: coarse) {
+  .touch-target {
+    min-width: 44px;
+    min-height: 44px;
+  }
 }
 
 .page:not([inert]) .area {
@@ -59,7 +75,8 @@
   }
 }
 
-.area:active {
+.area:active,
+.touch-target:active + .area {
   background-color: rgb(255 183 3 / 0.35);
 }
 
