@@ -133,6 +133,21 @@ test.describe('during a presentation', () => {
     await expectPosition(page, '2 of 5');
   });
 
+  test('a reader who turned a page after the end follows the next presentation', async ({
+    page,
+    startPresentation,
+  }) => {
+    await page.clock.setFixedTime(new Date());
+    presenter.stopPresentation();
+    await getButton(page, 'Leave').waitFor({ state: 'hidden' });
+    await getButton(page, 'Next page').tap();
+    await expectPosition(page, '3 of 5');
+
+    await startPresentation(share, 5);
+
+    await expectPosition(page, '5 of 5');
+  });
+
   test('a reader who turned a page can rejoin', async ({ page }) => {
     await getButton(page, 'Next page').tap();
     await expectPosition(page, '3 of 5');

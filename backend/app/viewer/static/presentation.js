@@ -54,6 +54,7 @@ export function bindPresentation({ turner, shareEvents }) {
     renderBanner();
   });
   turner.addEventListener('navigate', () => {
+    if (presenterPageIndex === null) return;
     isFollowing = false;
     renderBanner();
   });
