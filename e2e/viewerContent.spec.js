@@ -128,6 +128,8 @@ test.describe('search', () => {
   const annotations = {
     1: { text: 'Trams and tiles', areas: [createArea({ note: 'Quiz answer' })] },
     3: { text: '🎉 Große Straße: Ana’s Café by the\nriver 東京' },
+    4: { text: 'Crème brûlée à Łódź, cœur de Tromsø, 1914–1918 and 1939 – 1945' },
+    5: { text: 'Newton’s laws: “inertia”, 50% photo-synthesis. أحمد' },
   };
 
   test('a result opens its page', async ({ page, openBook }) => {
@@ -144,6 +146,19 @@ test.describe('search', () => {
     ["ana's", 'Ana’s'],
     ['the river', 'the river'],
     ['東京', '東京'],
+    ['lodz', 'Łódź'],
+    ['tromso', 'Tromsø'],
+    ['coeur', 'cœur'],
+    ['co', 'cœ'],
+    ['احمد', 'أحمد'],
+    ['1914-1918', '1914–1918'],
+    ['1939-1945', '1939'],
+    ['photosynthesis', 'photo-synthesis'],
+    ['newtons', 'Newton’s'],
+    [`"Newton's laws"`, 'Newton’s laws'],
+    ['inertia?', 'inertia'],
+    ['creme, brulee', 'Crème brûlée'],
+    ['50%', '50%'],
   ]) {
     test(`"${query}" finds "${expectedMatch}"`, async ({ page, openBook }) => {
       await openBook({ annotations });
@@ -153,6 +168,14 @@ test.describe('search', () => {
       await expect(page.locator('mark')).toHaveText([expectedMatch]);
     });
   }
+
+  test('a query of only punctuation matches no page', async ({ page, openBook }) => {
+    await openBook({ annotations });
+
+    await searchBook(page, '? -');
+
+    await expect(page.getByText('No pages match “? -”.')).toBeVisible();
+  });
 
   test('notes are not searched', async ({ page, openBook }) => {
     await openBook({ annotations });
