@@ -95,6 +95,20 @@ def test_failed_attempts_are_rate_limited(client, share_token, monkeypatch, limi
     assert get_error(unlock_share(client, share_token)) == (429, "rate_limited")
 
 
+@pytest.mark.parametrize(
+    "limit_name", ["MAX_FAILED_ATTEMPTS_PER_ADDRESS", "MAX_FAILED_ATTEMPTS_PER_SHARE"]
+)
+def test_passcode_change_resets_the_rate_limit(
+    client, owner_headers, share_token, monkeypatch, limit_name
+):
+    monkeypatch.setattr(share_access, limit_name, 1)
+    unlock_share(client, share_token, "incorrect")
+
+    set_passcode(client, owner_headers, "new passcode")
+
+    assert unlock_share(client, share_token, "new passcode").status_code == 200
+
+
 def test_successful_attempts_do_not_count(client, share_token, monkeypatch):
     monkeypatch.setattr(share_access, "MAX_FAILED_ATTEMPTS_PER_ADDRESS", 1)
 

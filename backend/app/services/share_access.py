@@ -113,8 +113,9 @@ async def unlock_share(
     async with begin_session(engine) as session:
         share = await find_share(session, token)
     if share.passcode_hash is not None:
-        address_key = f"unlock-address:{token}:{client_address}"
-        share_key = f"unlock-share:{token}"
+        # The keys include passcode_hash, so that a passcode change resets both limits.
+        address_key = f"unlock-address:{token}:{share.passcode_hash}:{client_address}"
+        share_key = f"unlock-share:{token}:{share.passcode_hash}"
         await enforce_rate_limit(
             engine, address_key, MAX_FAILED_ATTEMPTS_PER_ADDRESS, RATE_LIMIT_WINDOW
         )
