@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from app.services import share_access
@@ -19,6 +21,15 @@ def test_passcode_page_reveals_no_title_or_cover(client, viewer_url):
     assert response.status_code == 403
     assert TITLE not in response.text
     assert "/shares/" not in response.text
+
+
+@pytest.mark.parametrize(
+    "attribute", ['type="text"', 'autocapitalize="none"', 'autocorrect="off"', 'spellcheck="false"']
+)
+def test_passcode_field_shows_the_text_as_typed(client, viewer_url, attribute):
+    [input_tag] = re.findall(r'<input id="passcode"[^>]*>', client.get(viewer_url).text)
+
+    assert attribute in input_tag
 
 
 def test_correct_passcode_opens_the_book_without_a_key_in_the_address(client, viewer_url):
