@@ -1,5 +1,5 @@
 const { expectCanvasColor } = require('./support/canvas');
-const { dragWithMouse, getButton, readSettledBox, tapButton } = require('./support/controls');
+const { dragWithMouse, getButton, readVisibleBox, tapButton } = require('./support/controls');
 const { openEditor, readLayers } = require('./support/editor');
 const { expect, test } = require('./support/fixtures');
 const { performDrag } = require('./support/touch');
@@ -20,7 +20,7 @@ async function openLayersPanel(page, layerCount) {
 }
 
 async function getRowCenter(page, name) {
-  const { x, y, width, height } = await readSettledBox(getButton(page, name));
+  const { x, y, width, height } = await readVisibleBox(getButton(page, name));
   return { x: x + width / 2, y: y + height / 2 };
 }
 

@@ -1,6 +1,7 @@
 /** Touches and pixel reads on the Editor's canvas. Points are `{ x, y }` in page pixels. */
 const { expect } = require('@playwright/test');
 
+const { readSettledBox } = require('./controls');
 const { expectColor, readScreenPixels } = require('./pixels');
 const { performDrag, performPinch } = require('./touch');
 
@@ -9,9 +10,8 @@ const COLOR_TOLERANCE = 12;
 /** Returns the page's position in the viewport, and its scale, once it has stopped moving. */
 async function readPagePlacement(page) {
   const locator = page.getByRole('img', { name: /^Page, \d+ by \d+ pixels$/ });
-  await (await locator.elementHandle()).waitForElementState('stable');
   const pageWidth = Number((await locator.getAttribute('aria-label')).match(/\d+/)[0]);
-  const { x, y, width } = await locator.boundingBox();
+  const { x, y, width } = await readSettledBox(locator);
   return { x, y, scale: width / pageWidth };
 }
 

@@ -1,5 +1,4 @@
 /** Buttons, tabs, dialogs, pickers and sliders, on any screen. */
-const { isDeepStrictEqual } = require('node:util');
 
 const DRAG_STEP_COUNT = 8;
 // Playwright takes two equal frames as stable, but a sheet pauses for longer before it slides in.
@@ -32,18 +31,32 @@ async function chooseFiles(page, locator, files) {
   await fileChooser.setFiles(files);
 }
 
-function waitForFrames(page, frameCount) {
-  return page.evaluate(async (count) => {
-    for (let index = 0; index < count; index += 1) await new Promise(requestAnimationFrame);
-  }, frameCount);
+/** Runs in the page. Resolves when `element` and every sheet have kept their boxes for `frameCount` frames. */
+async function waitForStableBoxes(element, frameCount) {
+  const readBoxes = () =>
+    JSON.stringify(
+      [element, ...document.querySelectorAll('[role=dialog]')].map((node) =>
+        node.getBoundingClientRect(),
+      ),
+    );
+  let stableFrameCount = 0;
+  while (stableFrameCount < frameCount) {
+    const previousBoxes = readBoxes();
+    await new Promise(requestAnimationFrame);
+    stableFrameCount = readBoxes() === previousBoxes ? stableFrameCount + 1 : 0;
+  }
 }
 
-/** Resolves to the locator's bounding box once a sheet has finished sliding it in. */
+/** Resolves to the locator's bounding box once it and any sheet have stopped moving. */
 async function readSettledBox(locator) {
+  await locator.evaluate(waitForStableBoxes, SETTLED_FRAME_COUNT);
+  return locator.boundingBox();
+}
+
+/** Scrolls the locator into view, and resolves to its `readSettledBox`. */
+async function readVisibleBox(locator) {
   await locator.hover();
-  const box = await locator.boundingBox();
-  await waitForFrames(locator.page(), SETTLED_FRAME_COUNT);
-  return isDeepStrictEqual(box, await locator.boundingBox()) ? box : readSettledBox(locator);
+  return readSettledBox(locator);
 }
 
 /** A timer in the page fires after the app's shorter long-press timer, however slow the page is. */
@@ -70,7 +83,7 @@ async function dragWithMouse(page, start, end, { isLongPress = false, beforeRele
 
 /** Drags from the middle of a slider to `fraction` of its length. */
 async function dragSlider(page, name, fraction) {
-  const box = await readSettledBox(page.getByRole('slider', { name, exact: true }));
+  const box = await readVisibleBox(page.getByRole('slider', { name, exact: true }));
   const getPoint = (position) => ({ x: box.x + box.width * position, y: box.y + box.height / 2 });
   await dragWithMouse(page, getPoint(0.5), getPoint(fraction));
 }
@@ -82,6 +95,7 @@ module.exports = {
   dragWithMouse,
   getButton,
   readSettledBox,
+  readVisibleBox,
   selectTab,
   tapButton,
 };

@@ -1,7 +1,7 @@
 /** Steps that open a photo, edit it in the Image editor, and export it. */
 const { seedProject } = require('./app');
 const { tapCanvas } = require('./canvas');
-const { readSettledBox, tapButton } = require('./controls');
+const { readVisibleBox, tapButton } = require('./controls');
 const { openEditor, readLayers, tapLayerAction } = require('./editor');
 const { exportFile, getExportSheet } = require('./export');
 const { decodePixels } = require('./pixels');
@@ -40,7 +40,7 @@ async function closeImageEditor(page) {
 
 /** Returns a function from fractions of the content that the stage fits to viewport points. */
 async function measureStage(page, { aspectRatio = 4 / 3, margin }) {
-  const box = await readSettledBox(getStage(page));
+  const box = await readVisibleBox(getStage(page));
   const height = Math.min(box.height - 2 * margin, (box.width - 2 * margin) / aspectRatio);
   return (x, y) => ({
     x: box.x + box.width / 2 + (x - 0.5) * height * aspectRatio,
