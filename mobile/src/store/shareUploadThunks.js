@@ -16,7 +16,7 @@ const RENDER_FRACTION = 0.5;
 
 /** Resolves to the server's `{ fileId, webLink }`. */
 function uploadBook(services, session, { project, pageIds, readPage }, options) {
-  const { includesLayers, availableBytes, signal, onProgress } = options;
+  const { includesLayers, confirmRevealedWords, availableBytes, signal, onProgress } = options;
   const { fileSystem } = services.device;
   const source = { resources: services.renderer.getResources(project), pageIds, readPage };
 
@@ -25,6 +25,7 @@ function uploadBook(services, session, { project, pageIds, readPage }, options) 
       writeSharePackage(fileSystem, source, {
         createUri,
         includesLayers,
+        confirmRevealedWords,
         signal,
         onProgress: (fraction, message) => onProgress?.(fraction * RENDER_FRACTION, message),
       }),
@@ -47,10 +48,10 @@ function uploadBook(services, session, { project, pageIds, readPage }, options) 
  * Uploads a book, or its new version, and stores the outcome on the project. A cancellation or an
  * expired session restores the earlier status.
  *
- * @param {{ includesLayers?: boolean, signal?: AbortSignal, onProgress?: Function }} [options]
+ * @param {object} [options] Those of `writeSharePackage`, without `createUri`.
  */
 export const shareProject =
-  (projectId, { includesLayers = false, signal, onProgress } = {}) =>
+  (projectId, { includesLayers = false, confirmRevealedWords, signal, onProgress } = {}) =>
   async (dispatch, getState, services) => {
     let previousShare = selectShareInfo(getState(), projectId);
     const storeStatus = (changes) =>
@@ -66,7 +67,7 @@ export const shareProject =
       await storeStatus({ status: 'uploading', error: null });
 
       const book = await dispatch(readProject(projectId));
-      const options = { includesLayers, availableBytes, signal, onProgress };
+      const options = { includesLayers, confirmRevealedWords, availableBytes, signal, onProgress };
       const { fileId, webLink } = await uploadBook(services, session, book, options);
       await storeStatus({
         status: 'shared',

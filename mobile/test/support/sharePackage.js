@@ -26,7 +26,7 @@ async function readArchive(bytes) {
  * @param {object} content `layers` and `background` of one page, or `pages`; `photos` by path.
  */
 export async function packageBook({ layers, background, photos, includesLayers, ...content }) {
-  const { pages = [createPage({ layers, background })] } = content;
+  const { pages = [createPage({ layers, background })], confirmRevealedWords } = content;
   const project = createTestProject({ type: 'book', ...content.project });
   const { fileSystem } = createMemoryDevice();
   const source = {
@@ -35,7 +35,11 @@ export async function packageBook({ layers, background, photos, includesLayers, 
     readPage: async (pageId) => pages.find(({ id }) => id === pageId),
   };
   const { createUri } = createTemporaryFiles(fileSystem);
-  const files = await writeSharePackage(fileSystem, source, { createUri, includesLayers });
+  const files = await writeSharePackage(fileSystem, source, {
+    createUri,
+    includesLayers,
+    confirmRevealedWords,
+  });
   const bookBytes = await fileSystem.readBytes(files.bookUri);
   return {
     original: { project, pages, photos },

@@ -19,11 +19,10 @@ function encodeUri(url) {
   return PDFString.of(characters.join('').replace(/[\\()]/g, '\\$&'));
 }
 
-/** Returns undefined for a link to a page that the PDF does not have. */
-function createLinkAction(link, pdfPagesById) {
-  if (link.type === 'url') return { S: 'URI', URI: encodeUri(link.url) };
-  const targetPage = pdfPagesById.get(link.pageId);
-  return targetPage && { S: 'GoTo', D: [targetPage.ref, 'Fit'] };
+function createLinkAction({ url, pageIndex }, pdfPages) {
+  return url
+    ? { S: 'URI', URI: encodeUri(url) }
+    : { S: 'GoTo', D: [pdfPages[pageIndex].ref, 'Fit'] };
 }
 
 function addLinkAnnotation(pdfPage, project, corners, action) {
@@ -64,13 +63,14 @@ export async function writePdf(fileSystem, uri, { resources, pages }, { signal, 
   const scale = Math.max(project.width, project.height) <= MAX_DOUBLED_SIDE ? 2 : 1;
   const imageOptions = { format: 'jpeg', quality: JPEG_QUALITY, scale, signal };
   const pdf = await createDocument(project);
-  const pdfPagesById = new Map(pages.map(({ id }) => [id, pdf.addPage([width, height])]));
+  const pageIds = pages.map(({ id }) => id);
+  const pdfPages = pages.map(() => pdf.addPage([width, height]));
   const writer = await createPdfFileWriter(fileSystem, uri, pdf);
 
-  for (const [completedCount, { id, index, read }] of pages.entries()) {
+  for (const [completedCount, { index, read }] of pages.entries()) {
     reportPageProgress(onProgress, completedCount, pages.length);
     const page = await read();
-    const pdfPage = pdfPagesById.get(id);
+    const pdfPage = pdfPages[completedCount];
     const image = await pdf.embedJpg(
       await encodeExportPage(page, resources, { ...imageOptions, pageIndex: index }),
     );
@@ -78,9 +78,8 @@ export async function writePdf(fileSystem, uri, { resources, pages }, { signal, 
     await image.embed();
     await writer.flushObject(image.ref);
 
-    for (const { link, corners } of listLinkAreas(page, resources)) {
-      const action = createLinkAction(link, pdfPagesById);
-      if (action) addLinkAnnotation(pdfPage, project, corners, action);
+    for (const area of await listLinkAreas(page, resources, { pageIds, signal })) {
+      addLinkAnnotation(pdfPage, project, area.corners, createLinkAction(area, pdfPages));
     }
   }
   await writer.finishFile();

@@ -80,7 +80,7 @@ test('each cross-reference points at its object', async () => {
 
 test.each([
   ['mailto:ana@example.com', 'mailto:ana@example.com'],
-  ['https://example.com/a)b\\c(', 'https://example.com/a)b\\c('],
+  ['https://example.com/?a)b\\c(', 'https://example.com/?a)b\\c('],
   ['https://example.com/été?q=a%20b', 'https://example.com/%C3%A9t%C3%A9?q=a%20b'],
 ])('a link to %s opens %s', async (url, expected) => {
   const { pdf } = await exportPdf([createLinkedPage({ type: 'url', url })]);
@@ -111,6 +111,15 @@ test.each([
   ['an empty frame', createImageLayer({ path: null }, { link: WEB_LINK })],
 ])('%s has no link', async (_, layer) => {
   const { pdf } = await exportPdf([createPage({ layers: [layer] })]);
+
+  expect(listLinks(pdf)).toEqual([]);
+});
+
+test('a covered layer has no link', async () => {
+  const [linkedLayer] = createLinkedPage(WEB_LINK).layers;
+  const cover = createShapeLayer({ w: 220, h: 60 }, { x: 200, y: 100 });
+
+  const { pdf } = await exportPdf([createPage({ layers: [linkedLayer, cover] })]);
 
   expect(listLinks(pdf)).toEqual([]);
 });

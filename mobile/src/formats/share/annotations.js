@@ -1,7 +1,6 @@
 import { convertToPageSpace } from '../../document/geometry';
 import { parseLinkUrl } from '../../document/links';
 import { listInteractiveAreas } from '../../rendering/interactiveAreas';
-import { inspectLayers } from './layerVisibility';
 
 // Chinese and Japanese have no spaces, so each of their ideographs and kana is a term.
 const TERM_PATTERN = /[\u3041-\u9FFF]|(?:(?![\u3041-\u9FFF])[\p{L}\p{N}])+/gu;
@@ -19,8 +18,22 @@ function listConcealedTerms(inspectedLayers) {
 }
 
 /** A covered name is often repeated in its layer's link, as in `mailto:anna@example.com`. */
-function revealsConcealedWord(value, shownLayer) {
-  return listConcealedTerms([shownLayer]).some((term) => value.toLowerCase().includes(term));
+function listRepeatedWords(value, shownLayer) {
+  const terms = listConcealedTerms([shownLayer]).filter((term) =>
+    value.toLowerCase().includes(term),
+  );
+  return shownLayer.concealedWords.filter((word) =>
+    listTerms(word).some((term) => terms.includes(term)),
+  );
+}
+
+/** Returns the concealed words of `inspectLayers` that their own layer's link or note repeats. */
+export function listRevealedWords(inspectedLayers) {
+  return inspectedLayers
+    .filter(({ isShown }) => isShown)
+    .flatMap((entry) =>
+      listRepeatedWords(`${entry.layer.link?.url ?? ''} ${entry.layer.note}`, entry),
+    );
 }
 
 /** A name that is covered in a caption is often repeated in its photo's description. */
@@ -31,19 +44,20 @@ function redactDescription({ description }, concealedTerms) {
 }
 
 /** Returns `{ url }` or `{ pageIndex }`, or null when the layer has no link that can be shared. */
-function findLinkTarget(shownLayer, pageIds) {
-  const { link } = shownLayer.layer;
+function findLinkTarget(link, pageIds, isAllowed) {
   if (link?.type === 'page') {
     return pageIds.includes(link.pageId) ? { pageIndex: pageIds.indexOf(link.pageId) } : null;
   }
   const url = link && parseLinkUrl(link.url);
-  return url && !revealsConcealedWord(url, shownLayer) ? { url } : null;
+  return url && isAllowed(link.url) ? { url } : null;
 }
 
-function createArea(shownLayer, { x, y, width, height }, pageIds) {
+function createArea(shownLayer, { x, y, width, height }, { pageIds, includesRevealedWords }) {
   const { layer, text, description } = shownLayer;
-  const target = findLinkTarget(shownLayer, pageIds);
-  const note = revealsConcealedWord(layer.note, shownLayer) ? '' : layer.note.trim();
+  const isAllowed = (value) =>
+    includesRevealedWords || listRepeatedWords(value, shownLayer).length === 0;
+  const target = findLinkTarget(layer.link, pageIds, isAllowed);
+  const note = isAllowed(layer.note) ? layer.note.trim() : '';
   if (!target && !note) return null;
   return {
     ...convertToPageSpace({ x: x + width / 2, y: y + height / 2 }, layer),
@@ -58,13 +72,15 @@ function createArea(shownLayer, { x, y, width, height }, pageIds) {
 }
 
 /**
- * Resolves to the text, photo descriptions and link areas that a reader of the page can see.
+ * Returns the text, photo descriptions and link areas that a reader of a page can see.
  *
- * @param {{ pageImage: object, pageIds: string[] }} context The rendered page, and the page order.
- * @returns {Promise<import('../../api/schema').components['schemas']['PageAnnotations']>}
+ * @param {object[]} inspectedLayers The page's result of `inspectLayers`.
+ * @param {object} options
+ * @param {string[]} options.pageIds The page order.
+ * @param {boolean} [options.includesRevealedWords] Keeps the links and notes of `listRevealedWords`.
+ * @returns {import('../../api/schema').components['schemas']['PageAnnotations']}
  */
-export async function createPageAnnotations(page, resources, { pageImage, pageIds }) {
-  const inspectedLayers = await inspectLayers(page, pageImage, resources);
+export function createPageAnnotations(inspectedLayers, resources, options) {
   const concealedTerms = listConcealedTerms(inspectedLayers);
   const shownLayers = inspectedLayers
     .filter(({ isShown }) => isShown)
@@ -76,9 +92,10 @@ export async function createPageAnnotations(page, resources, { pageImage, pageId
   return {
     text: readingOrder.flatMap(({ text }) => text || []).join('\n'),
     descriptions: readingOrder.flatMap(({ description }) => description || []),
-    areas: listInteractiveAreas(page, resources).flatMap(({ layer, bounds }) => {
-      const shownLayer = shownLayers.find((candidate) => candidate.layer === layer);
-      return (shownLayer && createArea(shownLayer, bounds, pageIds)) ?? [];
-    }),
+    areas: shownLayers.flatMap((shownLayer) =>
+      listInteractiveAreas({ layers: [shownLayer.layer] }, resources).flatMap(
+        ({ bounds }) => createArea(shownLayer, bounds, options) ?? [],
+      ),
+    ),
   };
 }

@@ -250,6 +250,23 @@ describe('areas and descriptions', () => {
     expect(areas).toEqual([]);
   });
 
+  test('the creator is asked about a covered word that a note repeats', async () => {
+    const layers = [createSentence({}, { note: 'anna' }), createNameCover()];
+    const confirmRevealedWords = jest.fn();
+
+    await packageBook({ pages: [createPage(), createPage({ layers })], confirmRevealedWords });
+
+    expect(confirmRevealedWords.mock.calls).toEqual([[[{ word: 'Anna', pageIndex: 1 }]]]);
+  });
+
+  test('a note that repeats a covered word is shared once the creator confirms', async () => {
+    const layers = [createSentence({}, { note: 'Anna' }), createNameCover()];
+
+    const { annotations } = await packageBook({ layers, confirmRevealedWords: async () => true });
+
+    expect(annotations).toMatchObject([{ text: 'dear dear', areas: [{ note: 'Anna' }] }]);
+  });
+
   test('a page link has the current index of its page', async () => {
     const target = createPage();
     const link = { type: 'page', pageId: target.id };

@@ -8,9 +8,10 @@ import { yieldToEventLoop } from '../../utils/scheduling';
 import { MEGABYTE } from '../bytes';
 import { writeLambook } from '../lambook/writeLambook';
 import { IMAGE_EXTENSIONS } from '../pageImages';
-import { createPageAnnotations } from './annotations';
+import { createPageAnnotations, listRevealedWords } from './annotations';
 import { createEditablePage } from './editablePage';
 import { createFlattenedPage } from './flattenedPage';
+import { inspectLayers } from './layerVisibility';
 
 const MAX_UPLOAD_BYTES = 200 * MEGABYTE;
 
@@ -35,19 +36,29 @@ function createPackageFiles(fileSystem, createUri) {
   return { storeImage, getAssetUri: (path) => urisByPath.get(path) };
 }
 
-/** Resolves to the page's JPEG `uri`, its `annotations`, and its `bookPage` for the book file. */
-async function packagePage(page, context) {
+/** Resolves to the `path` and `uri` of the page's JPEG, its `inspectedLayers`, and any `editablePage`. */
+async function renderSharedPage(page, context) {
   const { resources, pageIds, includesLayers, storeImage, signal } = context;
   const { project } = resources;
   const pageIndex = pageIds.indexOf(page.id);
   const options = { width: project.width, isExport: true, pageIndex, signal };
   const pageImage = await renderPageImage(page, resources, options);
-  const annotations = await createPageAnnotations(page, resources, { pageImage, pageIds });
+  const inspectedLayers = await inspectLayers(page, pageImage, resources);
   const { path, uri } = await storeImage(pageImage, 'jpeg');
-  const bookPage = includesLayers
-    ? await createEditablePage(page, context)
-    : createFlattenedPage(page, { path, annotations, project, pageIds });
-  return { uri, annotations, bookPage };
+  const editablePage = includesLayers ? await createEditablePage(page, context) : null;
+  return { page, path, uri, inspectedLayers, editablePage };
+}
+
+/** Only the creator knows whether a note that repeats a covered word is a quiz answer or a leak. */
+async function annotatePages(renderedPages, { resources, pageIds }, confirmRevealedWords) {
+  const revealedWords = renderedPages.flatMap(({ inspectedLayers }, pageIndex) =>
+    listRevealedWords(inspectedLayers).map((word) => ({ word, pageIndex })),
+  );
+  const includesRevealedWords =
+    revealedWords.length > 0 && (await confirmRevealedWords?.(revealedWords));
+  return renderedPages.map(({ inspectedLayers }) =>
+    createPageAnnotations(inspectedLayers, resources, { pageIds, includesRevealedWords }),
+  );
 }
 
 /** The project's id and the dates of its editing are not on its pages, so they are replaced. */
@@ -63,6 +74,8 @@ function anonymizeProject(project, includesLayers) {
  *
  * @param {{ resources: object, pageIds: string[], readPage: Function }} source
  * @param {object} options `createUri(fileName)`, `includesLayers`, `signal` and `onProgress`.
+ * @param {(words: { word: string, pageIndex: number }[]) => Promise<boolean>} [options.confirmRevealedWords]
+ *   Resolves to whether links and notes that repeat covered words are shared. By default they are not.
  * @returns {Promise<{ bookUri, pageUris, annotationsUri, byteCount }>}
  */
 export async function writeSharePackage(fileSystem, source, options) {
@@ -71,24 +84,28 @@ export async function writeSharePackage(fileSystem, source, options) {
   const { storeImage, getAssetUri } = createPackageFiles(fileSystem, createUri);
   const context = { resources, pageIds, includesLayers, storeImage, signal };
 
-  const results = [];
+  const renderedPages = [];
   for (const [index, pageId] of pageIds.entries()) {
     onProgress?.(index / pageIds.length, `Preparing page ${index + 1} of ${pageIds.length}`);
     await yieldToEventLoop();
     throwIfCancelled(signal);
-    results.push(await packagePage(await readPage(pageId), context));
+    renderedPages.push(await renderSharedPage(await readPage(pageId), context));
   }
+  const pageAnnotations = await annotatePages(renderedPages, source, options.confirmRevealedWords);
 
   const bookUri = await createUri('book.lambook');
   const project = anonymizeProject(resources.project, includesLayers);
-  const pages = results.map(({ bookPage }) => bookPage);
+  const pages = renderedPages.map(
+    ({ page, path, editablePage }, index) =>
+      editablePage ??
+      createFlattenedPage(page, { path, annotations: pageAnnotations[index], project, pageIds }),
+  );
   await writeLambook(fileSystem, bookUri, { project, pages, getAssetUri }, { signal });
 
   const annotationsUri = await createUri('annotations.json');
-  const annotations = { pages: results.map((result) => result.annotations) };
-  await fileSystem.writeFile(annotationsUri, JSON.stringify(annotations));
+  await fileSystem.writeFile(annotationsUri, JSON.stringify({ pages: pageAnnotations }));
 
-  const pageUris = results.map(({ uri }) => uri);
+  const pageUris = renderedPages.map(({ uri }) => uri);
   let byteCount = 0;
   for (const uri of [bookUri, annotationsUri, ...pageUris]) {
     byteCount += await fileSystem.getFileSize(uri);
