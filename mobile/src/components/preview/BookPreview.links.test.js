@@ -89,6 +89,18 @@ test('a tap on a layer with a note shows the note', async () => {
   expect(screen.getByText('Lisbon')).toBeTruthy();
 });
 
+test('a small layer takes the tap from a larger one whose box spans it', async () => {
+  const layers = [
+    createShapeLayer({ w: 40, h: 40 }, { x: 200, y: 200, note: 'The sun' }),
+    createShapeLayer({ shape: 'triangle', w: 240, h: 240 }, { x: 290, y: 290, note: 'A hill' }),
+  ];
+  await renderPreview({ cover: { layers } });
+
+  await performTap(PAGE_CENTER);
+
+  expect(screen.getByText('The sun')).toBeTruthy();
+});
+
 test('a link names its target to screen readers', async () => {
   await renderCoverWithBar({ link: URL_LINK });
 

@@ -28,10 +28,18 @@ export function listScreenAreas(page, resources, { layout, viewIndex, pageIds })
   }));
 }
 
-/** Returns the topmost layer under `point`, or else the topmost one near it. */
+const getScreenArea = ({ layer, bounds }) => bounds.width * bounds.height * layer.scale ** 2;
+
+/**
+ * Returns the smallest layer under `point`, or else the smallest one near it. A large layer's box
+ * often spans a small layer that it does not cover.
+ */
 export function findTappedLayer(point, areas, resources) {
+  const sortedAreas = [...areas].sort(
+    (first, second) => getScreenArea(second) - getScreenArea(first),
+  );
   const findArea = (tolerance) =>
-    areas.findLast(
+    sortedAreas.findLast(
       ({ layer, pageRect }) =>
         isPointInRect(point, pageRect) && isPointOnLayer(point, layer, resources, tolerance),
     );
