@@ -3,7 +3,7 @@ const sharp = require('sharp');
 
 const { createProject, openProject, restartApp } = require('./support/app');
 const { tapCanvas } = require('./support/canvas');
-const { getButton, selectTab } = require('./support/controls');
+const { answerDialog, getButton, selectTab } = require('./support/controls');
 const { closeSheet, readLayers, tapLayerAction, tapTool } = require('./support/editor');
 const { exportFile, readDownload } = require('./support/export');
 const { expect, openSmallBook, setPasscode, shareOpenBook, test } = require('./support/sharing');
@@ -54,6 +54,37 @@ test('two readers follow a presenter until the presentation stops', async ({
   for (const reader of readers) await expectPosition(reader, '1 of 3');
   await getButton(page, 'Stop presenting').click();
   await expect(readers[0].getByText('The presentation has ended')).toBeVisible();
+});
+
+test('a presenter in landscape shows readers every page', async ({
+  page,
+  services,
+  openReader,
+}) => {
+  const reader = await openReader(await shareOpenBook(page, services));
+  await page.setViewportSize({ width: 844, height: 390 });
+  await getButton(page, 'Present').click();
+  await page.getByText('1 watching').waitFor();
+
+  await getButton(page, 'Next page').click();
+  await expectPosition(reader, '1 of 3');
+  await getButton(page, 'Next page').click();
+
+  await expectPosition(reader, '2 of 3');
+});
+
+test('a changed book is updated before it is presented', async ({ page, services, openReader }) => {
+  const reader = await openReader(await shareOpenBook(page, services));
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Add page').click();
+  await getButton(page, 'Preview').click();
+
+  await getButton(page, 'Present').click();
+  await answerDialog(page, 'Update and present');
+  await page.getByText('1 watching').waitFor();
+  await getButton(page, 'Next page').click();
+
+  await expectPosition(reader, '1 of 4');
 });
 
 test('the presenter of a protected book reconnects after a dropped connection', async ({

@@ -5,6 +5,7 @@ import { openPresentation } from '../api/services/presentationService';
 import { useDevice } from '../context/ServicesContext';
 import { authorizePresentation } from '../store/shareThunks';
 import useSignInGate from './useSignInGate';
+import useUpdateOffer from './useUpdateOffer';
 
 /**
  * Presents a shared book while mounted: its readers follow `pageIndex`. Returns their count, or
@@ -14,14 +15,16 @@ export default function usePresentation({ projectId, pageIndex, onError }) {
   const dispatch = useDispatch();
   const { keepAwake } = useDevice();
   const runSignedIn = useSignInGate();
+  const offerUpdate = useUpdateOffer();
   const presentationRef = useRef(null);
   const [viewerCount, setViewerCount] = useState(null);
 
   const getPageIndex = useEffectEvent(() => pageIndex);
   const handleError = useEffectEvent(onError);
-  const requestAccess = useEffectEvent((id) =>
-    runSignedIn(() => dispatch(authorizePresentation(id))),
-  );
+  const requestAccess = useEffectEvent(async (id) => {
+    await offerUpdate(id);
+    return runSignedIn(() => dispatch(authorizePresentation(id)));
+  });
 
   useEffect(() => {
     let isMounted = true;

@@ -18,12 +18,12 @@ import ScrubPreview from './ScrubPreview';
 import useBookZoom from './useBookZoom';
 
 /** Returns null until `area` is known. */
-function useBookLayout(project, pageIds, area) {
+function useBookLayout(project, pageIds, area, allowsSpread) {
   const coverPage = useSelector((state) => selectPage(state, pageIds[0]));
   return useMemo(() => {
     const book = { ...project, ...getCover(coverPage), pageCount: pageIds.length };
-    return area && createBookLayout(book, area, PixelRatio.get());
-  }, [area, coverPage, pageIds.length, project]);
+    return area && createBookLayout(book, area, PixelRatio.get(), { allowsSpread });
+  }, [allowsSpread, area, coverPage, pageIds.length, project]);
 }
 
 /**
@@ -32,7 +32,7 @@ function useBookLayout(project, pageIds, area) {
  * @param {object} props
  * @param {(pageIndex: number) => object} [props.renderBanner] An element under the top bar.
  */
-export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
+export default function BookPreview({ initialPageIndex = 0, allowsSpread = true, renderBanner }) {
   const { links } = useDevice();
   const { showToast } = useToast();
   const project = useSelector(selectOpenProject);
@@ -43,7 +43,7 @@ export default function BookPreview({ initialPageIndex = 0, renderBanner }) {
   const [pageIndex, setPageIndex] = useState(Math.min(initialPageIndex, pageIds.length - 1));
   const [scrubIndex, setScrubIndex] = useState(null);
   const [noteLayer, setNoteLayer] = useState(null);
-  const layout = useBookLayout(project, pageIds, area);
+  const layout = useBookLayout(project, pageIds, area, allowsSpread);
   const zoomControls = useBookZoom(layout);
   const viewIndex = layout && getViewIndex(pageIndex, layout);
 

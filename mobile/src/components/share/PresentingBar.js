@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -46,9 +45,8 @@ function LiveStatus({ projectId, pageIndex, onStop }) {
 }
 
 /** Present, and then the audience and Stop, on Preview's stage. Only a shared book has it. */
-export default function PresentingBar({ projectId, pageIndex, isInitiallyPresenting = false }) {
+export default function PresentingBar({ projectId, pageIndex, isPresenting, onPresentingChange }) {
   const summary = useSelector((state) => selectProjectSummary(state, projectId));
-  const [isPresenting, setIsPresenting] = useState(isInitiallyPresenting);
   const isShared = Boolean(summary?.share?.webLink);
   if (!isShared && !isPresenting) return null;
 
@@ -58,13 +56,13 @@ export default function PresentingBar({ projectId, pageIndex, isInitiallyPresent
         <LiveStatus
           projectId={projectId}
           pageIndex={pageIndex}
-          onStop={() => setIsPresenting(false)}
+          onStop={() => onPresentingChange(false)}
         />
       ) : (
         <Touchable
           label="Present"
           className={`${PILL_CLASSES} border border-textMuted px-4`}
-          onPress={() => setIsPresenting(true)}
+          onPress={() => onPresentingChange(true)}
         >
           <Icon name="radio-outline" size={20} color="onStage" />
           <AppText variant="label" color="onStage">

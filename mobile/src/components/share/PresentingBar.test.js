@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { mockHttp } from '../../../test/support/httpMock';
 import { renderWithApp } from '../../../test/support/renderWithApp';
 import { createTestApp } from '../../../test/support/testApp';
@@ -13,11 +11,14 @@ test('the screen stays on until presenting stops', async () => {
     'GET /shares': () => new Promise(() => {}),
   });
   await app.store.dispatch(connectAccount('anna@example.com', '123456'));
-  renderWithApp(<PresentingBar projectId="book" pageIndex={0} isInitiallyPresenting />, app);
+  const { rerender } = renderWithApp(
+    <PresentingBar projectId="book" pageIndex={0} isPresenting />,
+    app,
+  );
   const allowScreenLock = app.device.keepAwake.preventScreenLock.mock.results[0].value;
   expect(allowScreenLock).not.toHaveBeenCalled();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Stop presenting' }));
+  rerender(<PresentingBar projectId="book" pageIndex={0} isPresenting={false} />);
 
   expect(allowScreenLock).toHaveBeenCalled();
 });

@@ -11,14 +11,14 @@ const BINDINGS = {
 const MARGIN = 12;
 
 /**
- * Fits a book in `area`, a rectangle in points: as a spread if the area is wider than it is tall.
+ * Fits a book in `area`, a rectangle in points: as a spread if `allowsSpread` and the area is wide.
  * The result is also a pagination. `pageWidth` is in points, and `pageHeight` in book space.
  *
  * @param {{ width, height, readingDirection, pageCount, coverStyle, spineColor }} book
  */
-export function createBookLayout(book, area, pixelRatio) {
+export function createBookLayout(book, area, pixelRatio, { allowsSpread = true } = {}) {
   const binding = BINDINGS[book.coverStyle];
-  const isSpread = area.width > area.height;
+  const isSpread = allowsSpread && area.width > area.height;
   const heightRatio = book.height / book.width;
   const boardScale = 1 + binding.overhang;
   const bookWidth = isSpread ? 2 * boardScale : boardScale + binding.spineWidth;
