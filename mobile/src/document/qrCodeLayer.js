@@ -15,10 +15,10 @@ export function createNewQrCode(project, qrText) {
   return createLayer('shape', props, { x: project.width / 2, y: project.height / 2, link });
 }
 
-/** Returns the layer's changes for a new address. A link that the user has changed stays. */
+/** Returns the layer's changes for a new address. Its link follows, unless the user removed it. */
 export function getQrCodeChanges({ props, link }, qrText) {
   return {
     props: { ...props, qrText },
-    link: link?.url === props.qrText ? { ...link, url: qrText } : link,
+    link: link && { type: 'url', url: qrText },
   };
 }

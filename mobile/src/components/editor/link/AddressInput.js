@@ -1,17 +1,28 @@
-import { Input } from '../../common';
+import { View } from 'react-native';
 
-export const ADDRESS_HINT = 'Use a web address like example.com, or an email address.';
+import { formatLinkUrl, parseLinkUrl } from '../../../document/links';
+import { AppText, Input } from '../../common';
 
-export default function AddressInput(inputProps) {
+/** `url` is the link that `value` gives. It shows below the field if it is only a part of `value`. */
+export default function AddressInput({ value, url, ...inputProps }) {
+  const isExtracted = Boolean(url) && url !== parseLinkUrl(value);
   return (
-    <Input
-      label="Web or email address"
-      placeholder="example.com"
-      autoCapitalize="none"
-      autoCorrect={false}
-      inputMode="url"
-      returnKeyType="done"
-      {...inputProps}
-    />
+    <View className="gap-1">
+      <Input
+        label="Web or email address"
+        placeholder="example.com"
+        autoCapitalize="none"
+        autoCorrect={false}
+        inputMode="url"
+        returnKeyType="done"
+        value={value}
+        {...inputProps}
+      />
+      {isExtracted && (
+        <AppText variant="caption" color="primary" role="status" numberOfLines={2}>
+          Links to {formatLinkUrl(url)}
+        </AppText>
+      )}
+    </View>
   );
 }

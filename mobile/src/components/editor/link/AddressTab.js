@@ -1,41 +1,54 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { formatLinkUrl, parseLinkUrl } from '../../../document/links';
+import { formatLinkUrl } from '../../../document/links';
+import { getQrCodeChanges, isQrCode } from '../../../document/qrCodeLayer';
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import useToast from '../../../hooks/useToast';
 import { IconButton } from '../../common';
-import AddressInput, { ADDRESS_HINT } from './AddressInput';
+import AddressInput from './AddressInput';
+import { validateAddress } from './validateAddress';
 
 export default function AddressTab() {
   const { layer, previewLayer } = useLayerEditor();
   const { showToast } = useToast();
-  const [initialLink] = useState(layer.link);
-  const [text, setText] = useState(initialLink?.url ? formatLinkUrl(initialLink.url) : '');
+  const [{ link: initialLink, props: initialProps }] = useState(layer);
+  const initialText = initialLink?.url ? formatLinkUrl(initialLink.url) : '';
+  const [text, setText] = useState(initialText);
   const [isTyping, setIsTyping] = useState(false);
-  const isInvalid = text.trim() !== '' && parseLinkUrl(text) === null;
+  const isForQrCode = isQrCode(layer);
+  const { url, error } = validateAddress(text, { isForQrCode });
+  const isInvalid = text.trim() !== '' && !url;
 
   const reportInvalidText = useEffectEvent(() => {
-    if (isInvalid) showToast({ tone: 'error', title: 'Link not saved', description: ADDRESS_HINT });
+    if (!isInvalid || text === initialText) return;
+    showToast({ tone: 'error', title: 'Link not saved', description: error });
   });
   useEffect(() => () => reportInvalidText(), []);
 
-  function getLink(newText) {
-    const url = parseLinkUrl(newText);
-    if (url) return { type: 'url', url };
+  function getLayerChanges(newText) {
+    const { url: newUrl } = validateAddress(newText, { isForQrCode });
+    if (newUrl) {
+      const link = { type: 'url', url: newUrl };
+      return isForQrCode ? getQrCodeChanges({ ...layer, link }, newUrl) : { link };
+    }
     const isAddressRemoved = newText.trim() === '' && initialLink?.type === 'url';
-    return isAddressRemoved ? null : initialLink;
+    const link = isAddressRemoved ? null : initialLink;
+    if (!isForQrCode) return { link };
+    // Otherwise the code would keep a partly typed or partly erased address.
+    return { link, props: { ...layer.props, qrText: initialProps.qrText } };
   }
 
   function changeText(newText) {
     setIsTyping(true);
     setText(newText);
-    previewLayer({ link: getLink(newText) });
+    previewLayer(getLayerChanges(newText));
   }
 
   return (
     <AddressInput
       value={text}
-      error={isInvalid && !isTyping && ADDRESS_HINT}
+      url={url}
+      error={isInvalid && !isTyping && error}
       trailing={
         text !== '' && (
           <IconButton

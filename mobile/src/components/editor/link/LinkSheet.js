@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
+import { removeDanglingLink } from '../../../document/layerCopies';
+import { isQrCode } from '../../../document/qrCodeLayer';
 import useLayerEditor from '../../../hooks/useLayerEditor';
-import { selectOpenProject } from '../../../store/editorSlice';
+import { selectOpenProject, selectPageIds } from '../../../store/editorSlice';
 import { AppText, Input, SheetTabs } from '../../common';
 import ToolSheet from '../ToolSheet';
 import AddressTab from './AddressTab';
@@ -55,20 +57,28 @@ const TABS = [
     hint: 'For screen readers. Left out if you cover part of the photo.',
   },
 ];
+// A tap and a scan open the same address, so a QR code cannot link to a page.
+const QR_CODE_TABS = [
+  { ...TABS[0], hint: 'Opens on a scan or a tap. Remove the link, and the code still scans.' },
+  TABS.find(({ id }) => id === 'note'),
+];
 
 /** A poster or scrapbook is read only as an image or a PDF, which have no notes or other pages. */
 function listTabs(project, layer) {
-  if (project.type !== 'book') return TABS.slice(0, 1);
-  return TABS.filter(({ id }) => id !== 'description' || layer.kind === 'image');
+  const tabs = isQrCode(layer) ? QR_CODE_TABS : TABS;
+  if (project.type !== 'book') return tabs.slice(0, 1);
+  return tabs.filter(({ id }) => id !== 'description' || layer.kind === 'image');
 }
 
 function LinkTabs() {
   const project = useSelector(selectOpenProject);
+  const pageIds = useSelector(selectPageIds);
   const { layer, commitPreview } = useLayerEditor();
-  const [tabId, setTabId] = useState(layer.link?.type ?? (layer.note ? 'note' : 'url'));
+  const { link } = removeDanglingLink(layer, pageIds);
+  const [tabId, setTabId] = useState(link?.type ?? (layer.note ? 'note' : 'url'));
   const tabs = listTabs(project, layer);
   const { id, Tab, hint } = tabs.find((tab) => tab.id === tabId) ?? tabs[0];
-  const replacesLink = LINK_TYPES.includes(id) && layer.link && layer.link.type !== id;
+  const replacesLink = LINK_TYPES.includes(id) && link && link.type !== id;
 
   function selectTab(newTabId) {
     commitPreview();

@@ -1,44 +1,44 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { MAX_QR_TEXT_LENGTH } from '../../../constants/limits';
-import { formatLinkUrl, parseLinkUrl } from '../../../document/links';
+import { formatLinkUrl } from '../../../document/links';
 import { selectProjectSummaries } from '../../../store/librarySlice';
-import { Button, Chip, ScrollRow } from '../../common';
-import AddressInput, { ADDRESS_HINT } from './AddressInput';
+import { Button, ScrollRow } from '../../common';
+import AddressInput from './AddressInput';
+import SharedBookChip from './SharedBookChip';
+import { validateAddress } from './validateAddress';
 
 /** Asks for a QR code's address, and offers the links of the shared books. */
 export default function QrCodeForm({ initialUrl = '', submitLabel, onSubmit }) {
   const sharedBooks = useSelector(selectProjectSummaries).filter(({ share }) => share?.webLink);
   const [text, setText] = useState(formatLinkUrl(initialUrl));
-  const [error, setError] = useState(null);
-  const url = parseLinkUrl(text);
+  const [isErrorShown, setIsErrorShown] = useState(false);
+  const { url, error } = validateAddress(text, { isForQrCode: true });
 
   function changeText(newText) {
     setText(newText);
-    setError(null);
+    setIsErrorShown(false);
   }
 
   function submitUrl() {
-    if (!url) setError(ADDRESS_HINT);
-    else if (url.length <= MAX_QR_TEXT_LENGTH) onSubmit(url);
-    else setError(`A QR code holds up to ${MAX_QR_TEXT_LENGTH} characters.`);
+    if (url) onSubmit(url);
+    else setIsErrorShown(true);
   }
 
   return (
     <>
       <AddressInput
         value={text}
-        error={error}
+        url={url}
+        error={isErrorShown && error}
         onChangeText={changeText}
         onSubmitEditing={submitUrl}
       />
       <ScrollRow className="gap-2">
         {sharedBooks.map(({ id, title, share }) => (
-          <Chip
+          <SharedBookChip
             key={id}
-            icon="book-outline"
-            label={title}
+            title={title}
             isSelected={share.webLink === url}
             onPress={() => changeText(share.webLink)}
           />
