@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 
 import { useDialog } from '../context/DialogContext';
 import { formatShareOwner } from '../document/shareInfo';
+import { resetWebLink } from '../store/linkResetThunks';
 import { changeShareAccess, findForeignShare, stopSharing } from '../store/shareThunks';
 import { shareProject } from '../store/shareUploadThunks';
 import { CancellationError } from '../utils/errors';
@@ -10,6 +11,8 @@ import useSignInGate from './useSignInGate';
 import useToast from './useToast';
 
 const PASSCODE_LENGTH_RANGE = { min: 4, max: 64 };
+const LINKS_REWRITTEN_DESCRIPTION =
+  'Its own links and QR codes now use it. Update the shared book so readers get them.';
 
 /** Sharing commands with their dialogs. Each signs in if needed, and shows a failure in a toast. */
 export default function useShareActions() {
@@ -73,7 +76,11 @@ export default function useShareActions() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await runCommand(changeShareAccess(projectId, { resetLink: true }), 'The book has a new link');
+    await runWithErrorToast(async () => {
+      const changedPageCount = await runSignedIn(() => dispatch(resetWebLink(projectId)));
+      const description = changedPageCount > 0 ? LINKS_REWRITTEN_DESCRIPTION : undefined;
+      showToast({ tone: 'success', title: 'The book has a new link', description });
+    });
   }
 
   async function requestStopSharing(projectId, title) {
