@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useStore } from 'react-redux';
 
+import { describeBrokenLinks } from '../components/book/brokenLinks';
 import { formatPageName } from '../document/bookPages';
 import {
   applyBackgroundToPages,
@@ -32,11 +33,11 @@ export default function usePageActions(projectId) {
   return useMemo(() => {
     const runAction = (action) => runWithErrorToast(() => dispatch(action));
 
-    function showUndoToast(title, undoActions) {
+    function showUndoToast(title, undoActions, description) {
       async function undoChanges() {
         for (const undoAction of undoActions) await runAction(undoAction);
       }
-      showToast({ title, action: { label: 'Undo', onPress: undoChanges } });
+      showToast({ title, description, action: { label: 'Undo', onPress: undoChanges } });
       undoToastRef.current = selectToast(getState());
     }
 
@@ -48,8 +49,9 @@ export default function usePageActions(projectId) {
       const isToastShown = previous?.toast === selectToast(getState());
       const undoActions = isToastShown ? [undoAction, ...previous.undoActions] : [undoAction];
       const subject = isToastShown ? `${undoActions.length} pages` : formatPageName(pageIndex);
-      showUndoToast(`${subject} deleted`, undoActions);
-      deletionsRef.current = { toast: undoToastRef.current, undoActions };
+      const pageIds = isToastShown ? [pageId, ...previous.pageIds] : [pageId];
+      showUndoToast(`${subject} deleted`, undoActions, describeBrokenLinks(getState(), pageIds));
+      deletionsRef.current = { toast: undoToastRef.current, undoActions, pageIds };
     }
 
     async function applyBackground(background) {

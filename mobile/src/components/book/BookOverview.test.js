@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openTestBook } from '../../../test/support/book';
+import { createTextLayer } from '../../../test/support/builders';
 import { renderWithApp } from '../../../test/support/renderWithApp';
 import { selectOpenProject, selectPage, selectPageIds } from '../../store/editorSlice';
+import { insertLayers } from '../../store/editThunks';
 import { selectToast, toastDismissed } from '../../store/toastSlice';
 import BookOverview from './BookOverview';
 import PageGrid from './PageGrid';
@@ -71,6 +73,19 @@ test('one Undo restores pages that were deleted in a row', async () => {
   await act(selectToast(getState()).action.onPress);
 
   expect(selectPageIds(getState())).toEqual(['page-0', 'page-1', 'page-2', 'page-3']);
+});
+
+test('the toast counts the links to all the pages that were deleted in a row', async () => {
+  const { dispatch, getState } = await renderOverview();
+  const layers = ['page-1', 'page-2', 'page-3'].map((pageId) =>
+    createTextLayer({}, { link: { type: 'page', pageId } }),
+  );
+  await act(async () => dispatch(insertLayers(layers)));
+
+  await deletePage('page-1');
+  await deletePage('page-3');
+
+  expect(selectToast(getState()).description).toMatch(/2 links lost their page/);
 });
 
 test('Undo leaves out a deletion whose toast has closed', async () => {
