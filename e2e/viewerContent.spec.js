@@ -122,6 +122,19 @@ test.describe('notes', () => {
 
     await expectPosition(page, '3 of 5');
   });
+
+  for (const [url, expectedText] of [
+    ['mailto:jos%C3%A9@%C3%A9cole.example', 'Open josé@école.example'],
+    ['mailto:100%@example.com', 'Open 100%@example.com'],
+  ]) {
+    test(`a note's link to ${url} reads "${expectedText}"`, async ({ page, openBook }) => {
+      await openBook(createBookWithArea({ note: 'The Tagus', url }));
+
+      await getButton(page, 'Map').tap();
+
+      await expect(page.getByRole('dialog').getByRole('link')).toHaveText(expectedText);
+    });
+  }
 });
 
 test.describe('search', () => {

@@ -8,11 +8,20 @@ export function hasLink(area) {
   return Boolean(area.url) || Number.isInteger(area.pageIndex);
 }
 
+/** Returns `text` unchanged when it has a malformed escape, such as a stray `%`. */
+function decodePercentEscapes(text) {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+}
+
 /** Returns where a link leads, in the reader's words: a host, an email address or a page. */
 export function describeLink(area) {
   if (!area.url) return formatPageName(area.pageIndex);
   const { host, pathname } = Object.assign(document.createElement('a'), { href: area.url });
-  return host || pathname;
+  return host || decodePercentEscapes(pathname);
 }
 
 /** A link to another page dispatches a bubbling `pagelink` event whose detail is the index. */
