@@ -167,6 +167,32 @@ test.describe('during a presentation', () => {
     await expectPosition(page, '5 of 5');
   });
 
+  for (const viewport of [
+    { width: 844, height: 390 },
+    { width: 568, height: 320 },
+  ]) {
+    test.describe(`on a ${viewport.width}×${viewport.height} screen`, () => {
+      test.use({ viewport });
+
+      test('the book has over three quarters of the height', async ({ page }) => {
+        await expectPosition(page, '1–2 of 5');
+
+        const pageBounds = await page.locator('#book').boundingBox();
+
+        expect(pageBounds.height).toBeGreaterThan(0.75 * viewport.height);
+      });
+
+      test('the banner is beside the book', async ({ page }) => {
+        await expectPosition(page, '1–2 of 5');
+
+        const pageBounds = await page.locator('#book').boundingBox();
+        const bannerBounds = await page.locator('#live-banner').boundingBox();
+
+        expect(bannerBounds.x).toBeGreaterThan(pageBounds.x + pageBounds.width);
+      });
+    });
+  }
+
   test('a reader is told when it ends', async ({ page }) => {
     presenter.stopPresentation();
 

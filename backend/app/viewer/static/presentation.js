@@ -22,6 +22,7 @@ export function bindPresentation({ turner, shareEvents }) {
 
   function renderBanner() {
     banner.hidden = presenterPageIndex === null;
+    document.body.classList.toggle('is-live', !banner.hidden);
     banner.classList.toggle('is-disconnected', !isConnected);
     getElement('live-status').textContent = banner.hidden ? '' : formatStatus();
     button.textContent = isFollowing ? 'Leave' : 'Rejoin';

@@ -262,6 +262,47 @@
   }
 }
 
+/* On a landscape phone, the live banner stands beside the book, and the title bar collapses. */
+@media (min-width: 560px) and (max-height: 480px) {
+  .is-live {
+    --margin-x: 18px;
+    --banner-width: 7rem;
+    --banner-inset: 8px;
+  }
+
+  .is-live .top-bar {
+    height: 1px;
+    opacity: 0;
+    pointer-events: none;
+  }
+
+  .is-live .top-bar :not(h1) {
+    display: none;
+  }
+
+  .is-live .stage {
+    margin-right: calc(var(--banner-width) + var(--banner-inset));
+  }
+
+  .live-banner {
+    position: absolute;
+    top: var(--margin-y);
+    right: calc(var(--banner-inset) + env(safe-area-inset-right));
+    flex-direction: column;
+    gap: 4px;
+    width: var(--banner-width);
+    margin: 0;
+    padding: 12px 8px 0;
+    font-size: 0.75rem;
+    text-align: center;
+  }
+
+  .live-banner button {
+    width: 100%;
+    padding: 0;
+  }
+}
+
 .is-embedded {
   --margin-x: 16px;
   --margin-y: 14px;
