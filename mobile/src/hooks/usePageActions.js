@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import { describeBrokenLinks } from '../components/book/brokenLinks';
@@ -11,52 +11,27 @@ import {
   insertBlankPage,
   movePage,
 } from '../store/pageThunks';
-import { selectToast, toastDismissed } from '../store/toastSlice';
 import useToast from './useToast';
 
-/** The Book overview's actions, with their error and Undo toasts. None of them rejects. */
-export default function usePageActions(projectId) {
+/** The Book overview's actions, none of which rejects. `pushChange` is that of `useUndoStack`. */
+export default function usePageActions(projectId, pushChange) {
   const { dispatch, getState } = useStore();
   const navigation = useNavigation();
-  const { runWithErrorToast, showToast } = useToast();
-  const undoToastRef = useRef(null);
-  const deletionsRef = useRef(null);
-
-  // An undo action applies to the open book, so its toast must not outlive the screen.
-  useEffect(
-    () => () => {
-      if (selectToast(getState()) === undoToastRef.current) dispatch(toastDismissed());
-    },
-    [dispatch, getState],
-  );
+  const { runWithErrorToast } = useToast();
 
   return useMemo(() => {
     const runAction = (action) => runWithErrorToast(() => dispatch(action));
 
-    function showUndoToast(title, undoActions, description) {
-      async function undoChanges() {
-        for (const undoAction of undoActions) await runAction(undoAction);
-      }
-      showToast({ title, description, action: { label: 'Undo', onPress: undoChanges } });
-      undoToastRef.current = selectToast(getState());
-    }
-
-    /** A deletion joins the ones whose toast still shows, so that their Undo is not lost. */
     async function deletePageWithUndo(pageId, pageIndex) {
       const undoAction = await runAction(deletePage(pageId));
       if (!undoAction) return;
-      const previous = deletionsRef.current;
-      const isToastShown = previous?.toast === selectToast(getState());
-      const undoActions = isToastShown ? [undoAction, ...previous.undoActions] : [undoAction];
-      const subject = isToastShown ? `${undoActions.length} pages` : formatPageName(pageIndex);
-      const pageIds = isToastShown ? [pageId, ...previous.pageIds] : [pageId];
-      showUndoToast(`${subject} deleted`, undoActions, describeBrokenLinks(getState(), pageIds));
-      deletionsRef.current = { toast: undoToastRef.current, undoActions, pageIds };
+      const description = describeBrokenLinks(getState(), pageId);
+      pushChange({ title: `${formatPageName(pageIndex)} deleted`, description, undoAction });
     }
 
     async function applyBackground(background) {
       const undoAction = await runAction(applyBackgroundToPages(background));
-      if (undoAction) showUndoToast('Background applied to all pages', [undoAction]);
+      if (undoAction) pushChange({ title: 'Background applied to all pages', undoAction });
     }
 
     return {
@@ -69,5 +44,5 @@ export default function usePageActions(projectId) {
       deletePage: deletePageWithUndo,
       applyBackground,
     };
-  }, [dispatch, getState, navigation, projectId, runWithErrorToast, showToast]);
+  }, [dispatch, getState, navigation, projectId, pushChange, runWithErrorToast]);
 }

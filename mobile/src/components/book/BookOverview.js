@@ -2,6 +2,8 @@ import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import usePageActions from '../../hooks/usePageActions';
+import useProjectActions from '../../hooks/useProjectActions';
+import useUndoStack from '../../hooks/useUndoStack';
 import { selectOpenProject, selectPageIds } from '../../store/editorSlice';
 import { IconButton, Screen, TopBar } from '../common';
 import ExportSheet from '../export/ExportSheet';
@@ -15,7 +17,9 @@ import PageMenu from './PageMenu';
 export default function BookOverview() {
   const project = useSelector(selectOpenProject);
   const pageIds = useSelector(selectPageIds);
-  const actions = usePageActions(project.id);
+  const { lastChange, pushChange, undoChange } = useUndoStack();
+  const actions = usePageActions(project.id, pushChange);
+  const { requestRename } = useProjectActions();
   const listRef = useRef(null);
   const [sheetName, setSheetName] = useState(null);
   const [menuPageId, setMenuPageId] = useState(null);
@@ -29,7 +33,14 @@ export default function BookOverview() {
 
   return (
     <Screen>
-      <TopBar title={project.title}>
+      <TopBar title={project.title} onRename={() => requestRename(project)}>
+        {lastChange && (
+          <IconButton
+            icon="arrow-undo-outline"
+            label={`Undo: ${lastChange.title}`}
+            onPress={undoChange}
+          />
+        )}
         <IconButton icon="add-circle-outline" label="Add page" onPress={addPage} />
         <IconButton
           icon="options-outline"

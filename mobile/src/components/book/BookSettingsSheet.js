@@ -10,7 +10,7 @@ import { AppText, Button, Icon, ListRow, Sheet, SwitchRow } from '../common';
 export default function BookSettingsSheet({ project, onResize, onApplyBackground, onClose }) {
   const dispatch = useDispatch();
   const { requestRename } = useProjectActions();
-  const [color, setColor] = useState(project.background);
+  const [color, setColor] = useState(null);
   const [isApplying, setIsApplying] = useState(false);
 
   async function applyColor() {
@@ -60,6 +60,7 @@ export default function BookSettingsSheet({ project, onResize, onApplyBackground
       <Button
         label="Apply to all pages"
         variant="secondary"
+        disabled={color === null}
         isLoading={isApplying}
         onPress={applyColor}
       />

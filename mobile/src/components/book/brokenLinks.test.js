@@ -18,6 +18,6 @@ test.each([
 
     await store.dispatch(deletePage('page-1'));
 
-    expect(describeBrokenLinks(store.getState(), ['page-1'])).toBe(expected);
+    expect(describeBrokenLinks(store.getState(), 'page-1')).toBe(expected);
   },
 );
