@@ -7,6 +7,7 @@ import { changeShareAccess, findForeignShare, stopSharing } from '../store/share
 import { shareProject } from '../store/shareUploadThunks';
 import { CancellationError } from '../utils/errors';
 import useFontConfirmation from './useFontConfirmation';
+import useRevealConfirmation from './useRevealConfirmation';
 import useSignInGate from './useSignInGate';
 import useToast from './useToast';
 
@@ -21,6 +22,7 @@ export default function useShareActions() {
   const { runWithErrorToast, showToast } = useToast();
   const runSignedIn = useSignInGate();
   const confirmFonts = useFontConfirmation('Share anyway');
+  const confirmRevealedWords = useRevealConfirmation();
 
   const runCommand = (thunk, successTitle) =>
     runWithErrorToast(async () => {
@@ -43,7 +45,9 @@ export default function useShareActions() {
     async function uploadBook(taskOptions) {
       await confirmNewLink(projectId);
       await confirmFonts(projectId, {}, taskOptions);
-      await dispatch(shareProject(projectId, { includesLayers, ...taskOptions }));
+      await dispatch(
+        shareProject(projectId, { includesLayers, confirmRevealedWords, ...taskOptions }),
+      );
     }
     return runWithErrorToast(() => runSignedIn(() => runWithProgress('Sharing', uploadBook)));
   }
