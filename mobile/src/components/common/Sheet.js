@@ -7,6 +7,7 @@ import useBackButton from '../../hooks/useBackButton';
 import useThemeColors from '../../hooks/useThemeColors';
 import { shadows } from '../../styles';
 import AppText from './AppText';
+import DoubleTapGuard from './DoubleTapGuard';
 import IconButton from './IconButton';
 
 const TOOL_HEIGHT_FRACTION = 0.45;
@@ -72,71 +73,74 @@ export default function Sheet({
   useBackButton(onBack ?? onClose);
 
   return (
-    <BottomSheet
-      // As one accessible element, the sheet would hide its controls from screen readers.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      enablePanDownToClose
-      // Sliders, lists and color panels need their own drags.
-      enableContentPanningGesture={false}
-      enableOverDrag={false}
-      topInset={insets.top}
-      animatedPosition={animatedPosition}
-      backdropComponent={isModal ? renderBackdrop : undefined}
-      style={{ marginLeft: isAtSide ? windowWidth - insets.right - sideWidth : 0 }}
-      backgroundStyle={[
-        shadows.floating,
-        {
-          backgroundColor: colors.surface,
-          borderRadius: 0,
-          borderTopLeftRadius: 24,
-          borderTopRightRadius: 24,
-        },
-      ]}
-      handleStyle={{ height: HANDLE_HEIGHT, padding: 8 }}
-      handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
-      onClose={onClose}
-    >
-      {/* On Android, a touch on a view with no background also reaches the gestures behind it. */}
-      <BottomSheetView style={{ backgroundColor: colors.surface }}>
-        <View
-          role="dialog"
-          aria-label={title}
-          className="w-full max-w-2xl self-center"
-          style={{
-            maxHeight,
-            height: hasFixedHeight ? maxHeight : undefined,
-            paddingBottom: Math.max(insets.bottom, keyboardHeight),
-            paddingRight: isAtSide ? insets.right : 0,
-          }}
-        >
-          <View className={`flex-row items-center pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}>
-            {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-            <AppText variant="subheading" role="heading" numberOfLines={1} className="flex-1">
-              {title}
-            </AppText>
-            {headerActions}
-            <IconButton
-              icon={isModal ? 'close' : 'checkmark'}
-              label={isModal ? 'Close' : 'Done'}
-              color={isModal ? 'textMuted' : 'primary'}
-              onPress={onClose}
-            />
+    <>
+      <BottomSheet
+        // As one accessible element, the sheet would hide its controls from screen readers.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        // Sliders, lists and color panels need their own drags.
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        topInset={insets.top}
+        animatedPosition={animatedPosition}
+        backdropComponent={isModal ? renderBackdrop : undefined}
+        style={{ marginLeft: isAtSide ? windowWidth - insets.right - sideWidth : 0 }}
+        backgroundStyle={[
+          shadows.floating,
+          {
+            backgroundColor: colors.surface,
+            borderRadius: 0,
+            borderTopLeftRadius: 24,
+            borderTopRightRadius: 24,
+          },
+        ]}
+        handleStyle={{ height: HANDLE_HEIGHT, padding: 8 }}
+        handleIndicatorStyle={{ backgroundColor: colors.border, width: 36 }}
+        onClose={onClose}
+      >
+        {/* On Android, a touch on a view with no background also reaches the gestures behind it. */}
+        <BottomSheetView style={{ backgroundColor: colors.surface }}>
+          <View
+            role="dialog"
+            aria-label={title}
+            className="w-full max-w-2xl self-center"
+            style={{
+              maxHeight,
+              height: hasFixedHeight ? maxHeight : undefined,
+              paddingBottom: Math.max(insets.bottom, keyboardHeight),
+              paddingRight: isAtSide ? insets.right : 0,
+            }}
+          >
+            <View className={`flex-row items-center pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}>
+              {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+              <AppText variant="subheading" role="heading" numberOfLines={1} className="flex-1">
+                {title}
+              </AppText>
+              {headerActions}
+              <IconButton
+                icon={isModal ? 'close' : 'checkmark'}
+                label={isModal ? 'Close' : 'Done'}
+                color={isModal ? 'textMuted' : 'primary'}
+                onPress={onClose}
+              />
+            </View>
+            {hasFixedHeight ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-2 px-4 pb-4"
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View className="border-t border-border px-4 py-3">{footer}</View>}
           </View>
-          {hasFixedHeight ? (
-            <View className="flex-1">{children}</View>
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-2 px-4 pb-4"
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View className="border-t border-border px-4 py-3">{footer}</View>}
-        </View>
-      </BottomSheetView>
-    </BottomSheet>
+        </BottomSheetView>
+      </BottomSheet>
+      {isModal && <DoubleTapGuard />}
+    </>
   );
 }
