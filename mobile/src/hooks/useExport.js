@@ -4,6 +4,7 @@ import { useDialog } from '../context/DialogContext';
 import { useDevice } from '../context/ServicesContext';
 import { exportFile, saveToPhotoLibrary } from '../store/exportThunks';
 import { CancellationError } from '../utils/errors';
+import { formatPageCount } from '../utils/projectLabels';
 import useFontConfirmation from './useFontConfirmation';
 import usePermissionDialog from './usePermissionDialog';
 import useToast from './useToast';
@@ -24,10 +25,10 @@ export default function useExport(projectId) {
     if (!(await confirmAction(question))) throw new CancellationError();
   }
 
-  const runExport = (title, createThunk, settings) =>
+  const runExport = (title, createThunk, settings, callbacks) =>
     runWithProgress(title, async (taskOptions) => {
       if (settings.format !== 'lambook') await confirmFonts(projectId, settings, taskOptions);
-      return dispatch(createThunk(projectId, settings, taskOptions));
+      return dispatch(createThunk(projectId, settings, { ...taskOptions, ...callbacks }));
     });
 
   async function createFile(settings) {
@@ -60,8 +61,18 @@ export default function useExport(projectId) {
         await showPermissionDialog('save');
         throw new CancellationError();
       }
-      const pageCount = await runExport('Saving', saveToPhotoLibrary, settings);
-      const title = pageCount === 1 ? 'Saved to Photos' : `${pageCount} pages saved to Photos`;
+      let savedCount = 0;
+      try {
+        await runExport('Saving', saveToPhotoLibrary, settings, {
+          onImageSaved: () => (savedCount += 1),
+        });
+      } catch (error) {
+        if (error instanceof CancellationError && savedCount > 0) {
+          showToast({ title: `Stopped after saving ${formatPageCount(savedCount)} to Photos` });
+        }
+        throw error;
+      }
+      const title = savedCount === 1 ? 'Saved to Photos' : `${savedCount} pages saved to Photos`;
       showToast({ tone: 'success', title });
     },
   };

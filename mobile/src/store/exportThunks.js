@@ -1,5 +1,6 @@
 // Export settings are `{ format, pageIndex?, scale?, quality?, isTransparent?, resamplesPhotos? }`.
 // `format` is `png`, `jpeg`, `pdf` or `lambook`. Without `pageIndex`, all pages are exported.
+import { isEmptyFrame } from '../document/photoFrames';
 import { createFileName } from '../formats/fileNames';
 import { resamplePhotos } from '../formats/lambook/resamplePhotos';
 import { writeLambook } from '../formats/lambook/writeLambook';
@@ -113,7 +114,7 @@ export const exportFile =
     return { uri, mimeType: output.mimeType };
   };
 
-/** Adds one image per page, and resolves to their count. The permission must be granted. */
+/** Adds one image per page, and calls `taskOptions.onImageSaved` for each. The permission must be granted. */
 export const saveToPhotoLibrary =
   (projectId, settings, taskOptions = {}) =>
   async (dispatch, getState, services) => {
@@ -124,11 +125,11 @@ export const saveToPhotoLibrary =
       try {
         const { fileSystem, photoLibrary } = services.device;
         await runStorageWrite(fileSystem, () => photoLibrary.saveImage(uri));
+        taskOptions.onImageSaved?.();
       } finally {
         await services.temporaryFiles.deleteUri(uri);
       }
     }
-    return source.pages.length;
   };
 
 /** Resolves to the families that an export would draw in the default font. */
@@ -145,3 +146,14 @@ export const findUnavailableFonts =
     }
     return [...families];
   };
+
+/** Resolves to the number of empty photo frames, which an export leaves out. */
+export const countEmptyFrames = (projectId, settings) => async (dispatch) => {
+  const { pages } = await dispatch(readExportSource(projectId, settings));
+  let frameCount = 0;
+  for (const page of pages) {
+    const { layers } = await page.read();
+    frameCount += layers.filter((layer) => layer.visible && isEmptyFrame(layer)).length;
+  }
+  return frameCount;
+};

@@ -9,6 +9,7 @@ import { selectCurrentPageIndex, selectOpenProject, selectPageIds } from '../../
 import { selectSettings } from '../../store/settingsSlice';
 import { Button, SegmentedControl, Sheet } from '../common';
 import ChoiceRow from './ChoiceRow';
+import EmptyFramesNotice from './EmptyFramesNotice';
 import ExportSummary from './ExportSummary';
 import ImageOptions from './ImageOptions';
 
@@ -84,6 +85,7 @@ export default function ExportSheet({ defaultScope = 'current', onClose }) {
         onChange={(value) => updateChoices({ format: value })}
       />
       <ExportSummary settings={settings} />
+      {format !== 'lambook' && <EmptyFramesNotice projectId={project.id} pageIndex={pageIndex} />}
       {hasScope && (
         <ChoiceRow
           label="Pages"

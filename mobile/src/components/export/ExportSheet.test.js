@@ -114,3 +114,26 @@ test('a book over the size limit can be exported with smaller photos', async () 
 
   await expectSharedFile('Test.lambook', 'application/octet-stream');
 });
+
+test('empty frames are counted in a notice', async () => {
+  await renderSheet({
+    layers: [createImageLayer({ path: null }), createImageLayer({ path: null })],
+  });
+
+  expect(await screen.findByText('2 photo frames are empty')).toBeOnTheScreen();
+});
+
+test('cancelling Save to Photos reports the pages that were saved', async () => {
+  await renderSheet({ defaultScope: 'all' });
+  let finishSave;
+  app.device.photoLibrary.saveImage.mockReturnValueOnce(
+    new Promise((resolve) => (finishSave = resolve)),
+  );
+  await pressControls('Save to Photos');
+  await waitFor(() => expect(app.device.photoLibrary.saveImage).toHaveBeenCalled());
+
+  await pressControls('Cancel');
+  await act(async () => finishSave());
+
+  expect(await screen.findByText('Stopped after saving 1 page to Photos')).toBeOnTheScreen();
+});
