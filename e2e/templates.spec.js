@@ -87,6 +87,18 @@ test('a template from New project opens with empty frames', async ({ page }) => 
   expect(await readFramePaths(page)).toEqual([null, null, null]);
 });
 
+test('a template takes the title and the size that were set in New project', async ({ page }) => {
+  await getButton(page, 'New project').click();
+  await page.getByRole('radio', { name: /^A4/ }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Summer fair');
+
+  await getButton(page, 'Jazz night template').click();
+  await getButton(page, 'Start without photos').click();
+
+  await expect(page.getByRole('heading', { name: 'Summer fair' })).toBeVisible();
+  expect((await readState(page)).editor.project).toMatchObject({ width: 2480, height: 3508 });
+});
+
 test('Back from a design made in the full gallery returns to Home', async ({ page }) => {
   await tapButton(page, 'New project');
   await page.getByRole('button', { name: /^See all/ }).click();

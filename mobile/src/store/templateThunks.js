@@ -4,6 +4,7 @@ import { buildPhotoBook, PHOTO_BOOK_SIZE } from '../templates/buildPhotoBook';
 import { buildLayer, buildTemplate, countFrames } from '../templates/buildTemplate';
 import { importPhotos } from './photoImportThunks';
 import { buildProject } from './projectThunks';
+import { resizeContent } from './resizeThunks';
 
 /** Resolves to `{ summary, photos, unreadableIndexes }`. A failure or a cancel leaves no project. */
 const buildProjectFromPhotos = (uris, importOptions, buildContent) => async (dispatch) => {
@@ -17,13 +18,23 @@ const buildProjectFromPhotos = (uris, importOptions, buildContent) => async (dis
   return { summary, ...importResult };
 };
 
-/** Fills the template's frames with the picked files at `uris`, and deletes the files. */
-export const createFromTemplate = (template, uris, taskOptions) =>
-  buildProjectFromPhotos(
-    uris,
-    { ...taskOptions, maxCount: countFrames(template.pages) },
-    (photos) => buildTemplate(template, photos),
-  );
+/**
+ * Fills the template's frames with the picked files at `uris`, and deletes the files.
+ *
+ * @param {object} [options] Task options, and a `title` and a `size` to replace the template's.
+ */
+export const createFromTemplate =
+  (template, uris, { title = template.title, size, ...taskOptions } = {}) =>
+  (dispatch, getState, { renderer }) => {
+    function buildContent(photos) {
+      const content = buildTemplate({ ...template, title }, photos);
+      return size
+        ? resizeContent(renderer, content, size, { signal: taskOptions.signal })
+        : content;
+    }
+    const importOptions = { ...taskOptions, maxCount: countFrames(template.pages) };
+    return dispatch(buildProjectFromPhotos(uris, importOptions, buildContent));
+  };
 
 async function measureTitleSize(renderer, theme, title) {
   const resources = renderer.getResources(PHOTO_BOOK_SIZE);

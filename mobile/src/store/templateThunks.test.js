@@ -33,8 +33,16 @@ async function readPhotoWidths(summary) {
 }
 
 describe('createFromTemplate', () => {
-  const dispatchTemplate = (templateId, uris) =>
-    app.store.dispatch(createFromTemplate(findTemplate(templateId), uris));
+  const dispatchTemplate = (templateId, uris, options) =>
+    app.store.dispatch(createFromTemplate(findTemplate(templateId), uris, options));
+
+  test('takes a title and a size in place of the template’s', async () => {
+    const size = { width: 2480, height: 3508 };
+
+    const { summary } = await dispatchTemplate('recipe-book', [], { title: 'Soups', size });
+
+    expect(summary).toMatchObject({ title: 'Soups', ...size });
+  });
 
   test('fills frames in order across pages, and leaves the rest empty', async () => {
     const { summary } = await dispatchTemplate('recipe-book', await writePhotos([41, 42, 43]));

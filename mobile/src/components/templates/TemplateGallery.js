@@ -19,7 +19,12 @@ const TYPE_OPTIONS = [
 ];
 
 /** A scrolling grid of the templates of one type. The children scroll above it. */
-export default function TemplateGallery({ initialType = 'poster', bottomInset = 0, children }) {
+export default function TemplateGallery({
+  initialType = 'poster',
+  bottomInset = 0,
+  overrides,
+  children,
+}) {
   const { columnCount, cardWidth } = useGridLayout();
   const [type, setType] = useState(initialType);
   const [rowCount, setRowCount] = useState(ROW_BATCH_SIZE);
@@ -44,7 +49,7 @@ export default function TemplateGallery({ initialType = 'poster', bottomInset = 
 
   const renderCard = ({ item: template }) => (
     <View className="items-center pb-5">
-      <TemplateButton template={template} style={{ width: cardWidth }}>
+      <TemplateButton template={template} overrides={overrides} style={{ width: cardWidth }}>
         <TemplateThumbnail template={template} maxWidth={cardWidth} />
         <AppText variant="label" numberOfLines={1} className="mt-2">
           {template.title}

@@ -13,14 +13,17 @@ export default function TemplateScreen({ route }) {
   const { pickPhotoUris } = usePhotoPicker();
   const createFromPhotos = useCreateFromPhotos();
   const [isPicking, setIsPicking] = useState(false);
-  const template = findTemplate(route.params.templateId);
+  const { templateId, overrides } = route.params;
+  const template = findTemplate(templateId);
+  const { width, height } = overrides?.size ?? template;
   const allowsMultiple = countFrames(template.pages) > 1;
 
   const createProject = (uris) =>
     createFromPhotos({
       progressTitle: 'Making your design',
       pickedCount: uris.length,
-      createThunk: (taskOptions) => createFromTemplate(template, uris, taskOptions),
+      createThunk: (taskOptions) =>
+        createFromTemplate(template, uris, { ...overrides, ...taskOptions }),
     });
 
   async function createProjectWithPhotos() {
@@ -36,7 +39,7 @@ export default function TemplateScreen({ route }) {
       <TemplatePages template={template} />
       <BottomBar className="px-4 pb-1 pt-3">
         <AppText variant="caption" color="textMuted" className="mb-3 text-center">
-          {template.width} × {template.height} px · {formatTemplateCaption(template)}
+          {width} × {height} px · {formatTemplateCaption(template)}
         </AppText>
         <Button
           label={allowsMultiple ? 'Add your photos' : 'Add your photo'}

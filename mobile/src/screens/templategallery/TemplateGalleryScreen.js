@@ -8,7 +8,11 @@ export default function TemplateGalleryScreen({ route }) {
   return (
     <Screen>
       <TopBar title="Templates" />
-      <TemplateGallery initialType={route.params.type} bottomInset={insets.bottom} />
+      <TemplateGallery
+        initialType={route.params.type}
+        overrides={route.params.overrides}
+        bottomInset={insets.bottom}
+      />
     </Screen>
   );
 }
