@@ -50,3 +50,11 @@ test('typing keeps a size that the user chose', async () => {
 
   expect(typeText(layerId, LONG_TEXT).props.size).toBe(70);
 });
+
+test('a long word in a very large headline stays on one line', async () => {
+  const layerId = await insertHeadline({ box: [0, 0, 300, 300], size: 200, lineHeight: 1 });
+
+  const layer = typeText(layerId, 'Extravaganza');
+
+  expect(getLayerBounds(layer, resources).height).toBeLessThan(1.5 * layer.props.size);
+});
