@@ -12,17 +12,17 @@ export default {
     elements: [
       {
         frame: 'arch',
-        box: [230, 120, 690, 840],
+        box: [195, 120, 690, 840],
         border: 'plain',
         borderWidth: 14,
         placeholderColor: '#EBD3BC',
       },
-      { decoration: 'eucalyptus', box: [120, 570, 195, 416], rotation: -14 },
-      { decoration: 'daisy', box: [830, 840, 160, 160] },
+      { decoration: 'eucalyptus', box: [85, 570, 195, 416], rotation: -14 },
+      { decoration: 'daisy', box: [795, 840, 160, 160] },
     ],
   },
   title: {
-    box: [150, 1030, 850, 240],
+    box: [115, 1030, 850, 240],
     ...INSTRUMENT_ITALIC,
     size: 170,
     lineHeight: 1,

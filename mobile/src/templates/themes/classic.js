@@ -12,13 +12,13 @@ export default {
     spineColor: '#14233A',
     background: NAVY,
     elements: [
-      { shape: 'rectangle', box: [150, 110, 850, 830], fill: null, stroke: GOLD, strokeWidth: 3 },
-      { frame: 'none', box: [174, 134, 802, 782], placeholderColor: '#BFD0E4' },
-      { shape: 'rectangle', box: [525, 1250, 100, 3], fill: GOLD },
+      { shape: 'rectangle', box: [115, 110, 850, 830], fill: null, stroke: GOLD, strokeWidth: 3 },
+      { frame: 'none', box: [139, 134, 802, 782], placeholderColor: '#BFD0E4' },
+      { shape: 'rectangle', box: [490, 1250, 100, 3], fill: GOLD },
     ],
   },
   title: {
-    box: [150, 990, 850, 220],
+    box: [115, 990, 850, 220],
     ...PLAYFAIR,
     size: 130,
     lineHeight: 1.1,
