@@ -1,3 +1,4 @@
+import { useNetInfo } from '@react-native-community/netinfo';
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
@@ -12,12 +13,17 @@ import RemoveBackgroundButton from './RemoveBackgroundButton';
 /** Removes the background as it opens, and shows the result on the page. */
 export default function CutoutSheet() {
   const { runCommand } = useEditor();
-  const { isOnline, isRemoved, startRemoval } = useBackgroundRemoval();
+  const { isRemoved, startRemoval } = useBackgroundRemoval();
+  // Null in the first render, even when the phone is offline.
+  const { isConnected } = useNetInfo();
+  const isConnectionKnown = isConnected !== null;
 
   const handleOpen = useEffectEvent(() => {
-    if (isOnline && !isRemoved) startRemoval();
+    if (isConnected && !isRemoved) startRemoval();
   });
-  useEffect(() => handleOpen(), []);
+  useEffect(() => {
+    if (isConnectionKnown) handleOpen();
+  }, [isConnectionKnown]);
 
   function openBrush() {
     runCommand({ run: (editor) => openImageEditor(editor, { toolId: 'brush' }) });

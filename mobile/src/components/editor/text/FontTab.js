@@ -7,6 +7,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { mergeLayerProps } from '../../../document/layerOperations';
 import { findClosestVariant } from '../../../document/textFormatting';
 import useAvailableFonts from '../../../hooks/useAvailableFonts';
+import useIsOnline from '../../../hooks/useIsOnline';
 import useLayerEditor from '../../../hooks/useLayerEditor';
 import useRecentItems from '../../../hooks/useRecentItems';
 import useToast from '../../../hooks/useToast';
@@ -23,6 +24,7 @@ export default function FontTab() {
   const { showToast } = useToast();
   const { layer, editProps } = useLayerEditor();
   const fonts = useAvailableFonts();
+  const isOnline = useIsOnline();
   const [recentFamilies, rememberFamily] = useRecentItems('fonts');
   const [query, setQuery] = useState(null);
   const [categoryId, setCategoryId] = useState('all');
@@ -70,7 +72,9 @@ export default function FontTab() {
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<OfflineBar message="You’re offline. Connect for more fonts." />}
           ListEmptyComponent={
-            query ? <SheetMessage>No fonts match. Try a style, like “serif”.</SheetMessage> : null
+            query && isOnline ? (
+              <SheetMessage>No fonts match. Try a style, like “serif”.</SheetMessage>
+            ) : null
           }
           renderItem={({ item: font }) => (
             <View className="px-1">
