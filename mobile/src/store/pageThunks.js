@@ -15,7 +15,7 @@ import {
   selectPage,
   selectPageIds,
 } from './editorSlice';
-import { loadPages } from './openProjectThunks';
+import { loadPages, openPage } from './openProjectThunks';
 
 /** Without `index`, the pages go at the end. */
 const insertPages = (pages, index) => (dispatch, getState) => {
@@ -39,6 +39,12 @@ export const insertBlankPage = (index) => async (dispatch, getState) => {
   if (!selectIsProjectOpen(getState(), project.id)) return;
   const background = previousPage?.background?.type === 'photo' ? null : previousPage?.background;
   dispatch(insertPages([createPage({ background })], index));
+};
+
+/** Appends a blank page and makes it the current one. */
+export const openNewPage = () => async (dispatch, getState) => {
+  await dispatch(insertBlankPage());
+  await dispatch(openPage(selectPageIds(getState()).at(-1)));
 };
 
 export const duplicatePage = (pageId) => async (dispatch, getState) => {

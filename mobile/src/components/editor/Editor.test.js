@@ -30,7 +30,11 @@ const getLayers = () => selectCurrentPage(app.store.getState()).layers;
 const getUndoStack = () => app.store.getState().editor.histories.page.undoStack;
 
 async function pressButtons(...labels) {
-  for (const label of labels) await act(async () => fireEvent.press(screen.getByLabelText(label)));
+  for (const label of labels) {
+    await act(async () => {
+      fireEvent.press(screen.getByLabelText(label));
+    });
+  }
 }
 
 function typeText(label, text) {
@@ -181,6 +185,26 @@ test('Next page opens the following page of a book', async () => {
 
   expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
   expect(selectCurrentPage(app.store.getState()).id).toBe('second');
+});
+
+test('Add page opens a new page after the last one of a book', async () => {
+  app = await createTestApp();
+  await openTestProject(app, { project: { type: 'book' }, pages: [createPage(), createPage()] });
+  renderWithApp(<Editor />, app);
+
+  await pressButtons('Next page', 'Add page');
+
+  expect(await screen.findByText('Page 2 of 2')).toBeOnTheScreen();
+});
+
+test('a tap on the title renames the project', async () => {
+  await renderEditor();
+  await pressButtons(/^Rename /);
+
+  typeText('Title', 'Summer fair');
+  await pressButtons('Save');
+
+  expect(await screen.findByText('Summer fair')).toBeOnTheScreen();
 });
 
 test('the 101st layer is refused with a message', async () => {

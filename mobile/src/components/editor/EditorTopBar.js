@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useEditor } from '../../context/EditorContext';
+import useProjectActions from '../../hooks/useProjectActions';
 import { selectOpenProject, selectSelectedLayerIds } from '../../store/editorSlice';
 import { IconButton, TopBar } from '../common';
 import ExportSheet from '../export/ExportSheet';
@@ -8,7 +9,8 @@ import ModeBar from './ModeBar';
 import PageButtons from './PageButtons';
 
 export default function EditorTopBar({ eyedropper }) {
-  const { title } = useSelector(selectOpenProject);
+  const project = useSelector(selectOpenProject);
+  const { requestRename } = useProjectActions();
   const selectedCount = useSelector((state) => selectSelectedLayerIds(state).length);
   const { isMultiSelecting, stopMultiSelect, openPanel } = useEditor();
 
@@ -37,7 +39,7 @@ export default function EditorTopBar({ eyedropper }) {
   }
 
   return (
-    <TopBar title={title}>
+    <TopBar title={project.title} onRename={() => requestRename(project)}>
       <PageButtons />
       <IconButton
         icon="share-outline"

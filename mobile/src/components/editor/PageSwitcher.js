@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import useToast from '../../hooks/useToast';
 import { selectCurrentPageIndex, selectPageIds } from '../../store/editorSlice';
 import { openPage } from '../../store/openProjectThunks';
+import { openNewPage } from '../../store/pageThunks';
 import { AppText, IconButton } from '../common';
 
 export default function PageSwitcher() {
@@ -25,12 +26,20 @@ export default function PageSwitcher() {
       <AppText variant="caption" aria-live="polite" className="min-w-20 text-center">
         {pageIndex === 0 ? 'Cover' : `Page ${pageIndex} of ${lastIndex}`}
       </AppText>
-      <IconButton
-        icon="chevron-forward"
-        label="Next page"
-        disabled={pageIndex === lastIndex}
-        onPress={() => showPage(pageIndex + 1)}
-      />
+      {pageIndex < lastIndex ? (
+        <IconButton
+          icon="chevron-forward"
+          label="Next page"
+          onPress={() => showPage(pageIndex + 1)}
+        />
+      ) : (
+        <IconButton
+          icon="add"
+          label="Add page"
+          color="primary"
+          onPress={() => runWithErrorToast(() => dispatch(openNewPage()))}
+        />
+      )}
     </View>
   );
 }
