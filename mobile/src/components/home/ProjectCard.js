@@ -55,7 +55,12 @@ export default function ProjectCard({ summary, width, onOpen, onShowMenu }) {
           )}
           {pageCountLabel && <Badge label={pageCountLabel} className="bottom-2 bg-background" />}
         </View>
-        <AppText variant="label" numberOfLines={1} className="ml-1 mr-8 mt-2">
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="ml-1 mr-8 mt-2"
+        >
           {summary.title}
         </AppText>
         <AppText variant="caption" color="textMuted" className="ml-1">
