@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import {
@@ -35,15 +35,23 @@ function usePhotoVersion(projectId, requests) {
   const leaseRef = useRef(null);
   // Most edits leave the requests equal, so they are compared by value.
   const serializedRequests = JSON.stringify(requests);
+  // Read in the render, because another lease can load a photo before the effect runs.
+  const renderedImages = requests.map(({ path }) => photos.findPhoto(projectId, path));
+  const getRenderedImages = useEffectEvent(() => renderedImages);
 
   useEffect(() => {
+    const leasedRequests = JSON.parse(serializedRequests);
+    const initialImages = getRenderedImages();
     const previousLease = leaseRef.current;
-    const lease = photos.leasePhotos(projectId, JSON.parse(serializedRequests));
+    const lease = photos.leasePhotos(projectId, leasedRequests);
     leaseRef.current = lease;
     lease.loading.then(() => {
       // Until now the previous sizes stood in for the new ones.
       previousLease?.release();
-      if (!lease.wasLoaded) setVersion((previous) => previous + 1);
+      const hasNewImage = leasedRequests.some(
+        ({ path }, index) => photos.findPhoto(projectId, path) !== initialImages[index],
+      );
+      if (hasNewImage) setVersion((previous) => previous + 1);
     });
   }, [photos, projectId, serializedRequests]);
 

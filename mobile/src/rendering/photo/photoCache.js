@@ -86,7 +86,6 @@ export function createPhotoCache({ readPhoto, readPhotoProxy }) {
     );
     return {
       loading,
-      wasLoaded: entries.every((entry) => entry.image),
       getPhoto: (path) => entries.find(({ request }) => request.path === path)?.image,
       async release() {
         await loading;
